@@ -1,0 +1,101 @@
+// Generated from server/openapi.yaml by "npm run generate". Do not edit.
+
+export const apiLimits = {
+  "SearchQuery": {
+    "maxLength": 100
+  },
+  "Email": {
+    "maxLength": 254
+  },
+  "Password": {
+    "minLength": 8,
+    "x-maxBytes": 72
+  },
+  "DeviceName": {
+    "maxLength": 100
+  },
+  "SignUpRequest": {
+    "email": {
+      "maxLength": 254
+    },
+    "password": {
+      "minLength": 8,
+      "x-maxBytes": 72
+    },
+    "displayName": {
+      "minLength": 2,
+      "maxLength": 50
+    },
+    "deviceName": {
+      "maxLength": 100
+    }
+  },
+  "SignInRequest": {
+    "email": {
+      "maxLength": 254
+    },
+    "password": {
+      "minLength": 8,
+      "x-maxBytes": 72
+    },
+    "deviceName": {
+      "maxLength": 100
+    }
+  },
+  "RefreshTokenRequest": {
+    "refreshToken": {
+      "minLength": 1,
+      "maxLength": 1024
+    }
+  },
+  "PasswordResetRequest": {
+    "email": {
+      "maxLength": 254
+    }
+  },
+  "ConfirmPasswordResetRequest": {
+    "email": {
+      "maxLength": 254
+    },
+    "code": {
+      "minLength": 8,
+      "maxLength": 8
+    },
+    "password": {
+      "minLength": 8,
+      "x-maxBytes": 72
+    },
+    "deviceName": {
+      "maxLength": 100
+    }
+  },
+  "DisplayName": {
+    "minLength": 2,
+    "maxLength": 50
+  },
+  "UpdateProfileRequest": {
+    "displayName": {
+      "minLength": 2,
+      "maxLength": 50
+    },
+    "handle": {
+      "minLength": 3,
+      "maxLength": 30,
+      "pattern": "^[a-z0-9_]+$"
+    },
+    "photoKey": {
+      "minLength": 1,
+      "maxLength": 64
+    },
+    "aboutMe": {
+      "maxLength": 1000
+    },
+    "interests": {
+      "maxItems": 10,
+      "items": {
+        "minLength": 1,
+        "maxLength": 30
+      }
+    }
+  }
+} as const;
