@@ -184,6 +184,79 @@ paths:
   # --- Paths: account ---
 
   # --- Paths: files ---
+  /files:
+    post:
+      operationId: uploadFile
+      tags: [files]
+      summary: Upload a file, to be attached to a record by its key
+      description: |
+        The type is detected from the content. A `document` or `deal_attachment` is a PDF, JPEG, PNG,
+        WebP, HEIC or TIFF file and is stored unchanged. The other purposes take JPEG, PNG or WebP and
+        store an upright JPEG of at most 1600 px without metadata. An upload that is not attached
+        within 24 hours is deleted; attaching a key that is unknown, already attached, another
+        member's or of another purpose fails with `file_unavailable` (422).
+        Errors: `file_too_large` (413), `image_too_large` (413), `storage_quota_exceeded` (413),
+        `unsupported_file_type` (415).
+      x-streaming: true
+      parameters:
+        - name: purpose
+          in: query
+          required: true
+          schema: { $ref: '#/components/schemas/FilePurpose' }
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema: { $ref: '#/components/schemas/UploadFileRequest' }
+      responses:
+        '201':
+          description: The stored file.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/UploadedFile' }
+        default: { $ref: '#/components/responses/Problem' }
+  /files/{key}/url:
+    get:
+      operationId: getFileUrl
+      tags: [files]
+      summary: Sign a URL for one of the caller's own uploads
+      parameters:
+        - $ref: '#/components/parameters/FileKey'
+      responses:
+        '200':
+          description: A URL that is valid for 10 minutes.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/SignedUrl' }
+        default: { $ref: '#/components/responses/Problem' }
+  /files/{key}/{variant}:
+    get:
+      operationId: downloadFile
+      tags: [files]
+      summary: Read a file through a signed URL
+      description: 'Supports `Range`. Only photos have a thumbnail. Errors: `invalid_signature` (403), `url_expired` (403).'
+      security: []
+      x-streaming: true
+      parameters:
+        - $ref: '#/components/parameters/FileKey'
+        - name: variant
+          in: path
+          required: true
+          schema: { $ref: '#/components/schemas/FileVariant' }
+        - $ref: '#/components/parameters/UrlExpires'
+        - $ref: '#/components/parameters/UrlSignature'
+      responses:
+        '200':
+          description: The content.
+          content:
+            '*/*': {}
+        '206':
+          description: The requested range.
+          content:
+            '*/*': {}
+        '416':
+          description: The range lies outside the content.
+        default: { $ref: '#/components/responses/Problem' }
 
   # --- Paths: people ---
 
@@ -198,6 +271,209 @@ paths:
   # --- Paths: valuations ---
 
   # --- Paths: documents ---
+  /documents:
+    get:
+      operationId: listDocuments
+      tags: [documents]
+      summary: List the caller's documents, newest first
+      parameters:
+        - $ref: '#/components/parameters/Query'
+        - name: docType
+          in: query
+          schema: { $ref: '#/components/schemas/DocumentType' }
+        - name: taxYear
+          in: query
+          schema: { $ref: '#/components/schemas/TaxYear' }
+        - name: issuerId
+          in: query
+          schema: { $ref: '#/components/schemas/Id' }
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: One page of documents.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/DocumentPage' }
+        default: { $ref: '#/components/responses/Problem' }
+    post:
+      operationId: createDocument
+      tags: [documents]
+      summary: Add an uploaded file to the vault
+      description: |
+        An amended K-1 has the issuer and tax year of the one that it replaces, and inherits them
+        when they are absent. Errors: `file_unavailable` (422), `document_replaced` (409).
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/CreateDocumentRequest' }
+      responses:
+        '201':
+          description: The document.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/VaultDocument' }
+        default: { $ref: '#/components/responses/Problem' }
+  /documents/{id}:
+    parameters:
+      - $ref: '#/components/parameters/PathId'
+    get:
+      operationId: getDocument
+      tags: [documents]
+      summary: Read a document's details
+      responses:
+        '200':
+          description: The document.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/VaultDocument' }
+        default: { $ref: '#/components/responses/Problem' }
+    patch:
+      operationId: updateDocument
+      tags: [documents]
+      summary: Edit a document's details
+      description: |
+        A replaced K-1 keeps its type, tax year, issuer and the document that it replaces.
+        Errors: `document_replaced` (409).
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/UpdateDocumentRequest' }
+      responses:
+        '200':
+          description: The edited document.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/VaultDocument' }
+        default: { $ref: '#/components/responses/Problem' }
+    delete:
+      operationId: deleteDocument
+      tags: [documents]
+      summary: Delete a document and its file
+      responses:
+        '204':
+          description: The document is deleted.
+        default: { $ref: '#/components/responses/Problem' }
+  /issuers:
+    get:
+      operationId: listIssuers
+      tags: [documents]
+      summary: List all of the caller's K-1 issuers by name
+      responses:
+        '200':
+          description: The issuers; at most 500.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/IssuerList' }
+        default: { $ref: '#/components/responses/Problem' }
+    post:
+      operationId: createIssuer
+      tags: [documents]
+      summary: Add a K-1 issuer
+      description: 'Errors: `issuer_limit_reached` (409).'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/CreateIssuerRequest' }
+      responses:
+        '201':
+          description: The issuer.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Issuer' }
+        default: { $ref: '#/components/responses/Problem' }
+  /issuers/{id}:
+    parameters:
+      - $ref: '#/components/parameters/PathId'
+    patch:
+      operationId: updateIssuer
+      tags: [documents]
+      summary: Edit an issuer
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/UpdateIssuerRequest' }
+      responses:
+        '200':
+          description: The edited issuer.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Issuer' }
+        default: { $ref: '#/components/responses/Problem' }
+    delete:
+      operationId: deleteIssuer
+      tags: [documents]
+      summary: Delete an issuer and keep its documents
+      responses:
+        '204':
+          description: The issuer is deleted.
+        default: { $ref: '#/components/responses/Problem' }
+  /tax-years:
+    get:
+      operationId: listTaxYears
+      tags: [documents]
+      summary: List the tax years that have documents, newest first
+      responses:
+        '200':
+          description: The tax years.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/TaxYearList' }
+        default: { $ref: '#/components/responses/Problem' }
+  /tax-years/{taxYear}/k1-checklist:
+    get:
+      operationId: getK1Checklist
+      tags: [documents]
+      summary: Report which K-1s of a tax year are received and which are missing
+      parameters:
+        - $ref: '#/components/parameters/PathTaxYear'
+      responses:
+        '200':
+          description: The checklist.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/K1Checklist' }
+        default: { $ref: '#/components/responses/Problem' }
+  /tax-years/{taxYear}/package-url:
+    get:
+      operationId: getTaxPackageUrl
+      tags: [documents]
+      summary: Sign a URL for the ZIP archive of a tax year
+      parameters:
+        - $ref: '#/components/parameters/PathTaxYear'
+      responses:
+        '200':
+          description: A URL that is valid for 10 minutes, and what the archive will hold.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/TaxPackageUrl' }
+        default: { $ref: '#/components/responses/Problem' }
+  /tax-packages/{ownerId}/{taxYear}:
+    get:
+      operationId: downloadTaxPackage
+      tags: [documents]
+      summary: Stream the ZIP archive of a tax year through a signed URL
+      description: 'Errors: `invalid_signature` (403), `url_expired` (403).'
+      security: []
+      x-streaming: true
+      parameters:
+        - name: ownerId
+          in: path
+          required: true
+          schema: { $ref: '#/components/schemas/Id' }
+        - $ref: '#/components/parameters/PathTaxYear'
+        - $ref: '#/components/parameters/UrlExpires'
+        - $ref: '#/components/parameters/UrlSignature'
+      responses:
+        '200':
+          description: The documents, a CSV index and the list of missing K-1s.
+          content:
+            application/zip: {}
+        default: { $ref: '#/components/responses/Problem' }
 
   # --- Paths: deals ---
 
@@ -233,6 +509,27 @@ components:
       in: query
       description: Search text. Case and accents are ignored.
       schema: { $ref: '#/components/schemas/SearchQuery' }
+    FileKey:
+      name: key
+      in: path
+      required: true
+      schema: { type: string, minLength: 1, maxLength: 64 }
+    UrlExpires:
+      name: expires
+      in: query
+      required: true
+      description: The expiry of a signed URL, in Unix seconds.
+      schema: { type: integer, format: int64 }
+    UrlSignature:
+      name: signature
+      in: query
+      required: true
+      schema: { type: string, maxLength: 128 }
+    PathTaxYear:
+      name: taxYear
+      in: path
+      required: true
+      schema: { $ref: '#/components/schemas/TaxYear' }
 
   responses:
     Problem:
@@ -413,6 +710,31 @@ components:
     # --- Schemas: account ---
 
     # --- Schemas: files ---
+    FilePurpose:
+      type: string
+      enum: [document, profile_photo, group_photo, message_image, valuation_photo, deal_attachment]
+    FileVariant:
+      type: string
+      enum: [content, thumbnail]
+    UploadFileRequest:
+      type: object
+      required: [file]
+      properties:
+        file: { type: string, format: binary, x-maxBytes: 26214400 }
+    UploadedFile:
+      type: object
+      required: [key, mimeType, sizeBytes]
+      properties:
+        key: { type: string }
+        mimeType: { type: string }
+        sizeBytes: { type: integer, format: int64 }
+        duplicateDocument: { $ref: '#/components/schemas/DocumentReference' }
+    SignedUrl:
+      type: object
+      required: [url, expiresAt]
+      properties:
+        url: { type: string }
+        expiresAt: { type: string, format: date-time }
 
     # --- Schemas: people ---
 
@@ -427,6 +749,166 @@ components:
     # --- Schemas: valuations ---
 
     # --- Schemas: documents ---
+    DocumentType:
+      type: string
+      enum: [k1, tax_return, statement, deed, other]
+    TaxYear:
+      type: integer
+      minimum: 1900
+      maximum: 2100
+    DocumentName:
+      type: string
+      minLength: 1
+      maxLength: 120
+    DocumentNotes:
+      type: string
+      maxLength: 2000
+    IssuerName:
+      type: string
+      minLength: 1
+      maxLength: 120
+    DocumentReference:
+      type: object
+      required: [id, name]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        name: { type: string }
+    VaultDocument:
+      type: object
+      required:
+        [
+          id,
+          ownerId,
+          name,
+          fileName,
+          docType,
+          notes,
+          fileKey,
+          mimeType,
+          sizeBytes,
+          isFinal,
+          uploadedAt,
+        ]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        ownerId: { $ref: '#/components/schemas/Id' }
+        name: { type: string }
+        fileName:
+          type: string
+          description: The name as a safe file name, with the extension of the file's real type.
+        docType: { $ref: '#/components/schemas/DocumentType' }
+        taxYear: { $ref: '#/components/schemas/TaxYear' }
+        notes: { type: string }
+        fileKey: { type: string }
+        mimeType: { type: string }
+        sizeBytes: { type: integer, format: int64 }
+        issuer: { $ref: '#/components/schemas/Issuer' }
+        isFinal:
+          type: boolean
+          description: Whether the tax year is the issuer's `lastTaxYear`.
+        replacesDocumentId: { $ref: '#/components/schemas/Id' }
+        replacedByDocumentId: { $ref: '#/components/schemas/Id' }
+        uploadedAt: { type: string, format: date-time }
+    DocumentPage:
+      type: object
+      required: [items]
+      properties:
+        items:
+          type: array
+          items: { $ref: '#/components/schemas/VaultDocument' }
+        nextCursor: { type: string }
+    CreateDocumentRequest:
+      type: object
+      required: [fileKey, name, docType]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        fileKey: { type: string, minLength: 1, maxLength: 64 }
+        name: { $ref: '#/components/schemas/DocumentName' }
+        docType: { $ref: '#/components/schemas/DocumentType' }
+        taxYear: { type: integer, nullable: true, minimum: 1900, maximum: 2100 }
+        notes: { $ref: '#/components/schemas/DocumentNotes' }
+        issuerId: { type: string, format: uuid, nullable: true, x-normalize: lowercase }
+        replacesDocumentId: { type: string, format: uuid, nullable: true, x-normalize: lowercase }
+        isFinal:
+          type: boolean
+          description: Makes the tax year the issuer's `lastTaxYear`.
+    UpdateDocumentRequest:
+      type: object
+      properties:
+        name: { $ref: '#/components/schemas/DocumentName' }
+        docType: { $ref: '#/components/schemas/DocumentType' }
+        taxYear: { type: integer, nullable: true, minimum: 1900, maximum: 2100 }
+        notes: { $ref: '#/components/schemas/DocumentNotes' }
+        issuerId: { type: string, format: uuid, nullable: true, x-normalize: lowercase }
+        replacesDocumentId: { type: string, format: uuid, nullable: true, x-normalize: lowercase }
+        isFinal: { type: boolean }
+    Issuer:
+      type: object
+      required: [id, name, firstTaxYear]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        name: { type: string }
+        firstTaxYear: { $ref: '#/components/schemas/TaxYear' }
+        lastTaxYear: { $ref: '#/components/schemas/TaxYear' }
+    IssuerList:
+      type: object
+      required: [items]
+      properties:
+        items:
+          type: array
+          items: { $ref: '#/components/schemas/Issuer' }
+    CreateIssuerRequest:
+      type: object
+      required: [name, firstTaxYear]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        name: { $ref: '#/components/schemas/IssuerName' }
+        firstTaxYear: { $ref: '#/components/schemas/TaxYear' }
+        lastTaxYear: { type: integer, nullable: true, minimum: 1900, maximum: 2100 }
+    UpdateIssuerRequest:
+      type: object
+      properties:
+        name: { $ref: '#/components/schemas/IssuerName' }
+        firstTaxYear: { $ref: '#/components/schemas/TaxYear' }
+        lastTaxYear: { type: integer, nullable: true, minimum: 1900, maximum: 2100 }
+    TaxYearList:
+      type: object
+      required: [items]
+      properties:
+        items:
+          type: array
+          items: { $ref: '#/components/schemas/TaxYear' }
+    K1Checklist:
+      type: object
+      required: [taxYear, receivedCount, missingCount, items]
+      properties:
+        taxYear: { $ref: '#/components/schemas/TaxYear' }
+        receivedCount: { type: integer }
+        missingCount: { type: integer }
+        items:
+          type: array
+          description: One entry for each issuer that is in range or has a K-1 for the year, by name.
+          items: { $ref: '#/components/schemas/K1ChecklistItem' }
+    K1ChecklistItem:
+      type: object
+      required: [issuer, status]
+      properties:
+        issuer: { $ref: '#/components/schemas/Issuer' }
+        status: { type: string, enum: [missing, received] }
+        document: { $ref: '#/components/schemas/VaultDocument' }
+    TaxPackageUrl:
+      type: object
+      required: [url, expiresAt, fileName, documentCount, missingCount, sizeBytes]
+      properties:
+        url: { type: string }
+        expiresAt: { type: string, format: date-time }
+        fileName: { type: string }
+        documentCount: { type: integer }
+        missingCount: { type: integer }
+        sizeBytes:
+          type: integer
+          format: int64
+          description: The total size of the documents; the archive is slightly larger.
 
     # --- Schemas: deals ---
 
