@@ -267,8 +267,261 @@ paths:
   # --- Paths: notifications ---
 
   # --- Paths: plans ---
+  /plans:
+    get:
+      operationId: listPlans
+      tags: [plans]
+      summary: List the member's plans, newest first
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: A page of plans
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/PlanList' }
+        default: { $ref: '#/components/responses/Problem' }
+    post:
+      operationId: createPlan
+      tags: [plans]
+      summary: Request a plan
+      description: >-
+        Returns the plan as pending; it turns ready or failed within 5 minutes. Past 20 requests in
+        24 hours the answer is 429 `daily_limit_reached`, with `retryAt`.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/CreatePlanRequest' }
+      responses:
+        '201':
+          description: The new plan, or the member's existing plan with this `id`
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Plan' }
+        default: { $ref: '#/components/responses/Problem' }
+  /plans/{id}:
+    parameters:
+      - $ref: '#/components/parameters/PathId'
+    get:
+      operationId: getPlan
+      tags: [plans]
+      summary: Get a plan
+      responses:
+        '200':
+          description: The plan
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Plan' }
+        default: { $ref: '#/components/responses/Problem' }
+    delete:
+      operationId: deletePlan
+      tags: [plans]
+      summary: Delete a plan
+      responses:
+        '204': { description: The plan is deleted }
+        default: { $ref: '#/components/responses/Problem' }
+  /plans/{id}/regenerate:
+    parameters:
+      - $ref: '#/components/parameters/PathId'
+    post:
+      operationId: regeneratePlan
+      tags: [plans]
+      summary: Request a new version of a plan
+      description: >-
+        Counts toward the daily limit. The previous result stays until a new one is ready. A plan
+        that is already pending is returned unchanged.
+      responses:
+        '200':
+          description: The pending plan
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Plan' }
+        default: { $ref: '#/components/responses/Problem' }
+  /plans/{id}/retry:
+    parameters:
+      - $ref: '#/components/parameters/PathId'
+    post:
+      operationId: retryPlan
+      tags: [plans]
+      summary: Retry a failed plan
+      description: >-
+        The first 3 retries of a request do not count toward the daily limit. A plan that is not
+        failed is returned unchanged.
+      responses:
+        '200':
+          description: The plan
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Plan' }
+        default: { $ref: '#/components/responses/Problem' }
+  /plans/{id}/steps/{order}:
+    parameters:
+      - $ref: '#/components/parameters/PathId'
+      - name: order
+        in: path
+        required: true
+        schema: { type: integer, minimum: 1 }
+    patch:
+      operationId: updatePlanStep
+      tags: [plans]
+      summary: Mark a step as done or not done
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/UpdatePlanStepRequest' }
+      responses:
+        '200':
+          description: The plan
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Plan' }
+        default: { $ref: '#/components/responses/Problem' }
+  /projections:
+    post:
+      operationId: createProjection
+      tags: [plans]
+      summary: Simulate the growth of savings
+      description: Stores nothing, calls no model and does not count toward the daily limit.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/CreateProjectionRequest' }
+      responses:
+        '200':
+          description: The projection
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Projection' }
+        default: { $ref: '#/components/responses/Problem' }
 
   # --- Paths: valuations ---
+  /valuations:
+    get:
+      operationId: listValuations
+      tags: [valuations]
+      summary: List the member's valuations, newest first
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: A page of valuations
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ValuationList' }
+        default: { $ref: '#/components/responses/Problem' }
+    post:
+      operationId: createValuation
+      tags: [valuations]
+      summary: Request a valuation
+      description: >-
+        Returns the valuation as pending; it turns ready or failed within 5 minutes. Past 20
+        requests in 24 hours the answer is 429 `daily_limit_reached`, with `retryAt`.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/CreateValuationRequest' }
+      responses:
+        '201':
+          description: The new valuation, or the member's existing valuation with this `id`
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Valuation' }
+        default: { $ref: '#/components/responses/Problem' }
+  /valuations/totals:
+    get:
+      operationId: getValuationTotals
+      tags: [valuations]
+      summary: Sum the latest estimates for each currency
+      responses:
+        '200':
+          description: The totals
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ValuationTotals' }
+        default: { $ref: '#/components/responses/Problem' }
+  /valuations/{id}:
+    parameters:
+      - $ref: '#/components/parameters/PathId'
+    get:
+      operationId: getValuation
+      tags: [valuations]
+      summary: Get a valuation
+      responses:
+        '200':
+          description: The valuation
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Valuation' }
+        default: { $ref: '#/components/responses/Problem' }
+    patch:
+      operationId: renameValuation
+      tags: [valuations]
+      summary: Rename a valuation
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/RenameValuationRequest' }
+      responses:
+        '200':
+          description: The valuation
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Valuation' }
+        default: { $ref: '#/components/responses/Problem' }
+    delete:
+      operationId: deleteValuation
+      tags: [valuations]
+      summary: Delete a valuation with its photos and history
+      responses:
+        '204': { description: The valuation is deleted }
+        default: { $ref: '#/components/responses/Problem' }
+  /valuations/{id}/rerun:
+    parameters:
+      - $ref: '#/components/parameters/PathId'
+    post:
+      operationId: rerunValuation
+      tags: [valuations]
+      summary: Request a new estimate, optionally with other photos or another description
+      description: >-
+        Counts toward the daily limit. The previous estimate stays until a new one is ready. A
+        valuation that is already pending is returned unchanged when the request changes nothing,
+        and is otherwise refused with `request_in_progress` (409).
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/RerunValuationRequest' }
+      responses:
+        '200':
+          description: The pending valuation
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Valuation' }
+        default: { $ref: '#/components/responses/Problem' }
+  /valuations/{id}/retry:
+    parameters:
+      - $ref: '#/components/parameters/PathId'
+    post:
+      operationId: retryValuation
+      tags: [valuations]
+      summary: Retry a failed valuation
+      description: >-
+        The first 3 retries of a request do not count toward the daily limit. A valuation that is
+        not failed is returned unchanged.
+      responses:
+        '200':
+          description: The valuation
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Valuation' }
+        default: { $ref: '#/components/responses/Problem' }
 
   # --- Paths: documents ---
   /documents:
@@ -605,6 +858,20 @@ components:
       properties:
         status: { type: string, enum: [ok] }
 
+    # --- Schemas: money ---
+    CurrencyCode:
+      description: An ISO 4217 code
+      type: string
+      pattern: '^[A-Z]{3}$'
+    Amount:
+      description: A decimal with exactly the fraction digits of its currency
+      type: string
+      pattern: '^[0-9]+(\.[0-9]+)?$'
+    AmountInput:
+      description: A decimal below 10^12, with no more significant fraction digits than its currency has
+      type: string
+      pattern: '^[0-9]{1,12}(\.[0-9]{1,4})?$'
+
     # --- Schemas: auth ---
     Email:
       type: string
@@ -745,8 +1012,252 @@ components:
     # --- Schemas: notifications ---
 
     # --- Schemas: plans ---
+    AiStatus:
+      type: string
+      enum: [pending, ready, failed]
+    AiFailureReason:
+      description: Why the latest attempt failed. Only a valuation has `unidentified_asset`.
+      type: string
+      enum: [model_unavailable, timed_out, invalid_response, refused, unidentified_asset]
+    RiskTolerance:
+      type: string
+      enum: [low, medium, high]
+    HorizonYears:
+      type: integer
+      minimum: 1
+      maximum: 50
+    CreatePlanRequest:
+      description: Any amount requires `currency` and adds a projection, in which a missing amount is 0.
+      type: object
+      required: [title, scenario, goals, horizonYears, risk]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        title: { type: string, minLength: 1, maxLength: 80 }
+        scenario: { type: string, minLength: 20, maxLength: 4000 }
+        goals:
+          type: array
+          minItems: 1
+          maxItems: 5
+          items: { type: string, minLength: 1, maxLength: 120 }
+        horizonYears: { $ref: '#/components/schemas/HorizonYears' }
+        risk: { $ref: '#/components/schemas/RiskTolerance' }
+        currency: { $ref: '#/components/schemas/CurrencyCode' }
+        initialBalance: { $ref: '#/components/schemas/AmountInput' }
+        monthlyContribution: { $ref: '#/components/schemas/AmountInput' }
+        targetAmount: { $ref: '#/components/schemas/AmountInput' }
+    UpdatePlanStepRequest:
+      type: object
+      required: [isDone]
+      properties:
+        isDone: { type: boolean }
+    PlanStep:
+      type: object
+      required: [order, title, detail, isDone]
+      properties:
+        order: { type: integer, description: Starts at 1 }
+        title: { type: string }
+        detail: { type: string }
+        isDone: { type: boolean }
+    Plan:
+      description: >-
+        `summary`, `steps`, `assumptions` and `generatedAt` hold the latest successful result,
+        whatever the status. A plan with amounts has `currency`, `initialBalance`,
+        `monthlyContribution` and `projection` from its creation.
+      type: object
+      required:
+        - id
+        - ownerId
+        - title
+        - scenario
+        - goals
+        - horizonYears
+        - risk
+        - status
+        - steps
+        - assumptions
+        - createdAt
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        ownerId: { $ref: '#/components/schemas/Id' }
+        title: { type: string }
+        scenario: { type: string }
+        goals:
+          type: array
+          items: { type: string }
+        horizonYears: { $ref: '#/components/schemas/HorizonYears' }
+        risk: { $ref: '#/components/schemas/RiskTolerance' }
+        status: { $ref: '#/components/schemas/AiStatus' }
+        failureReason: { $ref: '#/components/schemas/AiFailureReason' }
+        summary: { type: string }
+        steps:
+          type: array
+          items: { $ref: '#/components/schemas/PlanStep' }
+        assumptions:
+          type: array
+          items: { type: string }
+        currency: { $ref: '#/components/schemas/CurrencyCode' }
+        initialBalance: { $ref: '#/components/schemas/Amount' }
+        monthlyContribution: { $ref: '#/components/schemas/Amount' }
+        targetAmount: { $ref: '#/components/schemas/Amount' }
+        projection: { $ref: '#/components/schemas/Projection' }
+        generatedAt: { type: string, format: date-time }
+        createdAt: { type: string, format: date-time }
+    PlanList:
+      type: object
+      required: [items]
+      properties:
+        items:
+          type: array
+          items: { $ref: '#/components/schemas/Plan' }
+        nextCursor: { type: string }
+    CreateProjectionRequest:
+      type: object
+      required: [currency, initialBalance, monthlyContribution, horizonYears, risk]
+      properties:
+        currency: { $ref: '#/components/schemas/CurrencyCode' }
+        initialBalance: { $ref: '#/components/schemas/AmountInput' }
+        monthlyContribution: { $ref: '#/components/schemas/AmountInput' }
+        targetAmount: { $ref: '#/components/schemas/AmountInput' }
+        horizonYears: { $ref: '#/components/schemas/HorizonYears' }
+        risk: { $ref: '#/components/schemas/RiskTolerance' }
+    YearlyPercentiles:
+      type: object
+      required: [year, p10, p50, p90]
+      properties:
+        year: { type: integer, description: Years from the start; 0 is the initial balance }
+        p10: { $ref: '#/components/schemas/Amount' }
+        p50: { $ref: '#/components/schemas/Amount' }
+        p90: { $ref: '#/components/schemas/Amount' }
+    Projection:
+      description: >-
+        Savings held in stocks and bonds, in today's money, before fees and taxes. With a target it
+        has `successProbability` and `requiredMonthlyContribution`, which gives an 80% chance.
+      type: object
+      required: [yearlyPercentiles, stockPercent, bondPercent]
+      properties:
+        yearlyPercentiles:
+          description: One entry for each year from 0 to `horizonYears`
+          type: array
+          items: { $ref: '#/components/schemas/YearlyPercentiles' }
+        stockPercent: { type: integer }
+        bondPercent: { type: integer }
+        successProbability: { type: number, format: double, minimum: 0, maximum: 1 }
+        requiredMonthlyContribution: { $ref: '#/components/schemas/Amount' }
 
     # --- Schemas: valuations ---
+    ValuationCategory:
+      type: string
+      enum: [real_estate, vehicle, watch, jewelry, art, collectible, electronics, business, other]
+    ValuationConfidence:
+      type: string
+      enum: [low, medium, high]
+    ValuationTitle:
+      type: string
+      minLength: 1
+      maxLength: 80
+    ValuationDescription:
+      type: string
+      maxLength: 4000
+    ValuationPhotoKeys:
+      description: Keys of files uploaded with the purpose `valuation_photo`
+      type: array
+      maxItems: 5
+      uniqueItems: true
+      items: { type: string, maxLength: 64 }
+    CreateValuationRequest:
+      description: Needs a photo, a description or both. Without `title`, the model names the asset.
+      type: object
+      required: [category, currency]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        title: { $ref: '#/components/schemas/ValuationTitle' }
+        category: { $ref: '#/components/schemas/ValuationCategory' }
+        currency: { $ref: '#/components/schemas/CurrencyCode' }
+        description: { $ref: '#/components/schemas/ValuationDescription' }
+        photoKeys: { $ref: '#/components/schemas/ValuationPhotoKeys' }
+    RenameValuationRequest:
+      type: object
+      required: [title]
+      properties:
+        title: { $ref: '#/components/schemas/ValuationTitle' }
+    RerunValuationRequest:
+      description: An absent property keeps its value. `photoKeys` is the whole new list.
+      type: object
+      properties:
+        description: { $ref: '#/components/schemas/ValuationDescription' }
+        photoKeys: { $ref: '#/components/schemas/ValuationPhotoKeys' }
+    ValuationEstimate:
+      type: object
+      required: [low, mid, high, confidence, estimatedAt]
+      properties:
+        low: { $ref: '#/components/schemas/Amount' }
+        mid: { $ref: '#/components/schemas/Amount' }
+        high: { $ref: '#/components/schemas/Amount' }
+        confidence: { $ref: '#/components/schemas/ValuationConfidence' }
+        estimatedAt: { type: string, format: date-time }
+    Valuation:
+      description: >-
+        `low`, `mid`, `high`, `confidence` and `reasoning` hold the latest successful estimate,
+        whatever the status.
+      type: object
+      required: [id, ownerId, title, category, currency, photos, status, history, createdAt]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        ownerId: { $ref: '#/components/schemas/Id' }
+        title: { type: string, description: Empty until the member or the model names the asset }
+        category: { $ref: '#/components/schemas/ValuationCategory' }
+        currency: { $ref: '#/components/schemas/CurrencyCode' }
+        description: { type: string }
+        photos:
+          type: array
+          items: { $ref: '#/components/schemas/SignedImage' }
+        status: { $ref: '#/components/schemas/AiStatus' }
+        failureReason: { $ref: '#/components/schemas/AiFailureReason' }
+        low: { $ref: '#/components/schemas/Amount' }
+        mid: { $ref: '#/components/schemas/Amount' }
+        high: { $ref: '#/components/schemas/Amount' }
+        confidence: { $ref: '#/components/schemas/ValuationConfidence' }
+        reasoning: { type: string }
+        history:
+          description: The last 100 estimates, newest first, the latest included
+          type: array
+          items: { $ref: '#/components/schemas/ValuationEstimate' }
+        createdAt: { type: string, format: date-time }
+    ValuationList:
+      type: object
+      required: [items]
+      properties:
+        items:
+          type: array
+          items: { $ref: '#/components/schemas/Valuation' }
+        nextCursor: { type: string }
+    ValuationCategoryTotal:
+      type: object
+      required: [category, mid]
+      properties:
+        category: { $ref: '#/components/schemas/ValuationCategory' }
+        mid: { $ref: '#/components/schemas/Amount' }
+    ValuationCurrencyTotal:
+      type: object
+      required: [currency, valuationCount, low, mid, high, categories]
+      properties:
+        currency: { $ref: '#/components/schemas/CurrencyCode' }
+        valuationCount: { type: integer }
+        low: { $ref: '#/components/schemas/Amount' }
+        mid: { $ref: '#/components/schemas/Amount' }
+        high: { $ref: '#/components/schemas/Amount' }
+        categories:
+          description: Largest first
+          type: array
+          items: { $ref: '#/components/schemas/ValuationCategoryTotal' }
+    ValuationTotals:
+      type: object
+      required: [totals]
+      properties:
+        totals:
+          description: One entry for each currency, the most used first. Nothing is converted.
+          type: array
+          items: { $ref: '#/components/schemas/ValuationCurrencyTotal' }
 
     # --- Schemas: documents ---
     DocumentType:
