@@ -1,0 +1,86 @@
+package money_test
+
+import (
+	"fmt"
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+	"pgregory.net/rapid"
+
+	"covestly/internal/money"
+)
+
+const usd = money.Currency("USD")
+
+func TestParseCurrency_RejectsUnknownCode(t *testing.T) {
+	for _, code := range []string{"", "usd", "ZZZ", "DOLLAR"} {
+		_, err := money.ParseCurrency(code)
+
+		assert.Error(t, err, code)
+	}
+}
+
+func TestParseAmount_UsesFractionDigitsOfCurrency(t *testing.T) {
+	testCases := []struct {
+		currency money.Currency
+		text     string
+		expected money.Amount
+	}{
+		{"JPY", "120000", "120000"},
+		{"JPY", "120000.00", "120000"},
+		{"KWD", "1.234", "1.234"},
+		{"EUR", "7.5", "7.50"},
+		{"USD", "010", "10.00"},
+	}
+	for _, testCase := range testCases {
+		amount, err := testCase.currency.ParseAmount(testCase.text)
+
+		require.NoError(t, err)
+		assert.Equal(t, testCase.expected, amount)
+	}
+}
+
+func TestParseAmount_RejectsOtherNotations(t *testing.T) {
+	for _, text := range []string{"", "7,50", "1,000", "-1", "+1", "1e3", "1/2", "0x10", ".5", "5.", "$5", " 5", "5\n", "NaN", "٥"} {
+		_, err := usd.ParseAmount(text)
+
+		assert.Error(t, err, "%q", text)
+	}
+}
+
+func TestParseAmount_RejectsFractionFinerThanCurrency(t *testing.T) {
+	_, err := money.Currency("JPY").ParseAmount("1.5")
+
+	assert.ErrorContains(t, err, "at most 0 fraction digits in JPY")
+}
+
+func TestParseAmount_RejectsOneTrillion(t *testing.T) {
+	_, err := usd.ParseAmount("1000000000000")
+
+	assert.ErrorContains(t, err, "below 10^12")
+}
+
+func TestSumAmounts_EqualsSumOfCents(t *testing.T) {
+	formatCents := func(cents int64) string { return fmt.Sprintf("%d.%02d", cents/100, cents%100) }
+	rapid.Check(t, func(t *rapid.T) {
+		var amounts []money.Amount
+		var totalCents int64
+		for _, cents := range rapid.SliceOf(rapid.Int64Range(0, 1e14-1)).Draw(t, "cents") {
+			amount, err := usd.ParseAmount(formatCents(cents))
+			require.NoError(t, err)
+			amounts = append(amounts, amount)
+			totalCents += cents
+		}
+
+		require.Equal(t, money.Amount(formatCents(totalCents)), usd.SumAmounts(amounts...))
+	})
+}
+
+func TestCompare_OrdersByValue(t *testing.T) {
+	assert.Negative(t, money.Amount("9.00").Compare("10.00"))
+}
+
+func TestRoundFloat_UsesFractionDigitsOfCurrency(t *testing.T) {
+	assert.Equal(t, money.Amount("1235"), money.Currency("JPY").RoundFloat(1234.56))
+}
