@@ -263,8 +263,201 @@ paths:
   # --- Paths: groups ---
 
   # --- Paths: chat ---
+  /conversations:
+    get:
+      tags: [chat]
+      operationId: listConversations
+      summary: List the caller's conversations, latest message first
+      description: |
+        A direct conversation is listed once it has a message. `query` matches the group's name,
+        or the other member's name or handle.
+      parameters:
+        - name: filter
+          in: query
+          schema: { $ref: '#/components/schemas/ConversationFilter' }
+        - $ref: '#/components/parameters/Query'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: One page of conversations.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ConversationPage' }
+        default: { $ref: '#/components/responses/Problem' }
+    post:
+      tags: [chat]
+      operationId: openDirectConversation
+      summary: Get or create the direct conversation with a member
+      description: Creating one requires an accepted connection (`connection_required`).
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/OpenDirectConversationRequest' }
+      responses:
+        '200':
+          description: The direct conversation.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Conversation' }
+        default: { $ref: '#/components/responses/Problem' }
+  /conversations/unread-count:
+    get:
+      tags: [chat]
+      operationId: getUnreadMessageCount
+      summary: Count the unread messages of all conversations that are not muted
+      responses:
+        '200':
+          description: The total for the tab badge.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/UnreadMessageTotal' }
+        default: { $ref: '#/components/responses/Problem' }
+  /conversations/{id}:
+    parameters:
+      - $ref: '#/components/parameters/PathId'
+    get:
+      tags: [chat]
+      operationId: getConversation
+      summary: Get a conversation in which the caller takes part
+      responses:
+        '200':
+          description: The conversation.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Conversation' }
+        default: { $ref: '#/components/responses/Problem' }
+    patch:
+      tags: [chat]
+      operationId: updateConversation
+      summary: Mute or unmute a conversation for the caller
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/UpdateConversationRequest' }
+      responses:
+        '200':
+          description: The conversation.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Conversation' }
+        default: { $ref: '#/components/responses/Problem' }
+  /conversations/{id}/messages:
+    parameters:
+      - $ref: '#/components/parameters/PathId'
+    get:
+      tags: [chat]
+      operationId: listMessages
+      summary: List a conversation's messages, newest first
+      parameters:
+        - name: cursor
+          in: query
+          description: |
+            A `sequenceNumber` in decimal; the page holds the messages before it. `nextCursor` is
+            one, and a client may also page on from the oldest message that it holds.
+          schema: { type: string, pattern: '^[0-9]{1,15}$' }
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: One page of messages.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/MessagePage' }
+        default: { $ref: '#/components/responses/Problem' }
+  /conversations/{id}/messages/{messageId}:
+    parameters:
+      - $ref: '#/components/parameters/PathId'
+      - name: messageId
+        in: path
+        required: true
+        schema: { $ref: '#/components/schemas/Id' }
+    get:
+      tags: [chat]
+      operationId: getMessage
+      summary: Get one message, for example to renew its signed URLs
+      responses:
+        '200':
+          description: The message.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Message' }
+        default: { $ref: '#/components/responses/Problem' }
+    delete:
+      tags: [chat]
+      operationId: deleteMessage
+      summary: Clear a message's content, as its sender or the group's owner
+      responses:
+        '200':
+          description: The cleared message, which participants also get as `message.updated`.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Message' }
+        default: { $ref: '#/components/responses/Problem' }
+  /conversations/{id}/changes:
+    parameters:
+      - $ref: '#/components/parameters/PathId'
+    get:
+      tags: [chat]
+      operationId: listMessageChanges
+      summary: List the messages created or changed after a revision
+      parameters:
+        - name: afterRevision
+          in: query
+          required: true
+          schema: { type: integer, format: int64, minimum: 0 }
+      responses:
+        '200':
+          description: The changes.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/MessageChanges' }
+        default: { $ref: '#/components/responses/Problem' }
 
   # --- Paths: notifications ---
+  /device-token:
+    put:
+      tags: [notifications]
+      operationId: registerDeviceToken
+      summary: Set the push token of the caller's session
+      description: The token leaves any other session, and is removed when this session ends.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/RegisterDeviceTokenRequest' }
+      responses:
+        '204': { description: The token is registered. }
+        default: { $ref: '#/components/responses/Problem' }
+  /notification-preferences:
+    get:
+      tags: [notifications]
+      operationId: getNotificationPreferences
+      summary: Get the caller's notification preferences
+      responses:
+        '200':
+          description: The preferences.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/NotificationPreferences' }
+        default: { $ref: '#/components/responses/Problem' }
+    patch:
+      tags: [notifications]
+      operationId: updateNotificationPreferences
+      summary: Change the given notification preferences
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/UpdateNotificationPreferencesRequest' }
+      responses:
+        '200':
+          description: The preferences.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/NotificationPreferences' }
+        default: { $ref: '#/components/responses/Problem' }
 
   # --- Paths: plans ---
   /plans:
@@ -1008,8 +1201,377 @@ components:
     # --- Schemas: groups ---
 
     # --- Schemas: chat ---
+    ConversationKind:
+      type: string
+      enum: [direct, group]
+    ConversationFilter:
+      type: string
+      enum: [all, unread, group, direct]
+    UnreadMessageCount:
+      description: Other members' messages after the read marker. Counting stops at 100; show that as "99+".
+      type: integer
+      minimum: 0
+      maximum: 100
+    UnreadMessageTotal:
+      type: object
+      required: [unreadCount]
+      properties:
+        unreadCount: { $ref: '#/components/schemas/UnreadMessageCount' }
+    ConversationGroup:
+      type: object
+      required: [id, name, isPrivate, memberCount, ownerId]
+      properties:
+        id: { type: string }
+        name: { type: string }
+        photo: { $ref: '#/components/schemas/SignedImage' }
+        isPrivate: { type: boolean }
+        memberCount: { type: integer }
+        ownerId: { type: string, description: The owner may delete any message. }
+    Conversation:
+      description: |
+        A conversation as the caller sees it. A group conversation has `group`. A direct one has
+        `peer`, unless that member deleted their account.
+      type: object
+      required:
+        - id
+        - kind
+        - externalChannelId
+        - revision
+        - lastMessageAt
+        - unreadCount
+        - readSequenceNumber
+        - peerReadSequenceNumber
+        - isMuted
+        - canPost
+        - blockedUserIds
+      properties:
+        id: { type: string }
+        kind: { $ref: '#/components/schemas/ConversationKind' }
+        externalChannelId: { type: string, description: The name of the fan-out channel. }
+        groupId: { type: string }
+        group: { $ref: '#/components/schemas/ConversationGroup' }
+        peer: { $ref: '#/components/schemas/UserSummary' }
+        participantIds:
+          description: Omitted in lists.
+          type: array
+          items: { type: string }
+        revision:
+          { type: integer, format: int64, description: Incremented by every message change. }
+        lastMessage: { $ref: '#/components/schemas/Message' }
+        lastMessageAt:
+          description: The creation time while there is no message.
+          type: string
+          format: date-time
+        unreadCount: { $ref: '#/components/schemas/UnreadMessageCount' }
+        readSequenceNumber: { type: integer, format: int64, description: The caller's read marker. }
+        peerReadSequenceNumber:
+          description: The other member's read marker, for "Seen". Always 0 in a group.
+          type: integer
+          format: int64
+        isMuted: { type: boolean }
+        canPost:
+          { type: boolean, description: False in a direct conversation whose connection ended. }
+        blockedUserIds:
+          description: In a group, the members whom the caller blocked; the app collapses their messages.
+          type: array
+          items: { type: string }
+    ConversationPage:
+      type: object
+      required: [items]
+      properties:
+        items:
+          type: array
+          items: { $ref: '#/components/schemas/Conversation' }
+        nextCursor: { type: string }
+    OpenDirectConversationRequest:
+      type: object
+      required: [userId]
+      properties:
+        userId: { $ref: '#/components/schemas/Id' }
+    UpdateConversationRequest:
+      type: object
+      required: [isMuted]
+      properties:
+        isMuted: { type: boolean }
+    Message:
+      description: |
+        A stored message, identical for every participant. A deleted message has an empty `text`
+        and no image, quote or deal. `senderId` and `sender` are absent once the account is deleted.
+      type: object
+      required: [id, conversationId, clientId, sequenceNumber, revision, text, isDeleted, sentAt]
+      properties:
+        id: { type: string }
+        conversationId: { $ref: '#/components/schemas/Id' }
+        clientId: { type: string, description: Unique for one sender only. }
+        sequenceNumber:
+          description: The conversation's revision at creation, which is the display order. Has gaps.
+          type: integer
+          format: int64
+        revision: { type: integer, format: int64, description: The revision of the latest change. }
+        senderId: { type: string }
+        sender: { $ref: '#/components/schemas/UserSummary' }
+        text: { type: string }
+        image: { $ref: '#/components/schemas/SignedImage' }
+        replyTo: { $ref: '#/components/schemas/MessageQuote' }
+        dealId: { type: string, description: The deal that the app shows as a card. }
+        isDeleted: { type: boolean }
+        sentAt: { type: string, format: date-time }
+    MessageQuote:
+      description: |
+        The quoted message as it is now. Deleting it changes the revision of that message only, so
+        a client updates the quotes that it holds.
+      type: object
+      required: [id, sequenceNumber, text, hasImage, isDeleted]
+      properties:
+        id: { type: string }
+        sequenceNumber: { type: integer, format: int64 }
+        sender: { $ref: '#/components/schemas/UserSummary' }
+        text: { type: string }
+        hasImage: { type: boolean }
+        dealId: { type: string }
+        isDeleted: { type: boolean }
+    MessagePage:
+      type: object
+      required: [items, revision]
+      properties:
+        items:
+          type: array
+          items: { $ref: '#/components/schemas/Message' }
+        nextCursor: { type: string, description: Leads to older messages. }
+        revision:
+          description: The page reflects at least every change up to this revision.
+          type: integer
+          format: int64
+    MessageChanges:
+      type: object
+      required: [items, revision, requiresReload]
+      properties:
+        items:
+          description: In ascending order of `sequenceNumber`.
+          type: array
+          items: { $ref: '#/components/schemas/Message' }
+        revision: { type: integer, format: int64, description: The next `afterRevision`. }
+        requiresReload:
+          description: |
+            True, with no items, when `afterRevision` is more than 200 revisions behind or is ahead
+            of the server. The client discards its pages and loads the newest.
+          type: boolean
+
+    # Socket frames of GET /ws; see docs/chat-protocol.md
+    ClientFrame:
+      oneOf:
+        - $ref: '#/components/schemas/AuthFrame'
+        - $ref: '#/components/schemas/SendMessageFrame'
+        - $ref: '#/components/schemas/MarkReadFrame'
+        - $ref: '#/components/schemas/ReportTypingFrame'
+        - $ref: '#/components/schemas/PingFrame'
+    ServerFrame:
+      oneOf:
+        - $ref: '#/components/schemas/SocketReadyFrame'
+        - $ref: '#/components/schemas/SocketErrorFrame'
+        - $ref: '#/components/schemas/MessageFrame'
+        - $ref: '#/components/schemas/MessageRejectedFrame'
+        - $ref: '#/components/schemas/ReadFrame'
+        - $ref: '#/components/schemas/TypingFrame'
+        - $ref: '#/components/schemas/ResourceChangedFrame'
+        - $ref: '#/components/schemas/PongFrame'
+    AuthFrame:
+      description: |
+        The first frame, within 10 s, and again after each token refresh. The server closes the
+        socket with code 4401 when the token is invalid or expires, or its session ends.
+      type: object
+      required: [type, data]
+      properties:
+        type: { type: string, enum: [auth] }
+        data: { $ref: '#/components/schemas/SocketAuthRequest' }
+    SocketAuthRequest:
+      type: object
+      required: [accessToken]
+      properties:
+        accessToken: { type: string }
+    SendMessageFrame:
+      type: object
+      required: [type, data]
+      properties:
+        type: { type: string, enum: [message.send] }
+        data: { $ref: '#/components/schemas/SendMessageRequest' }
+    SendMessageRequest:
+      description: Needs a text, an image or both.
+      type: object
+      required: [conversationId, clientId]
+      properties:
+        conversationId: { $ref: '#/components/schemas/Id' }
+        clientId: { type: string, minLength: 1, maxLength: 64 }
+        text: { type: string, maxLength: 4000 }
+        imageKey:
+          description: The sender's upload with purpose `message_image`.
+          type: string
+          minLength: 1
+          maxLength: 64
+        replyToMessageId: { $ref: '#/components/schemas/Id' }
+    MarkReadFrame:
+      type: object
+      required: [type, data]
+      properties:
+        type: { type: string, enum: [read] }
+        data: { $ref: '#/components/schemas/MarkReadRequest' }
+    MarkReadRequest:
+      type: object
+      required: [conversationId, sequenceNumber]
+      properties:
+        conversationId: { $ref: '#/components/schemas/Id' }
+        sequenceNumber: { type: integer, format: int64, minimum: 0 }
+    ReportTypingFrame:
+      description: Sent at most every 3 s while the member types.
+      type: object
+      required: [type, data]
+      properties:
+        type: { type: string, enum: [typing] }
+        data: { $ref: '#/components/schemas/ReportTypingRequest' }
+    ReportTypingRequest:
+      type: object
+      required: [conversationId]
+      properties:
+        conversationId: { $ref: '#/components/schemas/Id' }
+    PingFrame:
+      description: The client's heartbeat, since JavaScript cannot observe protocol pings.
+      type: object
+      required: [type]
+      properties:
+        type: { type: string, enum: [ping] }
+    PongFrame:
+      type: object
+      required: [type]
+      properties:
+        type: { type: string, enum: [pong] }
+    SocketReadyFrame:
+      description: Answers the first `auth` frame, once the socket is subscribed.
+      type: object
+      required: [type, data]
+      properties:
+        type: { type: string, enum: [socket.ready] }
+        data: { $ref: '#/components/schemas/SocketReadyEvent' }
+    SocketReadyEvent:
+      type: object
+      required: [userId]
+      properties:
+        userId: { type: string }
+    SocketErrorFrame:
+      description: Refuses a frame that has no `clientId` to reject. The socket stays open.
+      type: object
+      required: [type, data]
+      properties:
+        type: { type: string, enum: [socket.error] }
+        data: { $ref: '#/components/schemas/SocketErrorEvent' }
+    SocketErrorEvent:
+      type: object
+      required: [code, detail]
+      properties:
+        code: { type: string, description: As in `Problem`. }
+        detail: { type: string }
+    MessageFrame:
+      type: object
+      required: [type, data]
+      properties:
+        type: { type: string, enum: [message.ack, message.new, message.updated] }
+        data: { $ref: '#/components/schemas/Message' }
+    MessageRejectedFrame:
+      type: object
+      required: [type, data]
+      properties:
+        type: { type: string, enum: [message.rejected] }
+        data: { $ref: '#/components/schemas/MessageRejectedEvent' }
+    MessageRejectedEvent:
+      description: |
+        `code` is `validation_failed`, `not_found` (the caller is no participant),
+        `connection_required`, `file_unavailable`, `rate_limited` or a server failure.
+      type: object
+      required: [clientId, code, detail]
+      properties:
+        clientId: { type: string }
+        code: { type: string }
+        detail: { type: string }
+    ReadFrame:
+      description: A read marker advanced. Goes to all of the reader's sockets and to a direct peer.
+      type: object
+      required: [type, data]
+      properties:
+        type: { type: string, enum: [read] }
+        data: { $ref: '#/components/schemas/ReadEvent' }
+    ReadEvent:
+      type: object
+      required: [conversationId, userId, sequenceNumber]
+      properties:
+        conversationId: { $ref: '#/components/schemas/Id' }
+        userId: { type: string }
+        sequenceNumber: { type: integer, format: int64 }
+    TypingFrame:
+      description: Goes to the other participants. A client shows it for 5 s or until a message arrives.
+      type: object
+      required: [type, data]
+      properties:
+        type: { type: string, enum: [typing] }
+        data: { $ref: '#/components/schemas/TypingEvent' }
+    TypingEvent:
+      type: object
+      required: [conversationId, userId, displayName]
+      properties:
+        conversationId: { $ref: '#/components/schemas/Id' }
+        userId: { type: string }
+        displayName: { type: string }
+    ResourceChangedFrame:
+      type: object
+      required: [type, data]
+      properties:
+        type: { type: string, enum: [resource.changed] }
+        data: { $ref: '#/components/schemas/ResourceChangedEvent' }
+    ResourceChangedEvent:
+      description: A changed connection or group also changes its conversation.
+      type: object
+      required: [resource, id]
+      properties:
+        resource: { $ref: '#/components/schemas/ChangedResource' }
+        id:
+          { type: string, description: "The record's id; for a connection, the other member's id." }
+    ChangedResource:
+      type: string
+      enum: [plan, valuation, invitation, connection, group, conversation, deal]
 
     # --- Schemas: notifications ---
+    DevicePlatform:
+      type: string
+      enum: [ios, android]
+    RegisterDeviceTokenRequest:
+      type: object
+      required: [token, platform]
+      properties:
+        token: { type: string, minLength: 1, maxLength: 512 }
+        platform: { $ref: '#/components/schemas/DevicePlatform' }
+    NotificationPreferences:
+      type: object
+      required: [messages, invites, requests, aiReady]
+      properties:
+        messages: { type: boolean }
+        invites: { type: boolean }
+        requests: { type: boolean }
+        aiReady: { type: boolean }
+    UpdateNotificationPreferencesRequest:
+      type: object
+      properties:
+        messages: { type: boolean }
+        invites: { type: boolean }
+        requests: { type: boolean }
+        aiReady: { type: boolean }
+    PushTarget:
+      type: string
+      enum: [conversation, invitations, user, plan, valuation]
+    PushData:
+      description: The data of a push notification, which names the screen that a tap opens.
+      type: object
+      required: [target]
+      properties:
+        target: { $ref: '#/components/schemas/PushTarget' }
+        targetId: { type: string, description: Absent for `invitations`. }
 
     # --- Schemas: plans ---
     AiStatus:
