@@ -1,0 +1,101 @@
+package realtime
+
+import (
+	"fmt"
+	"net/http"
+	"runtime/debug"
+	"sync"
+	"time"
+
+	"github.com/gorilla/websocket"
+)
+
+// MaxFrameBytes bounds an incoming frame; a larger one closes the socket with code 1009. It fits a
+// 4,000-character message in which every character is a JSON-escaped surrogate pair.
+const MaxFrameBytes = 64 << 10
+
+const (
+	authenticationTimeout = 10 * time.Second
+	// idleTimeout tolerates one lost pong.
+	idleTimeout = 2*HeartbeatInterval + 10*time.Second
+)
+
+var upgrader = websocket.Upgrader{
+	ReadBufferSize:  512,
+	WriteBufferPool: &sync.Pool{},
+	// A socket authenticates with a token in its first frame, never with a cookie, so a page of
+	// another origin gains no authority by connecting.
+	CheckOrigin: func(*http.Request) bool { return true },
+}
+
+// FrameHandler processes the incoming frames of one socket, one at a time and in order.
+type FrameHandler func(socket *Socket, frame []byte)
+
+// Accept upgrades the request and reads its frames in a new goroutine, so that the HTTP handler
+// returns and releases its stack and buffers. On an error, the response is already written.
+func (h *Hub) Accept(writer http.ResponseWriter, request *http.Request, handleFrame FrameHandler) error {
+	connection, err := upgrader.Upgrade(writer, request, nil)
+	if err != nil {
+		return fmt.Errorf("upgrade to WebSocket: %w", err)
+	}
+	socket := &Socket{connection: connection}
+
+	h.mutex.Lock()
+	defer h.mutex.Unlock()
+	if h.isClosed {
+		socket.Close(websocket.CloseGoingAway, "server is shutting down")
+		return nil
+	}
+	h.identities[socket] = Identity{}
+	h.readers.Go(func() {
+		err := h.readFrames(socket, handleFrame)
+		h.logger.Debug("socket closed", "reason", err)
+		h.removeSocket(socket)
+		socket.Close(websocket.CloseGoingAway, "read failed or timed out")
+	})
+	return nil
+}
+
+// readFrames returns the error that ended the connection.
+func (h *Hub) readFrames(socket *Socket, handleFrame FrameHandler) error {
+	connection := socket.connection
+	extendDeadline := func() error {
+		if !h.isSubscribed(socket) {
+			return nil
+		}
+		return connection.SetReadDeadline(time.Now().Add(idleTimeout))
+	}
+	connection.SetReadLimit(MaxFrameBytes)
+	connection.SetPongHandler(func(string) error { return extendDeadline() })
+	if err := connection.SetReadDeadline(time.Now().Add(authenticationTimeout)); err != nil {
+		return err
+	}
+	for {
+		_, frame, err := connection.ReadMessage()
+		if err != nil {
+			return err
+		}
+		if socket.isOpen() {
+			h.dispatchFrame(socket, frame, handleFrame)
+		}
+		if err := extendDeadline(); err != nil {
+			return err
+		}
+	}
+}
+
+// dispatchFrame runs handleFrame on a temporary goroutine and waits for it. Database calls need a
+// deep stack, which the long-lived reader goroutine would otherwise keep while the socket is idle.
+func (h *Hub) dispatchFrame(socket *Socket, frame []byte, handleFrame FrameHandler) {
+	var handler sync.WaitGroup
+	handler.Go(func() {
+		defer func() {
+			if panicValue := recover(); panicValue != nil {
+				h.logger.Error("panic in socket frame handler", "panic", panicValue, "stack", string(debug.Stack()))
+				socket.Close(websocket.CloseInternalServerErr, "internal error")
+			}
+		}()
+		handleFrame(socket, frame)
+	})
+	handler.Wait()
+}
