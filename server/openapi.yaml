@@ -259,8 +259,474 @@ paths:
         default: { $ref: '#/components/responses/Problem' }
 
   # --- Paths: people ---
+  /users:
+    get:
+      operationId: searchMembers
+      tags: [people]
+      summary: Search members by name, handle, About Me and interests
+      parameters:
+        - $ref: '#/components/parameters/Query'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: Up to 200 matches, best first. A blank query finds nothing.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/MemberPage' }
+        default: { $ref: '#/components/responses/Problem' }
+  /users/suggestions:
+    get:
+      operationId: listSuggestedMembers
+      tags: [people]
+      summary: Suggest members by mutual connections and shared interests
+      responses:
+        '200':
+          description: One page of suggestions, best first.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/MemberPage' }
+        default: { $ref: '#/components/responses/Problem' }
+  /users/{id}:
+    get:
+      operationId: getMemberProfile
+      tags: [people]
+      summary: Read a member's profile
+      parameters:
+        - $ref: '#/components/parameters/PathId'
+      responses:
+        '200':
+          description: The profile as the caller sees it.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/MemberProfile' }
+        default: { $ref: '#/components/responses/Problem' }
+  /connections:
+    get:
+      operationId: listConnections
+      tags: [people]
+      summary: List the caller's connections by name
+      parameters:
+        - $ref: '#/components/parameters/Query'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: Accepted connections.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ConnectionPage' }
+        default: { $ref: '#/components/responses/Problem' }
+    post:
+      operationId: requestConnection
+      tags: [people]
+      summary: Ask a member to connect
+      description: |
+        A repeated request changes nothing. A pending request in the other direction is accepted.
+        Errors: `member_unavailable` (403), `member_blocked` (409), `request_declined_recently` (409).
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/RequestConnectionRequest' }
+      responses:
+        '200':
+          description: The connection that already existed.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Connection' }
+        '201':
+          description: The new request.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Connection' }
+        default: { $ref: '#/components/responses/Problem' }
+  /connections/requests:
+    get:
+      operationId: listConnectionRequests
+      tags: [people]
+      summary: List the caller's pending requests, newest first
+      parameters:
+        - name: direction
+          in: query
+          required: true
+          schema: { $ref: '#/components/schemas/RequestDirection' }
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: Pending connections.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ConnectionPage' }
+        default: { $ref: '#/components/responses/Problem' }
+  /connections/{id}:
+    delete:
+      operationId: removeConnection
+      tags: [people]
+      summary: End a connection, or withdraw the caller's request
+      parameters:
+        - $ref: '#/components/parameters/PathId'
+      responses:
+        '204':
+          description: The members are not connected.
+        default: { $ref: '#/components/responses/Problem' }
+  /connections/{id}/accept:
+    post:
+      operationId: acceptConnection
+      tags: [people]
+      summary: Accept a request sent to the caller
+      description: |
+        Errors: `request_not_pending` (409).
+      parameters:
+        - $ref: '#/components/parameters/PathId'
+      responses:
+        '200':
+          description: The accepted connection.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Connection' }
+        default: { $ref: '#/components/responses/Problem' }
+  /connections/{id}/decline:
+    post:
+      operationId: declineConnection
+      tags: [people]
+      summary: Decline a request sent to the caller
+      description: |
+        Its sender may ask again after 7 days. Errors: `request_not_pending` (409).
+      parameters:
+        - $ref: '#/components/parameters/PathId'
+      responses:
+        '200':
+          description: The declined connection.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Connection' }
+        default: { $ref: '#/components/responses/Problem' }
+  /blocks:
+    get:
+      operationId: listBlocks
+      tags: [people]
+      summary: List the members whom the caller blocked, newest first
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: The blocks.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/BlockPage' }
+        default: { $ref: '#/components/responses/Problem' }
+  /blocks/{id}:
+    put:
+      operationId: blockMember
+      tags: [people]
+      summary: Block the member with this id
+      description: |
+        Ends the connection, and withdraws requests and group invites between the two.
+      parameters:
+        - $ref: '#/components/parameters/PathId'
+      responses:
+        '204':
+          description: The member is blocked.
+        default: { $ref: '#/components/responses/Problem' }
+    delete:
+      operationId: unblockMember
+      tags: [people]
+      summary: Unblock the member with this id
+      parameters:
+        - $ref: '#/components/parameters/PathId'
+      responses:
+        '204':
+          description: The caller's block is lifted.
+        default: { $ref: '#/components/responses/Problem' }
+  /invitations/counts:
+    get:
+      operationId: getInvitationCounts
+      tags: [people]
+      summary: Count the requests and group invites that await the caller's answer
+      responses:
+        '200':
+          description: The counts.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/InvitationCounts' }
+        default: { $ref: '#/components/responses/Problem' }
 
   # --- Paths: groups ---
+  /groups:
+    get:
+      operationId: listGroups
+      tags: [groups]
+      summary: List the caller's groups, most recently joined first
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: The groups.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/GroupPage' }
+        default: { $ref: '#/components/responses/Problem' }
+    post:
+      operationId: createGroup
+      tags: [groups]
+      summary: Create a group and its conversation
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/CreateGroupRequest' }
+      responses:
+        '201':
+          description: The group.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Group' }
+        default: { $ref: '#/components/responses/Problem' }
+  /groups/public:
+    get:
+      operationId: searchPublicGroups
+      tags: [groups]
+      summary: Search public groups by name and description
+      description: |
+        A blank query lists the largest public groups that the caller can join.
+      parameters:
+        - $ref: '#/components/parameters/Query'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: Up to 200 matches, best first.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/GroupPage' }
+        default: { $ref: '#/components/responses/Problem' }
+  /groups/{id}:
+    get:
+      operationId: getGroup
+      tags: [groups]
+      summary: Read a group
+      description: |
+        To anyone but its members and invitees, a private group is `not_found` in every operation.
+      parameters:
+        - $ref: '#/components/parameters/PathId'
+      responses:
+        '200':
+          description: The group.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Group' }
+        default: { $ref: '#/components/responses/Problem' }
+    patch:
+      operationId: updateGroup
+      tags: [groups]
+      summary: Edit a group (owner only)
+      description: |
+        Errors: `group_history_private` (409) when a private group in which others posted would
+        become public.
+      parameters:
+        - $ref: '#/components/parameters/PathId'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/UpdateGroupRequest' }
+      responses:
+        '200':
+          description: The edited group.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Group' }
+        default: { $ref: '#/components/responses/Problem' }
+    delete:
+      operationId: deleteGroup
+      tags: [groups]
+      summary: Delete a group and its conversation (owner only)
+      parameters:
+        - $ref: '#/components/parameters/PathId'
+      responses:
+        '204':
+          description: The group is deleted.
+        default: { $ref: '#/components/responses/Problem' }
+  /groups/{id}/join:
+    post:
+      operationId: joinGroup
+      tags: [groups]
+      summary: Join a public group
+      description: |
+        Errors: `group_full` (409), `group_invite_required` (403) for a removed member.
+      parameters:
+        - $ref: '#/components/parameters/PathId'
+      responses:
+        '200':
+          description: The joined group.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Group' }
+        default: { $ref: '#/components/responses/Problem' }
+  /groups/{id}/leave:
+    post:
+      operationId: leaveGroup
+      tags: [groups]
+      summary: Leave a group
+      description: |
+        An owner who is the only member deletes the group by leaving.
+        Errors: `owner_cannot_leave` (409).
+      parameters:
+        - $ref: '#/components/parameters/PathId'
+      responses:
+        '204':
+          description: The caller is not a member.
+        default: { $ref: '#/components/responses/Problem' }
+  /groups/{id}/members:
+    get:
+      operationId: listGroupMembers
+      tags: [groups]
+      summary: List a group's members, the owner first (members only)
+      parameters:
+        - $ref: '#/components/parameters/PathId'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: The members.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/GroupMemberPage' }
+        default: { $ref: '#/components/responses/Problem' }
+  /groups/{id}/members/{userId}:
+    delete:
+      operationId: removeGroupMember
+      tags: [groups]
+      summary: Remove a member, who can then return only by invite (owner only)
+      description: |
+        Errors: `owner_cannot_leave` (409).
+      parameters:
+        - $ref: '#/components/parameters/PathId'
+        - name: userId
+          in: path
+          required: true
+          schema: { $ref: '#/components/schemas/Id' }
+      responses:
+        '204':
+          description: The member is removed.
+        default: { $ref: '#/components/responses/Problem' }
+  /groups/{id}/invite-candidates:
+    get:
+      operationId: listInviteCandidates
+      tags: [groups]
+      summary: Find members to invite (owner only)
+      description: |
+        A blank query lists the caller's connections; any other searches all members.
+      parameters:
+        - $ref: '#/components/parameters/PathId'
+        - $ref: '#/components/parameters/Query'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: Each member with their relation to the group.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/InviteCandidatePage' }
+        default: { $ref: '#/components/responses/Problem' }
+  /groups/{id}/invites:
+    get:
+      operationId: listSentGroupInvites
+      tags: [groups]
+      summary: List a group's pending invites, newest first (owner only)
+      parameters:
+        - $ref: '#/components/parameters/PathId'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: The invites.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/GroupInvitePage' }
+        default: { $ref: '#/components/responses/Problem' }
+    post:
+      operationId: createGroupInvite
+      tags: [groups]
+      summary: Invite a member (owner only)
+      description: |
+        Repeating an invite returns the pending one. Errors: `member_unavailable` (403),
+        `member_blocked` (409), `already_group_member` (409), `group_full` (409).
+      parameters:
+        - $ref: '#/components/parameters/PathId'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/CreateGroupInviteRequest' }
+      responses:
+        '201':
+          description: The pending invite.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/GroupInvite' }
+        default: { $ref: '#/components/responses/Problem' }
+  /group-invites:
+    get:
+      operationId: listReceivedGroupInvites
+      tags: [groups]
+      summary: List the caller's pending invites, newest first
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: The invites.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/GroupInvitePage' }
+        default: { $ref: '#/components/responses/Problem' }
+  /group-invites/{id}:
+    delete:
+      operationId: revokeGroupInvite
+      tags: [groups]
+      summary: Revoke an invite (owner only)
+      description: |
+        Errors: `invite_not_pending` (409).
+      parameters:
+        - $ref: '#/components/parameters/PathId'
+      responses:
+        '204':
+          description: The invite is revoked.
+        default: { $ref: '#/components/responses/Problem' }
+  /group-invites/{id}/accept:
+    post:
+      operationId: acceptGroupInvite
+      tags: [groups]
+      summary: Accept an invite sent to the caller
+      description: |
+        Errors: `invite_not_pending` (409), `group_full` (409).
+      parameters:
+        - $ref: '#/components/parameters/PathId'
+      responses:
+        '200':
+          description: The joined group.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Group' }
+        default: { $ref: '#/components/responses/Problem' }
+  /group-invites/{id}/decline:
+    post:
+      operationId: declineGroupInvite
+      tags: [groups]
+      summary: Decline an invite sent to the caller
+      description: |
+        Errors: `invite_not_pending` (409).
+      parameters:
+        - $ref: '#/components/parameters/PathId'
+      responses:
+        '204':
+          description: The invite is declined.
+        default: { $ref: '#/components/responses/Problem' }
 
   # --- Paths: chat ---
   /conversations:
@@ -1197,8 +1663,234 @@ components:
         expiresAt: { type: string, format: date-time }
 
     # --- Schemas: people ---
+    ConnectionState:
+      type: string
+      description: |
+        A member's relation to the caller. `outgoing`, `declined` and `blocked` describe the
+        caller's own request or block. A block against the caller reads as `none`.
+      enum: [none, self, outgoing, incoming, connected, declined, blocked]
+    Member:
+      type: object
+      description: Another member as the caller sees them.
+      required: [user, interests, connectionState, mutualConnectionCount]
+      properties:
+        user: { $ref: '#/components/schemas/UserSummary' }
+        interests:
+          type: array
+          items: { type: string }
+        connectionState: { $ref: '#/components/schemas/ConnectionState' }
+        connectionId: { $ref: '#/components/schemas/Id' }
+        mutualConnectionCount:
+          type: integer
+          description: Lists report 0 for members who are already connected to the caller.
+    MemberPage:
+      type: object
+      required: [items]
+      properties:
+        items:
+          type: array
+          items: { $ref: '#/components/schemas/Member' }
+        nextCursor: { type: string }
+    MemberProfile:
+      type: object
+      required: [member, aboutMe, mutualConnections, createdAt]
+      properties:
+        member: { $ref: '#/components/schemas/Member' }
+        aboutMe: { type: string }
+        mutualConnections:
+          type: array
+          description: Up to 5 of the mutual connections.
+          items: { $ref: '#/components/schemas/UserSummary' }
+        requestAllowedAt:
+          type: string
+          format: date-time
+          description: In the state `declined`, the time from which the caller may ask again.
+        createdAt: { type: string, format: date-time }
+    RequestDirection:
+      type: string
+      enum: [incoming, outgoing]
+    ConnectionStatus:
+      type: string
+      enum: [pending, accepted, declined]
+    Connection:
+      type: object
+      required: [id, requesterId, addresseeId, status, peer, createdAt, updatedAt]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        requesterId: { $ref: '#/components/schemas/Id' }
+        addresseeId: { $ref: '#/components/schemas/Id' }
+        status: { $ref: '#/components/schemas/ConnectionStatus' }
+        peer: { $ref: '#/components/schemas/Member' }
+        createdAt: { type: string, format: date-time }
+        updatedAt: { type: string, format: date-time }
+    ConnectionPage:
+      type: object
+      required: [items]
+      properties:
+        items:
+          type: array
+          items: { $ref: '#/components/schemas/Connection' }
+        nextCursor: { type: string }
+    RequestConnectionRequest:
+      type: object
+      required: [addresseeId]
+      properties:
+        addresseeId: { $ref: '#/components/schemas/Id' }
+    Block:
+      type: object
+      required: [user, createdAt]
+      properties:
+        user: { $ref: '#/components/schemas/UserSummary' }
+        createdAt: { type: string, format: date-time }
+    BlockPage:
+      type: object
+      required: [items]
+      properties:
+        items:
+          type: array
+          items: { $ref: '#/components/schemas/Block' }
+        nextCursor: { type: string }
+    InvitationCounts:
+      type: object
+      required: [connectionRequestCount, groupInviteCount]
+      properties:
+        connectionRequestCount: { type: integer }
+        groupInviteCount: { type: integer }
 
     # --- Schemas: groups ---
+    GroupName:
+      type: string
+      minLength: 3
+      maxLength: 60
+    GroupDescription:
+      type: string
+      maxLength: 500
+    GroupVisibility:
+      type: string
+      enum: [public, private]
+    GroupMembership:
+      type: string
+      description: A member's relation to a group. A `removed` member returns only by invite.
+      enum: [none, invited, removed, member, owner]
+    Group:
+      type: object
+      description: |
+        `membership` is the caller's. `conversationId` is present for members, and `inviteId`
+        while the caller has a pending invite.
+      required:
+        - id
+        - name
+        - description
+        - visibility
+        - ownerId
+        - memberCount
+        - maxMemberCount
+        - membership
+        - createdAt
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        name: { type: string }
+        description: { type: string }
+        visibility: { $ref: '#/components/schemas/GroupVisibility' }
+        ownerId: { $ref: '#/components/schemas/Id' }
+        photo: { $ref: '#/components/schemas/SignedImage' }
+        memberCount: { type: integer }
+        maxMemberCount: { type: integer }
+        membership: { $ref: '#/components/schemas/GroupMembership' }
+        conversationId: { $ref: '#/components/schemas/Id' }
+        inviteId: { $ref: '#/components/schemas/Id' }
+        createdAt: { type: string, format: date-time }
+    GroupPage:
+      type: object
+      required: [items]
+      properties:
+        items:
+          type: array
+          items: { $ref: '#/components/schemas/Group' }
+        nextCursor: { type: string }
+    CreateGroupRequest:
+      type: object
+      required: [name, visibility]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        name: { $ref: '#/components/schemas/GroupName' }
+        description: { $ref: '#/components/schemas/GroupDescription' }
+        visibility: { $ref: '#/components/schemas/GroupVisibility' }
+        photoKey:
+          type: string
+          description: The key of the caller's `group_photo` upload.
+          minLength: 1
+          maxLength: 64
+    UpdateGroupRequest:
+      type: object
+      properties:
+        name: { $ref: '#/components/schemas/GroupName' }
+        description: { $ref: '#/components/schemas/GroupDescription' }
+        visibility: { $ref: '#/components/schemas/GroupVisibility' }
+        photoKey:
+          type: string
+          description: The key of the caller's `group_photo` upload; null removes the photo.
+          nullable: true
+          minLength: 1
+          maxLength: 64
+    GroupRole:
+      type: string
+      enum: [owner, member]
+    GroupMember:
+      type: object
+      required: [user, role, joinedAt]
+      properties:
+        user: { $ref: '#/components/schemas/UserSummary' }
+        role: { $ref: '#/components/schemas/GroupRole' }
+        joinedAt: { type: string, format: date-time }
+    GroupMemberPage:
+      type: object
+      required: [items]
+      properties:
+        items:
+          type: array
+          items: { $ref: '#/components/schemas/GroupMember' }
+        nextCursor: { type: string }
+    InviteCandidate:
+      type: object
+      required: [user, membership]
+      properties:
+        user: { $ref: '#/components/schemas/UserSummary' }
+        membership: { $ref: '#/components/schemas/GroupMembership' }
+    InviteCandidatePage:
+      type: object
+      required: [items]
+      properties:
+        items:
+          type: array
+          items: { $ref: '#/components/schemas/InviteCandidate' }
+        nextCursor: { type: string }
+    GroupInviteStatus:
+      type: string
+      enum: [pending, accepted, declined, revoked]
+    GroupInvite:
+      type: object
+      required: [id, group, inviter, invitee, status, createdAt]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        group: { $ref: '#/components/schemas/Group' }
+        inviter: { $ref: '#/components/schemas/UserSummary' }
+        invitee: { $ref: '#/components/schemas/UserSummary' }
+        status: { $ref: '#/components/schemas/GroupInviteStatus' }
+        createdAt: { type: string, format: date-time }
+    GroupInvitePage:
+      type: object
+      required: [items]
+      properties:
+        items:
+          type: array
+          items: { $ref: '#/components/schemas/GroupInvite' }
+        nextCursor: { type: string }
+    CreateGroupInviteRequest:
+      type: object
+      required: [inviteeId]
+      properties:
+        inviteeId: { $ref: '#/components/schemas/Id' }
 
     # --- Schemas: chat ---
     ConversationKind:
