@@ -1,0 +1,61 @@
+import { Image } from 'expo-image';
+import { StyleSheet, View } from 'react-native';
+
+import { radii } from '../../constants/tokens';
+import { usePalette } from '../../contexts/PaletteContext';
+import { getInitials, getToneForName } from '../../utils/avatars';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+
+interface AvatarProps {
+  name: string;
+  /** A `SignedImage`, or a local file with its URI in both fields. */
+  photo?: { key: string; thumbnailUrl: string } | null;
+  /** Replaces the initials, as for a group. */
+  icon?: IconName;
+  size?: number;
+}
+
+/** A decorative picture. The initials lie under the photo, so they show until it has loaded. */
+export function Avatar({ name, photo, icon, size = 48 }: AvatarProps) {
+  const palette = usePalette();
+  const tone = getToneForName(name);
+
+  return (
+    <View
+      aria-hidden
+      style={[styles.circle, { width: size, height: size, backgroundColor: palette.tints[tone] }]}
+    >
+      {icon ? (
+        <Icon name={icon} size={Math.round(size * 0.48)} color={tone} />
+      ) : (
+        <AppText
+          weight="semibold"
+          color={tone}
+          allowFontScaling={false}
+          style={{ fontSize: Math.round(size * 0.36), lineHeight: Math.round(size * 0.5) }}
+        >
+          {getInitials(name)}
+        </AppText>
+      )}
+      {photo && (
+        <Image
+          // A signed URL changes with each fetch, and the file key does not.
+          source={{ uri: photo.thumbnailUrl, cacheKey: `${photo.key}:thumbnail` }}
+          recyclingKey={photo.key}
+          alt=""
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  circle: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: radii.full,
+  },
+});

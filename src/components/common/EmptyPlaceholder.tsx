@@ -1,0 +1,71 @@
+import type { PropsWithChildren } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Tone } from '../../constants/palettes';
+import { radii, spacing } from '../../constants/tokens';
+import { usePalette } from '../../contexts/PaletteContext';
+import { AppText } from './AppText';
+import { Button, type ButtonProps } from './Button';
+import type { IconName } from './Icon';
+import { IconCircle } from './IconCircle';
+
+interface EmptyPlaceholderProps extends PropsWithChildren {
+  icon: IconName;
+  tone?: Tone;
+  /** A second, smaller icon at the picture's lower right. */
+  badge?: { icon: IconName; tone: Tone };
+  title: string;
+  message: string;
+  action?: ButtonProps;
+  secondaryAction?: ButtonProps;
+}
+
+/** A picture, an explanation and the next action, centred in the available space. */
+export function EmptyPlaceholder({
+  icon,
+  tone = 'accent',
+  badge,
+  title,
+  message,
+  action,
+  secondaryAction,
+  children,
+}: EmptyPlaceholderProps) {
+  const palette = usePalette();
+
+  return (
+    <View style={styles.container}>
+      <View style={styles.picture}>
+        <IconCircle icon={icon} tone={tone} size={128} />
+        {badge && (
+          <View style={[styles.badge, { backgroundColor: palette.background }]}>
+            <IconCircle icon={badge.icon} tone={badge.tone} />
+          </View>
+        )}
+      </View>
+      <AppText role="heading" variant="subtitle" align="center">
+        {title}
+      </AppText>
+      <AppText color="secondaryText" align="center" style={styles.message}>
+        {message}
+      </AppText>
+      {action && <Button {...action} style={styles.action} />}
+      {secondaryAction && <Button variant="plain" {...secondaryAction} />}
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingVertical: spacing.xl,
+  },
+  picture: { marginBottom: spacing.md },
+  badge: { position: 'absolute', right: -10, bottom: -4, padding: 3, borderRadius: radii.full },
+  message: { maxWidth: 310 },
+  action: { minWidth: 160, marginTop: spacing.lg, paddingHorizontal: 20 },
+});

@@ -1,0 +1,71 @@
+import { StyleSheet, View } from 'react-native';
+
+import { elevations, radii, sizes, spacing } from '../../constants/tokens';
+import { usePalette } from '../../contexts/PaletteContext';
+import { playHaptic } from '../../utils/haptics';
+import { AppText } from './AppText';
+import { Touchable } from './Touchable';
+
+interface SegmentedControlProps<Value> {
+  /** The name of the group, for screen readers. */
+  label: string;
+  options: readonly { value: Value; label: string }[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+export function SegmentedControl<Value extends string>({
+  label,
+  options,
+  value,
+  onChange,
+}: SegmentedControlProps<Value>) {
+  const palette = usePalette();
+  const selectedStyle = {
+    backgroundColor: palette.isDark ? palette.background : palette.surface,
+    boxShadow: elevations.raised,
+  };
+
+  function handlePress(nextValue: Value) {
+    playHaptic('selection');
+    onChange(nextValue);
+  }
+
+  return (
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.track, { backgroundColor: palette.muted }]}
+    >
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            role="radio"
+            aria-checked={isSelected}
+            onPress={() => handlePress(option.value)}
+            style={styles.target}
+          >
+            <View style={[styles.segment, isSelected && selectedStyle]}>
+              <AppText
+                variant="small"
+                weight="semibold"
+                color={isSelected ? 'text' : 'secondaryText'}
+                align="center"
+              >
+                {option.label}
+              </AppText>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { flexDirection: 'row', paddingHorizontal: spacing.xs, borderRadius: radii.control },
+  target: { flex: 1, minHeight: sizes.touchTarget, paddingVertical: spacing.xs },
+  segment: { flexGrow: 1, justifyContent: 'center', borderRadius: radii.control - 3 },
+});

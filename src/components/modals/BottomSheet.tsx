@@ -1,0 +1,87 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Animated, { FadeInDown, FadeOutDown } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { radii, spacing, TRANSITION_DURATION_MS } from '../../constants/tokens';
+import { usePalette } from '../../contexts/PaletteContext';
+import { AppText } from '../common/AppText';
+import { IconButton } from '../common/IconButton';
+import { Overlay } from './Overlay';
+
+interface BottomSheetProps extends PropsWithChildren {
+  title: string;
+  onClose: () => void;
+  /** Pinned under the content and above the keyboard. */
+  footer?: ReactNode;
+  /** Takes the full height and does not scroll, for content that has its own list. */
+  isFullHeight?: boolean;
+}
+
+/** A sheet that is open for as long as it is mounted. */
+export function BottomSheet({
+  title,
+  onClose,
+  footer,
+  isFullHeight = false,
+  children,
+}: BottomSheetProps) {
+  const palette = usePalette();
+  const insets = useSafeAreaInsets();
+
+  return (
+    <Overlay label={title} onClose={onClose}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        style={[styles.container, { paddingTop: insets.top + spacing.xl }]}
+      >
+        <Animated.View
+          entering={FadeInDown.duration(TRANSITION_DURATION_MS)}
+          exiting={FadeOutDown.duration(TRANSITION_DURATION_MS)}
+          style={[
+            styles.sheet,
+            isFullHeight && styles.fill,
+            { backgroundColor: palette.surface, paddingBottom: insets.bottom + spacing.lg },
+          ]}
+        >
+          <View style={styles.header}>
+            <AppText role="heading" variant="heading" numberOfLines={2} style={styles.fill}>
+              {title}
+            </AppText>
+            <IconButton icon="close" label="Close" onPress={onClose} />
+          </View>
+          {isFullHeight ? (
+            <View style={[styles.content, styles.fill]}>{children}</View>
+          ) : (
+            <ScrollView
+              alwaysBounceVertical={false}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.content}
+            >
+              {children}
+            </ScrollView>
+          )}
+          {footer && <View style={styles.footer}>{footer}</View>}
+        </Animated.View>
+      </KeyboardAvoidingView>
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  sheet: { flexShrink: 1, borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet },
+  fill: { flex: 1 },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingTop: spacing.md,
+    paddingBottom: spacing.xs,
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.xs,
+  },
+  content: { gap: spacing.md, paddingHorizontal: spacing.lg },
+  footer: { gap: spacing.sm, paddingTop: spacing.lg, paddingHorizontal: spacing.lg },
+});

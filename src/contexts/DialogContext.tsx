@@ -1,0 +1,66 @@
+import { createContext, useMemo, useState, type PropsWithChildren } from 'react';
+
+import { ActionSheet, type ActionSheetOptions } from '../components/modals/ActionSheet';
+import {
+  ConfirmationDialog,
+  type ConfirmationOptions,
+} from '../components/modals/ConfirmationDialog';
+import { useRequiredContext } from '../hooks/useRequiredContext';
+import { OverlayProvider } from './OverlayContext';
+
+interface Dialogs {
+  requestConfirmation: (options: ConfirmationOptions) => Promise<boolean>;
+  showActionSheet: (options: ActionSheetOptions) => void;
+}
+
+interface PendingConfirmation {
+  options: ConfirmationOptions;
+  resolve: (isConfirmed: boolean) => void;
+}
+
+const DialogContext = createContext<Dialogs | null>(null);
+
+/** Hosts the app's one confirmation dialog and one action sheet, and every screen's sheets. */
+export function DialogProvider({ children }: PropsWithChildren) {
+  const [confirmation, setConfirmation] = useState<PendingConfirmation | null>(null);
+  const [actionSheet, setActionSheet] = useState<ActionSheetOptions | null>(null);
+
+  const dialogs = useMemo<Dialogs>(
+    () => ({
+      requestConfirmation: (options) =>
+        new Promise((resolve) =>
+          setConfirmation((replacedConfirmation) => {
+            replacedConfirmation?.resolve(false);
+            return { options, resolve };
+          }),
+        ),
+      showActionSheet: setActionSheet,
+    }),
+    [],
+  );
+
+  function handleResult(isConfirmed: boolean) {
+    confirmation?.resolve(isConfirmed);
+    setConfirmation(null);
+  }
+
+  return (
+    <DialogContext value={dialogs}>
+      <OverlayProvider>
+        {children}
+        {actionSheet && <ActionSheet {...actionSheet} onClose={() => setActionSheet(null)} />}
+        {confirmation && <ConfirmationDialog {...confirmation.options} onResult={handleResult} />}
+      </OverlayProvider>
+    </DialogContext>
+  );
+}
+
+/** Returns a function that opens a dialog and resolves to whether the member confirmed. */
+export function useConfirmation() {
+  return useRequiredContext(DialogContext, 'DialogProvider').requestConfirmation;
+}
+
+/** Returns a function that opens a sheet of actions. */
+export function useActionSheet() {
+  return useRequiredContext(DialogContext, 'DialogProvider').showActionSheet;
+}
