@@ -1,0 +1,73 @@
+// Package config reads the server's settings from environment variables.
+package config
+
+import (
+	"crypto/hmac"
+	"crypto/sha256"
+	"errors"
+	"fmt"
+
+	"github.com/caarlos0/env/v11"
+
+	"covestly/internal/ratelimit"
+)
+
+const (
+	minSecretKeyLength  = 32
+	minPasswordHashCost = 4
+	maxPasswordHashCost = 16
+)
+
+// Storage locates the server's data. Commands that only touch the data need no other setting.
+type Storage struct {
+	DataDirectory string `env:"DATA_DIRECTORY" envDefault:"data"`
+}
+
+// Config holds the settings that every entry point shares.
+type Config struct {
+	Storage
+	HTTPAddress string `env:"HTTP_ADDRESS" envDefault:":8080"`
+	RedisURL    string `env:"REDIS_URL,notEmpty"`
+	// SecretKey is the source of every signing key. Changing it ends all sessions.
+	SecretKey string `env:"SECRET_KEY,notEmpty"`
+	// TrustedProxies lists the addresses or CIDR ranges whose X-Forwarded-For header is believed.
+	TrustedProxies   []string   `env:"TRUSTED_PROXIES"`
+	PasswordHashCost int        `env:"PASSWORD_HASH_COST" envDefault:"12"`
+	RateLimits       RateLimits `envPrefix:"RATE_LIMIT_"`
+}
+
+// RateLimits holds each configurable limit, written as COUNT/PERIOD.
+type RateLimits struct {
+	// AuthPerAddress covers sign-up, sign-in and password reset. It fits a club on one network.
+	AuthPerAddress          ratelimit.Rule `env:"AUTH_PER_ADDRESS" envDefault:"600/10m"`
+	SignInPerAccount        ratelimit.Rule `env:"SIGN_IN_PER_ACCOUNT" envDefault:"20/10m"`
+	PasswordResetPerAccount ratelimit.Rule `env:"PASSWORD_RESET_PER_ACCOUNT" envDefault:"5/1h"`
+	RefreshPerSession       ratelimit.Rule `env:"REFRESH_PER_SESSION" envDefault:"30/1m"`
+	RequestsPerMember       ratelimit.Rule `env:"REQUESTS_PER_MEMBER" envDefault:"1200/1m"`
+}
+
+// Load parses environment into the settings struct T, and names every missing variable at once.
+func Load[T any](environment map[string]string) (T, error) {
+	return env.ParseAsWithOptions[T](env.Options{Environment: environment})
+}
+
+// Validate checks the ranges that parsing does not.
+func (c Config) Validate() error {
+	var errs []error
+	if len(c.SecretKey) < minSecretKeyLength {
+		errs = append(errs, fmt.Errorf("SECRET_KEY must have at least %d characters, got %d",
+			minSecretKeyLength, len(c.SecretKey)))
+	}
+	if c.PasswordHashCost < minPasswordHashCost || c.PasswordHashCost > maxPasswordHashCost {
+		errs = append(errs, fmt.Errorf("PASSWORD_HASH_COST must be between %d and %d, got %d",
+			minPasswordHashCost, maxPasswordHashCost, c.PasswordHashCost))
+	}
+	return errors.Join(errs...)
+}
+
+// DeriveKey returns a 32-byte key for purpose. Keys of different purposes are independent.
+func (c Config) DeriveKey(purpose string) []byte {
+	mac := hmac.New(sha256.New, []byte(c.SecretKey))
+	mac.Write([]byte(purpose))
+	return mac.Sum(nil)
+}

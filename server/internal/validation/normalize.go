@@ -1,0 +1,86 @@
+package validation
+
+import (
+	"fmt"
+	"slices"
+	"strconv"
+	"strings"
+
+	"github.com/getkin/kin-openapi/openapi3"
+
+	"covestly/internal/apperror"
+)
+
+// normalizer rewrites a decoded JSON value as its schema directs. It also enforces x-maxBytes, which
+// the schema validator does not know.
+type normalizer struct {
+	fieldErrors []apperror.FieldError
+}
+
+func (n *normalizer) normalizeValue(schema *openapi3.Schema, value any, path []string) any {
+	switch typedValue := value.(type) {
+	case string:
+		return n.normalizeString(schema, typedValue, path)
+	case []any:
+		n.normalizeArray(schema, typedValue, path)
+	case map[string]any:
+		n.normalizeObject(schema, typedValue, path)
+	}
+	return value
+}
+
+func (n *normalizer) normalizeArray(schema *openapi3.Schema, items []any, path []string) {
+	for _, part := range listParts(schema) {
+		if part.Items == nil {
+			continue
+		}
+		for index, item := range items {
+			items[index] = n.normalizeValue(part.Items.Value, item, append(path, strconv.Itoa(index)))
+		}
+	}
+}
+
+// normalizeObject drops undeclared properties. encoding/json matches names without regard to case,
+// so an undeclared "DISPLAYNAME" would otherwise reach a handler unvalidated.
+func (n *normalizer) normalizeObject(schema *openapi3.Schema, object map[string]any, path []string) {
+	parts := listParts(schema)
+	for name, value := range object {
+		index := slices.IndexFunc(parts, func(part *openapi3.Schema) bool { return part.Properties[name] != nil })
+		if index < 0 {
+			delete(object, name)
+			continue
+		}
+		object[name] = n.normalizeValue(parts[index].Properties[name].Value, value, append(path, name))
+	}
+}
+
+func (n *normalizer) normalizeString(schema *openapi3.Schema, text string, path []string) string {
+	parts := listParts(schema)
+	if !slices.ContainsFunc(parts, func(part *openapi3.Schema) bool { return part.Format == "password" }) {
+		text = NormalizeText(text)
+	}
+	for _, part := range parts {
+		switch part.Extensions["x-normalize"] {
+		case "line":
+			text = NormalizeLine(text)
+		case "lowercase":
+			text = strings.ToLower(text)
+		case "handle":
+			text = strings.ToLower(strings.TrimPrefix(text, "@"))
+		}
+		if maxBytes, ok := part.Extensions["x-maxBytes"].(float64); ok && len(text) > int(maxBytes) {
+			reason := fmt.Sprintf("maximum size is %d bytes, got %d", int(maxBytes), len(text))
+			n.fieldErrors = append(n.fieldErrors, newFieldError(path, apperror.FieldTooLong, reason))
+		}
+	}
+	return text
+}
+
+// listParts returns schema and, recursively, the schemas of its allOf.
+func listParts(schema *openapi3.Schema) []*openapi3.Schema {
+	parts := []*openapi3.Schema{schema}
+	for _, base := range schema.AllOf {
+		parts = append(parts, listParts(base.Value)...)
+	}
+	return parts
+}
