@@ -1,0 +1,14 @@
+import type { Biometrics } from './biometrics';
+import type { CrashReporter } from './crashReporter';
+import type { SecretStorage } from './secretStorage';
+import type { CreateUploadPart } from './uploadPart';
+
+/** Everything that the entry point hands to the app, because it differs outside a phone. */
+export interface Adapters {
+  /** The server's address, without a trailing slash. */
+  apiUrl: string;
+  biometrics: Biometrics;
+  crashReporter: CrashReporter;
+  createUploadPart: CreateUploadPart;
+  secretStorage: SecretStorage;
+}

@@ -1,0 +1,60 @@
+import type { FieldError } from './generated/schema';
+
+/** A failed request. It is a plain object because RTK Query keeps it in the store. */
+export interface ApiError {
+  /**
+   * The server's problem code, or one of the client's own: `timeout`, `unreachable`, `canceled`
+   * and `unexpected_response`.
+   */
+  code: string;
+  /** The HTTP status, or 0 when there was no response. */
+  status: number;
+  fieldErrors?: FieldError[];
+  retryAt?: string;
+  /** The server's technical explanation. Members never see it. */
+  detail?: string;
+}
+
+export type ApiResult<Data> = { data: Data; error?: never } | { data?: never; error: ApiError };
+
+/** A feature's wording for its own error codes. */
+export type ErrorMessages = Partial<Record<string, string | ((error: ApiError) => string)>>;
+
+export const CANCELED_ERROR: ApiError = { code: 'canceled', status: 0 };
+
+const FALLBACK_MESSAGE = 'Something went wrong. Please try again.';
+
+function getDailyLimitMessage({ retryAt }: ApiError): string {
+  if (!retryAt) return 'Daily limit reached. Try again tomorrow.';
+  const retryDate = new Date(retryAt);
+  const day = retryDate.toDateString() === new Date().toDateString() ? 'today' : 'tomorrow';
+  const time = retryDate.toLocaleTimeString(undefined, { hour: 'numeric', minute: '2-digit' });
+  return `Daily limit reached. You can try again ${day} at ${time}.`;
+}
+
+const COMMON_MESSAGES: ErrorMessages = {
+  account_suspended: 'This account is suspended.',
+  daily_limit_reached: getDailyLimitMessage,
+  forbidden: 'This action is not allowed.',
+  not_found: 'This is no longer available.',
+  rate_limited: 'Too many attempts. Wait a moment, then try again.',
+  timeout: 'The server is taking too long to answer. Please try again.',
+  unavailable: 'Covestly is unavailable right now. Please try again shortly.',
+  unreachable: 'We can’t reach Covestly. Check your connection and try again.',
+  validation_failed: 'Some of what you entered wasn’t accepted. Check it and try again.',
+};
+
+export function isApiError(error: unknown): error is ApiError {
+  return typeof error === 'object' && error !== null && 'code' in error && 'status' in error;
+}
+
+export function hasErrorCode(error: unknown, ...codes: string[]): boolean {
+  return isApiError(error) && codes.includes(error.code);
+}
+
+/** Returns the member-facing wording of any error. `featureMessages` take precedence. */
+export function getErrorMessage(error: unknown, featureMessages: ErrorMessages = {}): string {
+  if (!isApiError(error)) return FALLBACK_MESSAGE;
+  const message = featureMessages[error.code] ?? COMMON_MESSAGES[error.code] ?? FALLBACK_MESSAGE;
+  return typeof message === 'function' ? message(error) : message;
+}

@@ -1,0 +1,56 @@
+import type { LocalFile } from '../platform/uploadPart';
+import type { ErrorMessages } from './apiError';
+import type { FilePurpose, UploadedFile } from './generated/schema';
+import { createRequestThunk } from './thunkServices';
+
+/** An upload may take any time, but fails once it makes no progress for this long. */
+const STALL_TIMEOUT_MS = 30_000;
+
+export const UPLOAD_ERROR_MESSAGES: ErrorMessages = {
+  file_too_large: 'File exceeds 25 MB.',
+  file_unavailable: 'The upload has expired. Please choose the file again.',
+  image_too_large: 'This image has too many pixels. Choose a smaller one.',
+  storage_quota_exceeded: 'Your storage is full. Delete some documents to make room.',
+  unsupported_file_type: 'This type of file isn’t supported.',
+};
+
+interface UploadRequest {
+  file: LocalFile;
+  purpose: FilePurpose;
+  /** Receives a fraction from 0 to 1. */
+  onProgress?: (progress: number) => void;
+}
+
+/** Uploads a local file. The dispatched promise has `abort()` and `unwrap()`. */
+export const uploadFile = createRequestThunk<UploadedFile, UploadRequest>(
+  'files/uploadFile',
+  async ({ file, purpose, onProgress }, { extra, rejectWithValue, signal }) => {
+    const controller = new AbortController();
+    const abortRequest = () => controller.abort();
+    signal.addEventListener('abort', abortRequest);
+
+    const data = new FormData();
+    data.append('file', await extra.adapters.createUploadPart(file));
+
+    let stallTimer = setTimeout(abortRequest, STALL_TIMEOUT_MS);
+    const result = await extra.apiClient.send<UploadedFile>({
+      url: '/files',
+      method: 'POST',
+      params: { purpose },
+      data,
+      headers: { 'Content-Type': 'multipart/form-data' },
+      signal: controller.signal,
+      timeout: 0,
+      onUploadProgress: ({ progress = 0 }) => {
+        clearTimeout(stallTimer);
+        stallTimer = setTimeout(abortRequest, STALL_TIMEOUT_MS);
+        onProgress?.(Math.min(progress, 1));
+      },
+    });
+    clearTimeout(stallTimer);
+
+    if (!result.error) return result.data;
+    const hasStalled = controller.signal.aborted && !signal.aborted;
+    return rejectWithValue(hasStalled ? { code: 'timeout', status: 0 } : result.error);
+  },
+);

@@ -1,0 +1,67 @@
+import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
+import type { AxiosAdapter } from 'axios';
+import { FLUSH, PERSIST, persistStore, REHYDRATE } from 'redux-persist';
+
+import type { Adapters } from '../platform/adapters';
+import { ApiClient } from '../services/apiClient';
+import { baseApi } from '../services/baseApi';
+import { createCredentialStore } from '../services/credentialStore';
+import { createHttpClient } from '../services/httpClient';
+import type { ThunkServices } from '../services/thunkServices';
+import { connectivityChanged, selectIsOnline } from './connectivitySlice';
+import { addRefetchListeners } from './refetchListeners';
+import { createRootReducer } from './rootReducer';
+import { addSessionListeners } from './sessionListeners';
+import { sessionRefreshed } from './sessionSlice';
+import { endSession, restoreSession, revokePendingSessions } from './sessionThunks';
+import type { AppDispatch, RootState } from './types';
+
+/** Creates the store. `whenRestored` resolves once the cache and the session are loaded. */
+export function createAppStore(adapters: Adapters, httpAdapter?: AxiosAdapter) {
+  const credentialStore = createCredentialStore(adapters);
+  const apiClient: ApiClient = new ApiClient({
+    credentialStore,
+    sendRequest: createHttpClient({
+      apiUrl: adapters.apiUrl,
+      httpAdapter,
+      onReachabilityResult: (isReachable) => {
+        const hasChanged = isReachable !== selectIsOnline(store.getState());
+        if (hasChanged) store.dispatch(connectivityChanged(isReachable));
+      },
+    }),
+    onSessionRefreshed: () => store.dispatch(sessionRefreshed()),
+    onSessionRejected: () => void store.dispatch(endSession()),
+  });
+  const services: ThunkServices = { adapters, apiClient, credentialStore };
+
+  const listeners = createListenerMiddleware<RootState, AppDispatch, ThunkServices>({
+    extra: services,
+    onError: (error) => adapters.crashReporter.reportError(error),
+  });
+  const store = configureStore({
+    reducer: createRootReducer(),
+    middleware: (getDefaultMiddleware) =>
+      getDefaultMiddleware({
+        thunk: { extraArgument: services },
+        // These actions of redux-persist carry functions or errors.
+        serializableCheck: { ignoredActions: [FLUSH, PERSIST, REHYDRATE], ignoreState: true },
+        // Immer already freezes the state, and this check walks the whole cache on each action.
+        immutableCheck: false,
+      })
+        .prepend(listeners.middleware)
+        .concat(baseApi.middleware),
+  });
+
+  const whenRestored = new Promise<void>((resolve) => {
+    const persistor = persistStore(store, null, resolve);
+    addSessionListeners(listeners.startListening, persistor);
+  }).then(async () => {
+    await store.dispatch(restoreSession());
+    void store.dispatch(revokePendingSessions());
+  });
+  addRefetchListeners(listeners.startListening);
+
+  return { store, whenRestored, stopListeners: listeners.clearListeners };
+}
+
+export type AppStore = ReturnType<typeof createAppStore>['store'];

@@ -1,0 +1,31 @@
+import { combineReducers } from '@reduxjs/toolkit';
+
+import { baseApi } from '../services/baseApi';
+import { appLockSlice } from './appLockSlice';
+import { connectivitySlice } from './connectivitySlice';
+import { persistDeviceState, persistMemberState, resetOnSessionEnd } from './persistence';
+import { preferencesSlice } from './preferencesSlice';
+import { queryCacheTransform } from './queryCacheTransform';
+import { sessionSlice } from './sessionSlice';
+
+const CACHE_WRITE_INTERVAL_MS = 1000;
+
+/** A persisted reducer holds its own write queue, so each store needs new ones. */
+export function createRootReducer() {
+  return combineReducers({
+    api: persistMemberState(
+      {
+        key: 'api',
+        version: 1,
+        whitelist: ['queries'],
+        transforms: [queryCacheTransform],
+        throttle: CACHE_WRITE_INTERVAL_MS,
+      },
+      baseApi.reducer,
+    ),
+    appLock: resetOnSessionEnd(appLockSlice.reducer),
+    connectivity: connectivitySlice.reducer,
+    preferences: persistDeviceState({ key: 'preferences', version: 1 }, preferencesSlice.reducer),
+    session: persistMemberState({ key: 'session', version: 1 }, sessionSlice.reducer),
+  });
+}
