@@ -1,0 +1,103 @@
+package document
+
+import (
+	"cmp"
+	"errors"
+
+	"gorm.io/gorm"
+
+	"covestly/internal/apperror"
+)
+
+// applyK1Rules validates the change from current to details, completes an amendment's details from
+// the K-1 that it replaces, and updates the tax years of the issuers involved.
+func applyK1Rules(tx *gorm.DB, current Document, details *Details) error {
+	if current.isReplaced() && !hasSameK1Identity(current.getDetails(), *details) {
+		return ErrReplaced.WithMessage("docType, taxYear, issuerId and replacesDocumentId of replaced document %s cannot change", current.ID)
+	}
+	if err := resolveAmendment(tx, current.ID, details); err != nil {
+		return err
+	}
+	if err := validateK1Fields(*details); err != nil {
+		return err
+	}
+	if hasSameK1Identity(current.getDetails(), *details) && current.IsFinal() == details.IsFinal {
+		return nil
+	}
+	return updateIssuerTaxYears(tx, current, *details)
+}
+
+func hasSameK1Identity(first, second Details) bool {
+	return first.DocType == second.DocType &&
+		areEqual(first.TaxYear, second.TaxYear) &&
+		areEqual(first.IssuerID, second.IssuerID) &&
+		areEqual(first.ReplacesDocumentID, second.ReplacesDocumentID)
+}
+
+// resolveAmendment cannot create a cycle: its target is not yet replaced, and a replaced document's
+// own link is fixed.
+func resolveAmendment(tx *gorm.DB, documentID string, details *Details) error {
+	if details.ReplacesDocumentID == nil {
+		return nil
+	}
+	replaced, err := findDocument(tx, *details.ReplacesDocumentID)
+	if err != nil && !errors.Is(err, apperror.ErrNotFound) {
+		return err
+	}
+	if err != nil || replaced.ID == documentID || replaced.DocType != TypeK1 {
+		return apperror.NewFieldError("replacesDocumentId", apperror.FieldInvalid,
+			"replacesDocumentId must name another K-1 of the caller, got %s", *details.ReplacesDocumentID)
+	}
+	if replaced.isReplaced() && replaced.Amendment.ID != documentID {
+		return ErrReplaced.WithMessage("document %s is already replaced by %s", replaced.ID, replaced.Amendment.ID)
+	}
+
+	details.TaxYear = cmp.Or(details.TaxYear, replaced.TaxYear)
+	details.IssuerID = cmp.Or(details.IssuerID, replaced.IssuerID)
+	if !areEqual(details.TaxYear, replaced.TaxYear) || !areEqual(details.IssuerID, replaced.IssuerID) {
+		return apperror.NewFieldError("replacesDocumentId", apperror.FieldInvalid,
+			"taxYear and issuerId must equal those of replaced document %s", replaced.ID)
+	}
+	return nil
+}
+
+func validateK1Fields(details Details) error {
+	switch {
+	case details.DocType != TypeK1 && (details.IssuerID != nil || details.ReplacesDocumentID != nil):
+		return apperror.NewFieldError("docType", apperror.FieldInvalid,
+			"docType must be k1 when issuerId or replacesDocumentId is set, got %s", details.DocType)
+	case details.IssuerID != nil && details.TaxYear == nil:
+		return apperror.NewFieldError("taxYear", apperror.FieldRequired, "taxYear is required when issuerId is set")
+	case details.IsFinal && details.IssuerID == nil:
+		return apperror.NewFieldError("issuerId", apperror.FieldRequired, "issuerId is required when isFinal is true")
+	default:
+		return nil
+	}
+}
+
+// updateIssuerTaxYears withdraws the last tax year that current marked, then makes the range of the
+// new issuer start no later than the K-1, and end with it when it is final.
+func updateIssuerTaxYears(tx *gorm.DB, current Document, details Details) error {
+	if current.IsFinal() {
+		previousIssuer := *current.Issuer
+		previousIssuer.LastTaxYear = nil
+		if err := storeIssuer(tx, previousIssuer); err != nil {
+			return err
+		}
+	}
+	if details.IssuerID == nil {
+		return nil
+	}
+	issuer, err := findIssuer(tx, *details.IssuerID)
+	if errors.Is(err, apperror.ErrNotFound) {
+		return apperror.NewFieldError("issuerId", apperror.FieldInvalid, "issuerId must name an issuer of the caller, got %s", *details.IssuerID)
+	}
+	if err != nil {
+		return err
+	}
+	issuer.FirstTaxYear = min(issuer.FirstTaxYear, *details.TaxYear)
+	if details.IsFinal {
+		issuer.LastTaxYear = details.TaxYear
+	}
+	return storeIssuer(tx, issuer)
+}

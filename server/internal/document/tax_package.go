@@ -1,0 +1,125 @@
+package document
+
+import (
+	"archive/zip"
+	"context"
+	"fmt"
+	"io"
+	"time"
+
+	"gorm.io/gorm"
+
+	"covestly/internal/database"
+	"covestly/internal/signedurl"
+)
+
+// typeLabels name the archive's directories and fill the index's Type column.
+var typeLabels = map[Type]string{
+	TypeK1:        "K-1",
+	TypeTaxReturn: "Tax return",
+	TypeStatement: "Statement",
+	TypeDeed:      "Deed",
+	TypeOther:     "Other",
+}
+
+// TaxPackage is the content of one tax year's archive.
+type TaxPackage struct {
+	TaxYear        int
+	Documents      []Document
+	MissingIssuers []Issuer
+}
+
+// GetFileName returns the name of the archive.
+func (p TaxPackage) GetFileName() string {
+	return fmt.Sprintf("Tax package %d.zip", p.TaxYear)
+}
+
+// SumSizeBytes returns the total size of the documents.
+func (p TaxPackage) SumSizeBytes() int64 {
+	var sizeBytes int64
+	for _, document := range p.Documents {
+		sizeBytes += document.SizeBytes
+	}
+	return sizeBytes
+}
+
+// GetTaxPackage returns the documents of a tax year, without replaced K-1s, and the K-1s still missing.
+func (s *Service) GetTaxPackage(ctx context.Context, taxYear int) (TaxPackage, error) {
+	var taxPackage TaxPackage
+	err := s.db.ReadSnapshot(ctx, func(tx *gorm.DB) error {
+		documents, err := listCurrentDocuments(tx, taxYear)
+		if err != nil {
+			return err
+		}
+		checklist, err := buildChecklist(tx, taxYear, documents)
+		taxPackage = TaxPackage{TaxYear: taxYear, Documents: documents, MissingIssuers: checklist.ListMissingIssuers()}
+		return err
+	})
+	return taxPackage, err
+}
+
+// SignTaxPackage returns a URL from which a phone's download manager can stream the archive to disk.
+func (s *Service) SignTaxPackage(ownerID string, taxYear int) signedurl.URL {
+	return s.signer.Sign(getTaxPackagePath(ownerID, taxYear))
+}
+
+// GetSignedTaxPackage is GetTaxPackage for the holder of a signed URL. It returns the errors of signedurl.Signer.Verify.
+func (s *Service) GetSignedTaxPackage(ctx context.Context, ownerID string, taxYear int, grant signedurl.Grant) (TaxPackage, error) {
+	if err := s.signer.Verify(getTaxPackagePath(ownerID, taxYear), grant); err != nil {
+		return TaxPackage{}, err
+	}
+	return s.GetTaxPackage(database.WithOwner(ctx, ownerID), taxYear)
+}
+
+// WriteTaxPackage streams the ZIP archive to output, one file at a time.
+func (s *Service) WriteTaxPackage(ctx context.Context, taxPackage TaxPackage, output io.Writer) error {
+	archive := zip.NewWriter(output)
+	paths := pathAllocator{}
+	indexRows := [][]string{indexHeader}
+	for _, document := range taxPackage.Documents {
+		path := paths.allocatePath(typeLabels[document.DocType], document)
+		if err := s.writeDocumentEntry(ctx, archive, path, document); err != nil {
+			return fmt.Errorf("archive document %s: %w", document.ID, err)
+		}
+		indexRows = append(indexRows, buildIndexRow(path, document, taxPackage.TaxYear))
+	}
+	if err := s.writeCSVEntry(archive, "Index.csv", indexRows); err != nil {
+		return err
+	}
+	if err := s.writeCSVEntry(archive, "Missing K-1s.csv", buildMissingRows(taxPackage)); err != nil {
+		return err
+	}
+	return archive.Close()
+}
+
+func (s *Service) writeDocumentEntry(ctx context.Context, archive *zip.Writer, path string, document Document) error {
+	content, err := s.files.OpenContent(ctx, document.FileKey)
+	if err != nil {
+		return err
+	}
+	defer content.Close()
+
+	entry, err := createEntry(archive, path, document.UploadedAt)
+	if err != nil {
+		return err
+	}
+	_, err = io.Copy(entry, content)
+	return err
+}
+
+func (s *Service) writeCSVEntry(archive *zip.Writer, path string, rows [][]string) error {
+	entry, err := createEntry(archive, path, s.clock.Now())
+	if err != nil {
+		return err
+	}
+	return writeSpreadsheetCSV(entry, rows)
+}
+
+// createEntry skips compression, because PDF and image files are compressed already.
+func createEntry(archive *zip.Writer, path string, modifiedAt time.Time) (io.Writer, error) {
+	return archive.CreateHeader(&zip.FileHeader{Name: path, Method: zip.Store, Modified: modifiedAt.UTC()})
+}
+
+func getTaxPackagePath(ownerID string, taxYear int) string {
+	return fmt.Sprintf("/tax-packages/%s/%d", ownerID, taxYear)
+}
