@@ -6,6 +6,7 @@ import {
   type InternalAxiosRequestConfig,
 } from 'axios';
 
+import { FakeWebSocketFactory } from './fakeWebSocket';
 import { InMemoryAuth } from './inMemoryAuth';
 import { createProblem, FakeResponse, type FakeRequest, type RouteHandler } from './responses';
 
@@ -34,6 +35,8 @@ function raceWithInterruption<Result>(task: Promise<Result>, config: InternalAxi
 /** An in-memory stand-in for the HTTP API, plugged in as axios's transport. */
 export class FakeServer {
   readonly auth = new InMemoryAuth();
+  readonly sockets = new FakeWebSocketFactory();
+  readonly createWebSocket = this.sockets.createWebSocket;
   /** While false, every request fails without a response. */
   isReachable = true;
 

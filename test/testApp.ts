@@ -35,7 +35,7 @@ export async function signInAs({ store, server }: TestApp, user: CurrentUser) {
 export async function startTestApp(options: TestAppOptions = {}): Promise<TestApp> {
   const { server = new FakeServer(), adapters = createFakeAdapters() } = options;
   const { user = buildCurrentUser() } = options;
-  const { store, whenRestored, stopListeners } = createAppStore(adapters, server.httpAdapter);
+  const { store, whenRestored, stopListeners } = createAppStore(adapters, server);
   stopFunctions.push(stopListeners);
   await whenRestored;
 

@@ -5,9 +5,11 @@ import { FLUSH, PERSIST, persistStore, REHYDRATE } from 'redux-persist';
 import type { Adapters } from '../platform/adapters';
 import { ApiClient } from '../services/apiClient';
 import { baseApi } from '../services/baseApi';
+import type { CreateWebSocket } from '../services/chatSocket';
 import { createCredentialStore } from '../services/credentialStore';
 import { createHttpClient } from '../services/httpClient';
 import type { ThunkServices } from '../services/thunkServices';
+import { addChatListeners } from './chat/chatListeners';
 import { connectivityChanged, selectIsOnline } from './connectivitySlice';
 import { addRefetchListeners } from './refetchListeners';
 import { createRootReducer } from './rootReducer';
@@ -16,8 +18,17 @@ import { sessionRefreshed } from './sessionSlice';
 import { endSession, restoreSession, revokePendingSessions } from './sessionThunks';
 import type { AppDispatch, RootState } from './types';
 
+/** Replacements for the platform's XMLHttpRequest and WebSocket. */
+interface Transports {
+  httpAdapter?: AxiosAdapter;
+  createWebSocket?: CreateWebSocket;
+}
+
 /** Creates the store. `whenRestored` resolves once the cache and the session are loaded. */
-export function createAppStore(adapters: Adapters, httpAdapter?: AxiosAdapter) {
+export function createAppStore(
+  adapters: Adapters,
+  { httpAdapter, createWebSocket }: Transports = {},
+) {
   const credentialStore = createCredentialStore(adapters);
   const apiClient: ApiClient = new ApiClient({
     credentialStore,
@@ -60,8 +71,18 @@ export function createAppStore(adapters: Adapters, httpAdapter?: AxiosAdapter) {
     void store.dispatch(revokePendingSessions());
   });
   addRefetchListeners(listeners.startListening);
+  const chatSocket = addChatListeners(listeners.startListening, {
+    dispatch: store.dispatch,
+    services,
+    createWebSocket,
+  });
 
-  return { store, whenRestored, stopListeners: listeners.clearListeners };
+  function stopListeners() {
+    listeners.clearListeners();
+    chatSocket.stop();
+  }
+
+  return { store, whenRestored, stopListeners };
 }
 
 export type AppStore = ReturnType<typeof createAppStore>['store'];

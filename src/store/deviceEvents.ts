@@ -2,7 +2,7 @@ import NetInfo from '@react-native-community/netinfo';
 import { AppState } from 'react-native';
 
 import { connectivityChanged } from './connectivitySlice';
-import { appForegrounded } from './refetchListeners';
+import { appBackgrounded, appForegrounded } from './refetchListeners';
 import type { AppDispatch } from './types';
 
 /**
@@ -25,6 +25,7 @@ export function subscribeToDeviceEvents(dispatch: AppDispatch, apiUrl: string) {
   AppState.addEventListener('change', (status) => {
     if (status === 'inactive') return;
     if (status === 'active' && wasInBackground) dispatch(appForegrounded());
+    if (status === 'background') dispatch(appBackgrounded());
     wasInBackground = status === 'background';
   });
 }

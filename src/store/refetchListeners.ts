@@ -8,6 +8,8 @@ import type { StartAppListening } from './types';
 const HEALTH_CHECK_INTERVAL_MS = 3000;
 const MIN_URL_RENEWAL_INTERVAL_MS = 30_000;
 
+export const appBackgrounded = createAction('app/appBackgrounded');
+
 /** The app returned from the background. */
 export const appForegrounded = createAction('app/appForegrounded');
 

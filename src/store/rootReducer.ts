@@ -2,6 +2,7 @@ import { combineReducers } from '@reduxjs/toolkit';
 
 import { baseApi } from '../services/baseApi';
 import { appLockSlice } from './appLockSlice';
+import { createChatReducers } from './chat/chatReducers';
 import { connectivitySlice } from './connectivitySlice';
 import { persistDeviceState, persistMemberState, resetOnSessionEnd } from './persistence';
 import { preferencesSlice } from './preferencesSlice';
@@ -13,6 +14,7 @@ const CACHE_WRITE_INTERVAL_MS = 1000;
 /** A persisted reducer holds its own write queue, so each store needs new ones. */
 export function createRootReducer() {
   return combineReducers({
+    ...createChatReducers(),
     api: persistMemberState(
       {
         key: 'api',
