@@ -1,11 +1,10 @@
-import { createContext, useContext } from 'react';
+import { createContext } from 'react';
 
+import { useRequiredContext } from '../hooks/useRequiredContext';
 import type { Adapters } from '../platform/adapters';
 
 export const AdaptersContext = createContext<Adapters | null>(null);
 
 export function useAdapters(): Adapters {
-  const adapters = useContext(AdaptersContext);
-  if (!adapters) throw new Error('useAdapters must be called inside AdaptersContext');
-  return adapters;
+  return useRequiredContext(AdaptersContext, 'AdaptersContext');
 }

@@ -24,6 +24,7 @@ export function subscribeToDeviceEvents(dispatch: AppDispatch, apiUrl: string) {
   let wasInBackground = false;
   AppState.addEventListener('change', (status) => {
     if (status === 'inactive') return;
+    if (status === 'background') dispatch(appBackgrounded());
     if (status === 'active' && wasInBackground) dispatch(appForegrounded());
     if (status === 'background') dispatch(appBackgrounded());
     wasInBackground = status === 'background';

@@ -1,0 +1,77 @@
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../constants/tokens';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import type { PhotoEditor } from '../../hooks/usePhotoEditor';
+import { AppText } from '../common/AppText';
+import { Avatar } from '../common/Avatar';
+import { Button } from '../common/Button';
+import { Callout } from '../common/Callout';
+import type { IconName } from '../common/Icon';
+import { ProgressBar } from '../common/ProgressBar';
+import { Touchable } from '../common/Touchable';
+
+interface PhotoFieldProps {
+  editor: PhotoEditor;
+  /** The name whose initials stand in for a missing photo. */
+  name: string;
+  /** Replaces the initials, as for a group. */
+  icon?: IconName;
+}
+
+/** The round photo of a profile or a group, with its upload's progress and error. */
+export function PhotoField({ editor, name, icon }: PhotoFieldProps) {
+  const isOnline = useIsOnline();
+  const { photo, progress, errorMessage } = editor;
+  const canEdit = isOnline && progress === null;
+
+  return (
+    <View style={styles.field}>
+      <View style={styles.center}>
+        <Touchable aria-hidden tabIndex={-1} disabled={!canEdit} onPress={editor.showOptions}>
+          <Avatar name={name} icon={icon} photo={photo} size={96} />
+        </Touchable>
+        {progress === null && (
+          <Button
+            variant="plain"
+            size="compact"
+            icon="camera-outline"
+            label={photo ? 'Change photo' : 'Add photo'}
+            disabled={!canEdit}
+            onPress={editor.showOptions}
+          />
+        )}
+        {!isOnline && (
+          <AppText variant="small" color="secondaryText" align="center">
+            Photos can be added when you’re back online.
+          </AppText>
+        )}
+      </View>
+      {progress !== null && (
+        <View style={styles.upload}>
+          <View style={styles.progress}>
+            <AppText variant="small" color="secondaryText" isTabular>
+              Uploading {Math.round(progress * 100)}%
+            </AppText>
+            <ProgressBar label="Photo upload" progress={progress} />
+          </View>
+          <Button variant="plain" size="compact" label="Cancel" onPress={editor.cancelUpload} />
+        </View>
+      )}
+      {errorMessage && (
+        <Callout
+          title="The photo wasn’t uploaded"
+          message={errorMessage}
+          action={{ label: 'Retry', onPress: editor.retryUpload, disabled: !isOnline }}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: spacing.xs },
+  center: { alignItems: 'center', gap: spacing.xs },
+  upload: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  progress: { flex: 1, gap: spacing.xs },
+});
