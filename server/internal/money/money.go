@@ -2,13 +2,14 @@
 package money
 
 import (
-	"fmt"
 	"math/big"
 	"regexp"
 	"strconv"
 	"strings"
 
 	"github.com/bojanz/currency"
+
+	"covestly/internal/apperror"
 )
 
 // Currency is an ISO 4217 code. ParseCurrency returns a valid one.
@@ -20,23 +21,27 @@ type Amount string
 
 var amountPattern = regexp.MustCompile(`^[0-9]{1,12}(\.[0-9]{1,4})?$`)
 
-// ParseCurrency returns an error unless code is an active ISO 4217 code in upper case.
+// ParseCurrency returns a field error for "currency" unless code is an active ISO 4217 code.
 func ParseCurrency(code string) (Currency, error) {
 	if _, found := currency.GetDigits(code); !found {
-		return "", fmt.Errorf("must be an ISO 4217 currency code, got %q", code)
+		return "", apperror.NewFieldError("currency", apperror.FieldInvalid, "currency must be an ISO 4217 code, got %q", code)
 	}
 	return Currency(code), nil
 }
 
-// ParseAmount accepts only digits and one decimal point, because "7,50" has no single meaning.
-// It never rounds: an amount finer than the currency's smallest unit is an error.
-func (c Currency) ParseAmount(text string) (Amount, error) {
+// ParseAmount accepts only digits and one decimal point, because "7,50" has no single meaning,
+// and it never rounds. Its error is a field error for field.
+func (c Currency) ParseAmount(field, text string) (Amount, error) {
 	if !amountPattern.MatchString(text) {
-		return "", fmt.Errorf("must be a non-negative decimal below 10^12 with a point and no grouping, got %.32q", text)
+		return "", apperror.NewFieldError(field, apperror.FieldInvalid,
+			"%s must be a non-negative decimal below 10^12 with a point and no grouping, got %.32q", field, text)
 	}
 	_, fraction, _ := strings.Cut(text, ".")
-	if digitCount := c.getFractionDigitCount(); len(strings.TrimRight(fraction, "0")) > digitCount {
-		return "", fmt.Errorf("must have at most %d fraction digits in %s, got %q", digitCount, c, text)
+	digitCount := c.getFractionDigitCount()
+	// "120000.00" in JPY loses nothing. "48.500" in EUR is refused, since it may mean 48500.
+	if len(strings.TrimRight(fraction, "0")) > digitCount || len(fraction) > max(digitCount, 2) {
+		return "", apperror.NewFieldError(field, apperror.FieldInvalid,
+			"%s must have at most %d fraction digits in %s, got %q", field, digitCount, c, text)
 	}
 	return c.formatRational(Amount(text).toRational()), nil
 }

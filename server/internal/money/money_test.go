@@ -34,7 +34,7 @@ func TestParseAmount_UsesFractionDigitsOfCurrency(t *testing.T) {
 		{"USD", "010", "10.00"},
 	}
 	for _, testCase := range testCases {
-		amount, err := testCase.currency.ParseAmount(testCase.text)
+		amount, err := testCase.currency.ParseAmount("amount", testCase.text)
 
 		require.NoError(t, err)
 		assert.Equal(t, testCase.expected, amount)
@@ -42,21 +42,21 @@ func TestParseAmount_UsesFractionDigitsOfCurrency(t *testing.T) {
 }
 
 func TestParseAmount_RejectsOtherNotations(t *testing.T) {
-	for _, text := range []string{"", "7,50", "1,000", "-1", "+1", "1e3", "1/2", "0x10", ".5", "5.", "$5", " 5", "5\n", "NaN", "٥"} {
-		_, err := usd.ParseAmount(text)
+	for _, text := range []string{"", "7,50", "1,000", "48.500", "-1", "+1", "1e3", "1/2", "0x10", ".5", "5.", "$5", " 5", "5\n", "NaN", "٥"} {
+		_, err := usd.ParseAmount("amount", text)
 
 		assert.Error(t, err, "%q", text)
 	}
 }
 
 func TestParseAmount_RejectsFractionFinerThanCurrency(t *testing.T) {
-	_, err := money.Currency("JPY").ParseAmount("1.5")
+	_, err := money.Currency("JPY").ParseAmount("amount", "1.5")
 
 	assert.ErrorContains(t, err, "at most 0 fraction digits in JPY")
 }
 
 func TestParseAmount_RejectsOneTrillion(t *testing.T) {
-	_, err := usd.ParseAmount("1000000000000")
+	_, err := usd.ParseAmount("amount", "1000000000000")
 
 	assert.ErrorContains(t, err, "below 10^12")
 }
@@ -67,7 +67,7 @@ func TestSumAmounts_EqualsSumOfCents(t *testing.T) {
 		var amounts []money.Amount
 		var totalCents int64
 		for _, cents := range rapid.SliceOf(rapid.Int64Range(0, 1e14-1)).Draw(t, "cents") {
-			amount, err := usd.ParseAmount(formatCents(cents))
+			amount, err := usd.ParseAmount("amount", formatCents(cents))
 			require.NoError(t, err)
 			amounts = append(amounts, amount)
 			totalCents += cents

@@ -1,12 +1,23 @@
 package projection
 
-// selectPercentile returns the element that would be at index len(values)*percent/100 if values
-// were sorted, and reorders values. percent must be below 100.
+// selectPercentiles reorders values. Selecting the median partitions them, so each other
+// percentile is searched in one half.
+func selectPercentiles(values []float64) Percentiles {
+	medianRank := len(values) / 2
+	median := selectByRank(values, medianRank)
+	return Percentiles{
+		P10: selectByRank(values[:medianRank], len(values)/10),
+		P50: median,
+		P90: selectByRank(values[medianRank:], len(values)*9/10-medianRank),
+	}
+}
+
+// selectByRank returns the element that would be at index rank if values were sorted. It moves
+// that element there, with no greater element before it and no smaller element after it.
 //
 // It is Hoare's quickselect, which takes linear time. Sorting each year's balances would take
 // longer than the rest of the simulation.
-func selectPercentile(values []float64, percent int) float64 {
-	rank := len(values) * percent / 100
+func selectByRank(values []float64, rank int) float64 {
 	low, high := 0, len(values)-1
 	for low < high {
 		pivot := values[rank]

@@ -57,11 +57,15 @@ type path struct {
 
 // advanceYear spreads logReturn evenly over 12 months, with a contribution at each month's end.
 func (p *path) advanceYear(logReturn float64) {
-	monthlyGrowth := math.Exp(logReturn / monthsPerYear)
-	for range monthsPerYear {
-		p.initialBalanceFactor *= monthlyGrowth
-		p.contributionFactor = p.contributionFactor*monthlyGrowth + 1
-	}
+	monthGrowth := math.Exp(logReturn / monthsPerYear)
+	quarterGrowth := monthGrowth * monthGrowth * monthGrowth
+	halfYearGrowth := quarterGrowth * quarterGrowth
+	yearGrowth := halfYearGrowth * halfYearGrowth
+	// The sum of monthGrowth^0 to monthGrowth^11, factored so that it needs no loop or division.
+	annuityFactor := (1 + monthGrowth + monthGrowth*monthGrowth) * (1 + quarterGrowth) * (1 + halfYearGrowth)
+
+	p.initialBalanceFactor *= yearGrowth
+	p.contributionFactor = p.contributionFactor*yearGrowth + annuityFactor
 }
 
 func (p *path) getBalance(input Input) float64 {
@@ -83,11 +87,7 @@ func Simulate(input Input) Result {
 			paths[index].advanceYear(input.Portfolio.MeanLogReturn + input.Portfolio.StandardDeviation*random.NormFloat64())
 			balances[index] = paths[index].getBalance(input)
 		}
-		result.YearlyPercentiles = append(result.YearlyPercentiles, Percentiles{
-			P50: selectPercentile(balances, 50),
-			P10: selectPercentile(balances, 10),
-			P90: selectPercentile(balances, 90),
-		})
+		result.YearlyPercentiles = append(result.YearlyPercentiles, selectPercentiles(balances))
 	}
 	if input.TargetAmount > 0 {
 		result.Goal = evaluateGoal(input, paths)
@@ -107,6 +107,6 @@ func evaluateGoal(input Input, paths []path) *Goal {
 	}
 	return &Goal{
 		SuccessProbability:          float64(successCount) / float64(len(paths)),
-		RequiredMonthlyContribution: selectPercentile(breakEvenContributions, RequiredSuccessPercent),
+		RequiredMonthlyContribution: selectByRank(breakEvenContributions, len(paths)*RequiredSuccessPercent/100),
 	}
 }
