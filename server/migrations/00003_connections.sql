@@ -52,6 +52,9 @@ CREATE TABLE blocks (
 CREATE INDEX blocks_by_blocker ON blocks (blocker_id, created_at, blocked_id);
 CREATE INDEX blocks_by_blocked ON blocks (blocked_id);
 
+-- Lists of people skip suspended members without reading each member's row.
+CREATE INDEX users_suspended ON users (id) WHERE suspended_at IS NOT NULL;
+
 -- search.IndexUser derives the remaining tables from a profile.
 CREATE TABLE user_search_terms (
     field     INTEGER NOT NULL,

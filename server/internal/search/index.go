@@ -72,6 +72,11 @@ func (index Index) MatchRecord(idColumn string, query Query) func(*gorm.DB) *gor
 	return index.matchTerms(idColumn, query.terms, fieldDescription)
 }
 
+// MatchRecordName is MatchRecord restricted to the record's names.
+func (index Index) MatchRecordName(idColumn string, query Query) func(*gorm.DB) *gorm.DB {
+	return index.matchTerms(idColumn, query.terms, fieldName)
+}
+
 func (index Index) matchTerms(idColumn string, terms []string, lastField field) func(*gorm.DB) *gorm.DB {
 	return func(statement *gorm.DB) *gorm.DB {
 		for _, term := range terms {

@@ -7,6 +7,9 @@ import (
 	"gorm.io/gorm/clause"
 )
 
+// maxSortKeyLength keeps a sort key short enough for a page cursor.
+const maxSortKeyLength = 50
+
 // UserText is the searchable part of a member's profile.
 type UserText struct {
 	DisplayName string
@@ -36,7 +39,7 @@ func IndexUser(tx *gorm.DB, userID string, text UserText) error {
 		return err
 	}
 
-	sortKey := userSortKey{UserID: userID, SortKey: FoldText(text.DisplayName)}
+	sortKey := userSortKey{UserID: userID, SortKey: truncateTerm([]rune(FoldText(text.DisplayName)), maxSortKeyLength)}
 	if err := tx.Clauses(clause.OnConflict{UpdateAll: true}).Create(&sortKey).Error; err != nil {
 		return fmt.Errorf("store sort key of user %s: %w", userID, err)
 	}
