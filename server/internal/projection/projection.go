@@ -55,9 +55,8 @@ type path struct {
 	contributionFactor   float64
 }
 
-// advanceYear spreads logReturn evenly over 12 months, with a contribution at each month's end.
-func (p *path) advanceYear(logReturn float64) {
-	monthGrowth := math.Exp(logReturn / monthsPerYear)
+// advanceYear applies 12 months of monthGrowth, with a contribution at each month's end.
+func (p *path) advanceYear(monthGrowth float64) {
 	quarterGrowth := monthGrowth * monthGrowth * monthGrowth
 	halfYearGrowth := quarterGrowth * quarterGrowth
 	yearGrowth := halfYearGrowth * halfYearGrowth
@@ -68,14 +67,23 @@ func (p *path) advanceYear(logReturn float64) {
 	p.contributionFactor = p.contributionFactor*yearGrowth + annuityFactor
 }
 
-func (p *path) getBalance(input Input) float64 {
-	return input.InitialBalance*p.initialBalanceFactor + input.MonthlyContribution*p.contributionFactor
+func (p *path) getBalance(initialBalance, monthlyContribution float64) float64 {
+	return initialBalance*p.initialBalanceFactor + monthlyContribution*p.contributionFactor
+}
+
+// drawMonthGrowths fills monthGrowths with one year's draws, each spread evenly over 12 months.
+func drawMonthGrowths(monthGrowths []float64, portfolio Portfolio, random *rand.Rand) {
+	for index := range monthGrowths {
+		logReturn := portfolio.MeanLogReturn + portfolio.StandardDeviation*random.NormFloat64()
+		monthGrowths[index] = math.Exp(logReturn / monthsPerYear)
+	}
 }
 
 // Simulate runs 10,000 paths. input.HorizonYears must be at least 1.
 func Simulate(input Input) Result {
 	random := rand.New(rand.NewPCG(randomSeed, randomSeed)) //nolint:gosec // The simulation must be reproducible.
 	paths := slices.Repeat([]path{{initialBalanceFactor: 1}}, pathCount)
+	monthGrowths := make([]float64, pathCount)
 	balances := make([]float64, pathCount)
 
 	result := Result{YearlyPercentiles: []Percentiles{
@@ -83,9 +91,10 @@ func Simulate(input Input) Result {
 	}}
 	// Drawing year by year gives a longer horizon the same early years as a shorter one.
 	for range input.HorizonYears {
+		drawMonthGrowths(monthGrowths, input.Portfolio, random)
 		for index := range paths {
-			paths[index].advanceYear(input.Portfolio.MeanLogReturn + input.Portfolio.StandardDeviation*random.NormFloat64())
-			balances[index] = paths[index].getBalance(input)
+			paths[index].advanceYear(monthGrowths[index])
+			balances[index] = paths[index].getBalance(input.InitialBalance, input.MonthlyContribution)
 		}
 		result.YearlyPercentiles = append(result.YearlyPercentiles, selectPercentiles(balances))
 	}
@@ -99,7 +108,7 @@ func evaluateGoal(input Input, paths []path) *Goal {
 	successCount := 0
 	breakEvenContributions := make([]float64, len(paths))
 	for index, path := range paths {
-		if path.getBalance(input) >= input.TargetAmount {
+		if path.getBalance(input.InitialBalance, input.MonthlyContribution) >= input.TargetAmount {
 			successCount++
 		}
 		shortfall := max(0, input.TargetAmount-input.InitialBalance*path.initialBalanceFactor)
