@@ -32,6 +32,13 @@ jest.mock('expo-crypto', () => ({
   randomUUID: jest.requireActual<typeof import('node:crypto')>('node:crypto').randomUUID,
 }));
 
+// test/photoMocks.ts supplies the results of these two.
+jest.mock('expo-image-picker');
+jest.mock('expo-image-manipulator', () => ({
+  ImageManipulator: { manipulate: jest.fn() },
+  SaveFormat: { JPEG: 'jpeg' },
+}));
+
 beforeEach(async () => {
   jest.useFakeTimers();
   await AsyncStorage.clear();
