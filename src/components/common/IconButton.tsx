@@ -14,6 +14,7 @@ interface IconButtonProps {
   /** The name that screen readers announce. */
   label: string;
   onPress: () => void;
+  onLongPress?: () => void;
   variant?: IconButtonVariant;
   badgeCount?: number;
   disabled?: boolean;
@@ -34,6 +35,7 @@ export function IconButton({
   icon,
   label,
   onPress,
+  onLongPress,
   variant = 'plain',
   badgeCount = 0,
   disabled,
@@ -45,6 +47,7 @@ export function IconButton({
       aria-label={badgeCount > 0 ? `${label}, ${badgeCount} new` : label}
       disabled={disabled}
       onPress={() => onPress()}
+      onLongPress={onLongPress}
       style={[styles.button, { backgroundColor }]}
     >
       <Icon name={icon} size={variant === 'headerPlain' ? 24 : 22} color={color} />

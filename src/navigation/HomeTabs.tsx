@@ -1,0 +1,26 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+
+import { ChatsScreen } from '../screens/chats/ChatsScreen';
+import { DocumentsScreen } from '../screens/documents/DocumentsScreen';
+import { PeopleScreen } from '../screens/people/PeopleScreen';
+import { PlansScreen } from '../screens/plans/PlansScreen';
+import { ValuationsScreen } from '../screens/valuations/ValuationsScreen';
+import type { TabRoutes } from '../types/routes/appRoutes';
+import { TabBar } from './TabBar';
+
+const Tabs = createBottomTabNavigator<TabRoutes>();
+
+export function HomeTabs() {
+  return (
+    <Tabs.Navigator
+      screenOptions={{ headerShown: false }}
+      tabBar={(tabBarProps) => <TabBar {...tabBarProps} />}
+    >
+      <Tabs.Screen name="Chats" component={ChatsScreen} />
+      <Tabs.Screen name="Plans" component={PlansScreen} />
+      <Tabs.Screen name="Valuations" component={ValuationsScreen} />
+      <Tabs.Screen name="Documents" component={DocumentsScreen} />
+      <Tabs.Screen name="People" component={PeopleScreen} />
+    </Tabs.Navigator>
+  );
+}

@@ -1,0 +1,56 @@
+import { getStateFromPath, StackActions } from '@react-navigation/native';
+import { useEffect, useRef, useState } from 'react';
+import { Linking } from 'react-native';
+
+import type { AppRoutes } from '../types/routes/appRoutes';
+import { navigationRef } from './navigationRef';
+
+const URL_PREFIX = 'covestly://';
+
+const routePaths = {
+  Conversation: 'conversations/:conversationId',
+  GroupInfo: 'groups/:groupId',
+  Invitations: 'invitations',
+  MyProfile: 'profile',
+  PlanDetail: 'plans/:planId',
+  UserProfile: 'users/:userId',
+  ValuationDetail: 'valuations/:valuationId',
+} satisfies Partial<Record<keyof AppRoutes, string>>;
+
+// Screens put ids into request paths, so a link may not contain a query or an escaped character.
+const PATH_PATTERN = /^[\w/-]+$/;
+
+/** Returns the route that `url` names, or undefined when it is not one of the app's links. */
+export function parseDeepLink(url: string) {
+  const path = url.slice(URL_PREFIX.length);
+  if (!url.startsWith(URL_PREFIX) || !PATH_PATTERN.test(path)) {
+    return undefined;
+  }
+  return getStateFromPath(path, { screens: routePaths })?.routes[0];
+}
+
+/**
+ * Pushes the screen of each opened link, holding the link until `canNavigate` is true. Unlike the
+ * container's `linking` prop, this keeps a link through sign-in and leaves Home under its screen.
+ */
+export function useDeepLinks(canNavigate: boolean): void {
+  const [link, setLink] = useState<{ url: string }>();
+  const handledLinkRef = useRef(link);
+
+  useEffect(() => {
+    Linking.getInitialURL().then((url) => url && setLink({ url }));
+    const subscription = Linking.addEventListener('url', ({ url }) => setLink({ url }));
+    return () => subscription.remove();
+  }, []);
+
+  useEffect(() => {
+    if (!canNavigate || !link || link === handledLinkRef.current) {
+      return;
+    }
+    handledLinkRef.current = link;
+    const route = parseDeepLink(link.url);
+    if (route) {
+      navigationRef.dispatch(StackActions.push(route.name, route.params));
+    }
+  }, [canNavigate, link]);
+}

@@ -1,0 +1,3 @@
+export const profileSetupScreens = <></>;
+
+export const profileScreens = <></>;

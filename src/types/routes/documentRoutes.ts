@@ -1,0 +1,3 @@
+export type DocumentRoutes = {
+  DocumentUpload: undefined;
+};

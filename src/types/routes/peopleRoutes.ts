@@ -1,0 +1,6 @@
+export type PeopleRoutes = {
+  UserProfile: { userId: string };
+  GroupInfo: { groupId: string };
+  GroupCreate: undefined;
+  Invitations: undefined;
+};

@@ -1,0 +1,4 @@
+export type PlanRoutes = {
+  PlanCreate: { title?: string; scenario?: string } | undefined;
+  PlanDetail: { planId: string };
+};

@@ -1,0 +1,4 @@
+export type ProfileRoutes = {
+  ProfileSetup: undefined;
+  MyProfile: undefined;
+};

@@ -1,0 +1,3 @@
+export type ValuationRoutes = {
+  ValuationDetail: { valuationId: string };
+};
