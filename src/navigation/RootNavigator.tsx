@@ -54,7 +54,7 @@ export function RootNavigator() {
   useDeepLinks(isHomeMounted);
 
   function handleStateChange() {
-    setIsHomeMounted(navigationRef.getRootState().routes[0]?.name === 'Home');
+    setIsHomeMounted(navigationRef.getRootState()?.routes[0]?.name === 'Home');
   }
 
   return (

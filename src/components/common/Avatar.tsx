@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { radii } from '../../constants/tokens';
 import { usePalette } from '../../contexts/PaletteContext';
+import { useSignedUrlRenewal } from '../../hooks/useSignedUrlRenewal';
 import { getInitials, getToneForName } from '../../utils/avatars';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -19,6 +20,7 @@ interface AvatarProps {
 /** A decorative picture. The initials lie under the photo, so they show until it has loaded. */
 export function Avatar({ name, photo, icon, size = 48 }: AvatarProps) {
   const palette = usePalette();
+  const renewSignedUrl = useSignedUrlRenewal();
   const tone = getToneForName(name);
 
   return (
@@ -44,6 +46,7 @@ export function Avatar({ name, photo, icon, size = 48 }: AvatarProps) {
           source={{ uri: photo.thumbnailUrl, cacheKey: `${photo.key}:thumbnail` }}
           recyclingKey={photo.key}
           alt=""
+          onError={renewSignedUrl}
           style={StyleSheet.absoluteFill}
         />
       )}

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radii, spacing } from '../../constants/tokens';
+import { useSignedUrlRenewal } from '../../hooks/useSignedUrlRenewal';
 import { AppText } from '../common/AppText';
 import { IconButton } from '../common/IconButton';
 import { ZoomableImage } from '../common/ZoomableImage';
@@ -19,6 +20,12 @@ interface ImageViewerProps {
 export function ImageViewer({ image, label, onClose }: ImageViewerProps) {
   const insets = useSafeAreaInsets();
   const [failedUrl, setFailedUrl] = useState<string>();
+  const renewSignedUrl = useSignedUrlRenewal();
+
+  function handleError() {
+    setFailedUrl(image.url);
+    renewSignedUrl();
+  }
 
   return (
     <Overlay label={label} onClose={onClose}>
@@ -31,7 +38,7 @@ export function ImageViewer({ image, label, onClose }: ImageViewerProps) {
           <ZoomableImage
             source={{ uri: image.url, cacheKey: image.key }}
             label={label}
-            onError={() => setFailedUrl(image.url)}
+            onError={handleError}
           />
         )}
         <View style={[styles.closeButton, { top: insets.top + spacing.sm }]}>
