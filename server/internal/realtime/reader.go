@@ -1,7 +1,6 @@
 package realtime
 
 import (
-	"fmt"
 	"net/http"
 	"runtime/debug"
 	"sync"
@@ -15,28 +14,34 @@ import (
 const MaxFrameBytes = 64 << 10
 
 const (
+	readBufferBytes       = 512
 	authenticationTimeout = 10 * time.Second
 	// idleTimeout tolerates one lost pong.
 	idleTimeout = 2*HeartbeatInterval + 10*time.Second
 )
 
-var upgrader = websocket.Upgrader{
-	ReadBufferSize:  512,
-	WriteBufferPool: &sync.Pool{},
-	// A socket authenticates with a token in its first frame, never with a cookie, so a page of
-	// another origin gains no authority by connecting.
-	CheckOrigin: func(*http.Request) bool { return true },
-}
+// writeBufferPool lends a buffer to a socket for the duration of one write.
+var writeBufferPool sync.Pool
 
 // FrameHandler processes the incoming frames of one socket, one at a time and in order.
 type FrameHandler func(socket *Socket, frame []byte)
 
 // Accept upgrades the request and reads its frames in a new goroutine, so that the HTTP handler
-// returns and releases its stack and buffers. On an error, the response is already written.
-func (h *Hub) Accept(writer http.ResponseWriter, request *http.Request, handleFrame FrameHandler) error {
+// returns and releases its stack and buffers. For an invalid handshake it calls refuse, which
+// writes the response.
+func (h *Hub) Accept(writer http.ResponseWriter, request *http.Request, handleFrame FrameHandler, refuse func(reason error)) {
+	upgrader := websocket.Upgrader{
+		ReadBufferSize:  readBufferBytes,
+		WriteBufferPool: &writeBufferPool,
+		// A socket authenticates with a token in its first frame, never with a cookie, so a page
+		// of another origin gains no authority by connecting.
+		CheckOrigin: func(*http.Request) bool { return true },
+		Error:       func(_ http.ResponseWriter, _ *http.Request, _ int, reason error) { refuse(reason) },
+	}
 	connection, err := upgrader.Upgrade(writer, request, nil)
 	if err != nil {
-		return fmt.Errorf("upgrade to WebSocket: %w", err)
+		h.logger.Debug("socket upgrade failed", "reason", err)
+		return
 	}
 	socket := &Socket{connection: connection}
 
@@ -44,7 +49,7 @@ func (h *Hub) Accept(writer http.ResponseWriter, request *http.Request, handleFr
 	defer h.mutex.Unlock()
 	if h.isClosed {
 		socket.Close(websocket.CloseGoingAway, "server is shutting down")
-		return nil
+		return
 	}
 	h.identities[socket] = Identity{}
 	h.readers.Go(func() {
@@ -53,7 +58,6 @@ func (h *Hub) Accept(writer http.ResponseWriter, request *http.Request, handleFr
 		h.removeSocket(socket)
 		socket.Close(websocket.CloseGoingAway, "read failed or timed out")
 	})
-	return nil
 }
 
 // readFrames returns the error that ended the connection.
