@@ -2,7 +2,6 @@
 package testdb
 
 import (
-	"strings"
 	"testing"
 
 	"github.com/jonboulle/clockwork"
@@ -25,15 +24,10 @@ func Open(t testing.TB, clock clockwork.Clock) *database.DB {
 // CreateUser inserts a user who has a unique email address and handle, and no password.
 func CreateUser(t testing.TB, db *database.DB, displayName string) user.User {
 	t.Helper()
-	id := database.NewID()
-	handle := "user_" + id[strings.LastIndex(id, "-")+1:]
-	member := user.User{
-		ID:          id,
-		Email:       handle + "@example.com",
-		DisplayName: displayName,
-		Handle:      handle,
-		Interests:   []string{},
-	}
-	require.NoError(t, db.Write(t.Context(), func(tx *gorm.DB) error { return tx.Create(&member).Error }))
+	var member user.User
+	require.NoError(t, db.Write(t.Context(), func(tx *gorm.DB) (err error) {
+		member, err = user.Create(tx, database.NewID()+"@example.com", "", displayName)
+		return err
+	}))
 	return member
 }

@@ -1,0 +1,75 @@
+// Package app wires the server together and runs it. Both entry points and the API tests use it.
+package app
+
+import (
+	"context"
+	"errors"
+	"log/slog"
+	"net/http"
+
+	"github.com/gin-gonic/gin"
+	"github.com/jonboulle/clockwork"
+
+	"covestly/internal/config"
+	"covestly/internal/database"
+	"covestly/internal/httpapi"
+	"covestly/internal/mail"
+	"covestly/internal/ratelimit"
+)
+
+// Dependencies are the parts that differ between production, development and tests.
+type Dependencies struct {
+	Clock  clockwork.Clock
+	Logger *slog.Logger
+	Mailer mail.Sender
+	// RateLimitMultiplier scales every rate limit. Zero means 1.
+	RateLimitMultiplier int
+	// Middleware runs on every HTTP request.
+	Middleware []gin.HandlerFunc
+}
+
+// App is a wired server.
+type App struct {
+	DB       *database.DB
+	Services httpapi.Services
+
+	clock   clockwork.Clock
+	logger  *slog.Logger
+	handler http.Handler
+	workers []worker
+}
+
+// New opens and migrates the database and builds every service. Nothing runs until Serve.
+// The caller must Close the App.
+func New(ctx context.Context, cfg config.Config, dependencies Dependencies) (*App, error) {
+	if err := cfg.Validate(); err != nil {
+		return nil, err
+	}
+	db, err := database.Open(ctx, cfg.DataDirectory, dependencies.Clock)
+	if err != nil {
+		return nil, err
+	}
+	a := &App{DB: db, clock: dependencies.Clock, logger: dependencies.Logger}
+
+	limiters := ratelimit.Factory{Clock: a.clock, Multiplier: dependencies.RateLimitMultiplier}
+	if err := a.buildServices(cfg, dependencies, limiters); err != nil {
+		return nil, errors.Join(err, a.Close())
+	}
+	a.handler, err = httpapi.NewHandler(cfg, httpapi.Dependencies{
+		Services:   a.Services,
+		DB:         db,
+		Clock:      a.clock,
+		Logger:     a.logger,
+		Limiters:   limiters,
+		Middleware: dependencies.Middleware,
+	})
+	if err != nil {
+		return nil, errors.Join(err, a.Close())
+	}
+	return a, nil
+}
+
+// Close releases the database. Call it after Serve has returned.
+func (a *App) Close() error {
+	return a.DB.Close()
+}

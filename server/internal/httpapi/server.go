@@ -1,0 +1,37 @@
+// Package httpapi serves the API of openapi.yaml. It translates between the generated types and the
+// features, with one file of handlers a resource.
+package httpapi
+
+import (
+	"log/slog"
+
+	"github.com/jonboulle/clockwork"
+
+	"covestly/internal/auth"
+	"covestly/internal/database"
+	"covestly/internal/openapi"
+	"covestly/internal/ratelimit"
+	"covestly/internal/user"
+	"covestly/internal/validation"
+)
+
+// Services are the features that the handlers call.
+type Services struct {
+	Auth  *auth.Service
+	Users *user.Service
+}
+
+// Server implements the operations of openapi.yaml.
+type Server struct {
+	openapi.StrictServerInterface
+	Services
+
+	db        *database.DB
+	clock     clockwork.Clock
+	logger    *slog.Logger
+	validator *validation.Validator
+
+	operations     map[routeKey]operation
+	addressLimiter *ratelimit.Limiter
+	memberLimiter  *ratelimit.Limiter
+}

@@ -1,0 +1,89 @@
+package user
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"slices"
+	"strings"
+
+	"gorm.io/gorm"
+
+	"covestly/internal/apperror"
+	"covestly/internal/database"
+)
+
+// ErrHandleTaken reports that another member has the handle.
+var ErrHandleTaken = apperror.New(apperror.Conflict, "handle_taken", "handle belongs to another member").
+	WithField("handle", apperror.FieldTaken)
+
+// ProfileChanges lists the fields to change. A nil field is left as it is.
+type ProfileChanges struct {
+	DisplayName *string
+	Handle      *string
+	AboutMe     *string
+	Interests   *[]string
+	// PhotoKey is the key of a profile photo upload, or empty to remove the photo.
+	PhotoKey *string
+}
+
+// Service reads and edits profiles.
+type Service struct {
+	db *database.DB
+}
+
+// NewService returns a Service on db.
+func NewService(db *database.DB) *Service {
+	return &Service{db: db}
+}
+
+// Get returns a user, or apperror.ErrNotFound.
+func (s *Service) Get(ctx context.Context, userID string) (User, error) {
+	return database.FindOne[User](s.db.Read(ctx).Where("id = ?", userID))
+}
+
+// UpdateProfile applies changes. It returns ErrHandleTaken, and the errors of file.Attach.
+func (s *Service) UpdateProfile(ctx context.Context, userID string, changes ProfileChanges) (User, error) {
+	var member User
+	err := s.db.Write(ctx, func(tx *gorm.DB) (err error) {
+		if member, err = database.FindOne[User](tx.Where("id = ?", userID)); err != nil {
+			return err
+		}
+		applyTextChanges(&member, changes)
+
+		err = tx.Select("display_name", "handle", "about_me", "interests", "photo_key").Updates(&member).Error
+		if errors.Is(err, gorm.ErrDuplicatedKey) {
+			return ErrHandleTaken
+		}
+		if err != nil {
+			return fmt.Errorf("update profile: %w", err)
+		}
+		return indexUser(tx, member)
+	})
+	return member, err
+}
+
+func applyTextChanges(member *User, changes ProfileChanges) {
+	if changes.DisplayName != nil {
+		member.DisplayName = *changes.DisplayName
+	}
+	if changes.Handle != nil {
+		member.Handle = *changes.Handle
+	}
+	if changes.AboutMe != nil {
+		member.AboutMe = *changes.AboutMe
+	}
+	if changes.Interests != nil {
+		member.Interests = removeDuplicateTags(*changes.Interests)
+	}
+}
+
+func removeDuplicateTags(tags []string) []string {
+	uniqueTags := make([]string, 0, len(tags))
+	for _, tag := range tags {
+		if !slices.ContainsFunc(uniqueTags, func(other string) bool { return strings.EqualFold(tag, other) }) {
+			uniqueTags = append(uniqueTags, tag)
+		}
+	}
+	return uniqueTags
+}
