@@ -10,6 +10,7 @@ import (
 	"testing"
 	"time"
 
+	"filippo.io/age"
 	"github.com/jonboulle/clockwork"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
@@ -45,6 +46,8 @@ func withVariable(name, value string) serverOption {
 
 func startServer(t testing.TB, options ...serverOption) *testServer {
 	t.Helper()
+	fileIdentity, err := age.GenerateX25519Identity()
+	require.NoError(t, err)
 	server := &testServer{
 		t:          t,
 		clock:      clockwork.NewFakeClockAt(startTime),
@@ -52,10 +55,11 @@ func startServer(t testing.TB, options ...serverOption) *testServer {
 		smtp:       testsmtp.Start(t),
 		httpClient: &http.Client{Transport: &http.Transport{}},
 		environment: map[string]string{
-			"DATA_DIRECTORY":     t.TempDir(),
-			"REDIS_URL":          sharedRedis.AllocateURL(),
-			"SECRET_KEY":         "a-secret-key-that-only-tests-use",
-			"PASSWORD_HASH_COST": "4",
+			"DATA_DIRECTORY":      t.TempDir(),
+			"REDIS_URL":           sharedRedis.AllocateURL(),
+			"SECRET_KEY":          "a-secret-key-that-only-tests-use",
+			"FILE_ENCRYPTION_KEY": fileIdentity.String(),
+			"PASSWORD_HASH_COST":  "4",
 			// The fake clock stands still, so a limit regains nothing during a test.
 			"RATE_LIMIT_AUTH_PER_ADDRESS":    "1000000/1m",
 			"RATE_LIMIT_REQUESTS_PER_MEMBER": "1000000/1m",

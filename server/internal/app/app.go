@@ -14,6 +14,7 @@ import (
 	"covestly/internal/database"
 	"covestly/internal/httpapi"
 	"covestly/internal/mail"
+	"covestly/internal/notification"
 	"covestly/internal/ratelimit"
 )
 
@@ -22,6 +23,8 @@ type Dependencies struct {
 	Clock  clockwork.Clock
 	Logger *slog.Logger
 	Mailer mail.Sender
+	// PushSender is nil when push is off.
+	PushSender notification.PushSender
 	// RateLimitMultiplier scales every rate limit. Zero means 1.
 	RateLimitMultiplier int
 	// Middleware runs on every HTTP request.

@@ -2,19 +2,26 @@ package app
 
 import (
 	"context"
+	"path/filepath"
 	"time"
 
 	"covestly/internal/auth"
+	"covestly/internal/blob"
 	"covestly/internal/config"
+	"covestly/internal/document"
+	"covestly/internal/file"
 	"covestly/internal/mail"
+	"covestly/internal/notification"
 	"covestly/internal/ratelimit"
 	"covestly/internal/realtime"
+	"covestly/internal/signedurl"
 	"covestly/internal/user"
 )
 
 // buildServices constructs the features, lowest first, and registers their background work.
 func (a *App) buildServices(cfg config.Config, dependencies Dependencies, limiters ratelimit.Factory) error {
 	hub := realtime.NewHub(a.clock, a.logger)
+	a.Services.Hub = hub
 	a.addWorker("sockets", func(ctx context.Context) error {
 		defer hub.Close()
 		hub.RunHeartbeat(ctx)
@@ -23,6 +30,24 @@ func (a *App) buildServices(cfg config.Config, dependencies Dependencies, limite
 
 	outbox := mail.NewOutbox(dependencies.Mailer, a.logger)
 	a.addWorker("mail", outbox.Run)
+
+	notifications := notification.NewService(a.DB, dependencies.PushSender, a.logger)
+	a.Services.Notifications = notifications
+	a.addWorker("push", func(ctx context.Context) error {
+		notifications.Run(ctx)
+		return nil
+	})
+
+	blobs, err := blob.OpenStore(filepath.Join(cfg.DataDirectory, "files"), cfg.FileEncryptionKey)
+	if err != nil {
+		return err
+	}
+	signer := signedurl.NewSigner(cfg.DeriveKey("signed-url"), a.clock)
+	files := file.NewService(a.DB, blobs, signer, a.clock, cfg.StorageQuotaBytes)
+	a.Services.Files = files
+	a.addPeriodicJob("file cleanup", file.CleanupInterval, files.RemoveDeletedFiles)
+	a.addPeriodicJob("orphan scan", file.OrphanScanInterval, files.RemoveOrphanedBlobs)
+	a.Services.Documents = document.NewService(a.DB, files, signer, a.clock)
 
 	a.Services.Users = user.NewService(a.DB)
 	a.Services.Auth = auth.NewService(cfg, auth.Dependencies{

@@ -30,6 +30,9 @@ type Config struct {
 	RedisURL    string `env:"REDIS_URL,notEmpty"`
 	// SecretKey is the source of every signing key. Changing it ends all sessions.
 	SecretKey string `env:"SECRET_KEY,notEmpty"`
+	// FileEncryptionKey is an age identity. Without it the stored files cannot be read.
+	FileEncryptionKey string `env:"FILE_ENCRYPTION_KEY,notEmpty"`
+	StorageQuotaBytes int64  `env:"STORAGE_QUOTA_BYTES" envDefault:"5368709120"`
 	// TrustedProxies lists the addresses or CIDR ranges whose X-Forwarded-For header is believed.
 	TrustedProxies   []string   `env:"TRUSTED_PROXIES"`
 	PasswordHashCost int        `env:"PASSWORD_HASH_COST" envDefault:"12"`

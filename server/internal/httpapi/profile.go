@@ -41,6 +41,7 @@ func (s *Server) toCurrentUser(member user.User) openapi.CurrentUser {
 		Email:       member.Email,
 		DisplayName: member.DisplayName,
 		Handle:      member.Handle,
+		Photo:       s.toSignedImage(member.PhotoKey),
 		AboutMe:     member.AboutMe,
 		Interests:   member.Interests,
 		CreatedAt:   member.CreatedAt,
@@ -52,5 +53,6 @@ func (s *Server) toUserSummary(summary user.Summary) openapi.UserSummary {
 		ID:          summary.ID,
 		DisplayName: summary.DisplayName,
 		Handle:      summary.Handle,
+		Photo:       s.toSignedImage(summary.PhotoKey),
 	}
 }

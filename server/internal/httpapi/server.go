@@ -9,16 +9,24 @@ import (
 
 	"covestly/internal/auth"
 	"covestly/internal/database"
+	"covestly/internal/document"
+	"covestly/internal/file"
+	"covestly/internal/notification"
 	"covestly/internal/openapi"
 	"covestly/internal/ratelimit"
+	"covestly/internal/realtime"
 	"covestly/internal/user"
 	"covestly/internal/validation"
 )
 
 // Services are the features that the handlers call.
 type Services struct {
-	Auth  *auth.Service
-	Users *user.Service
+	Auth          *auth.Service
+	Users         *user.Service
+	Files         *file.Service
+	Documents     *document.Service
+	Hub           *realtime.Hub
+	Notifications *notification.Service
 }
 
 // Server implements the operations of openapi.yaml.

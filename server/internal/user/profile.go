@@ -11,6 +11,7 @@ import (
 
 	"covestly/internal/apperror"
 	"covestly/internal/database"
+	"covestly/internal/file"
 )
 
 // ErrHandleTaken reports that another member has the handle.
@@ -50,6 +51,9 @@ func (s *Service) UpdateProfile(ctx context.Context, userID string, changes Prof
 			return err
 		}
 		applyTextChanges(&member, changes)
+		if err := applyPhotoChange(tx, &member, changes.PhotoKey); err != nil {
+			return err
+		}
 
 		err = tx.Select("display_name", "handle", "about_me", "interests", "photo_key").Updates(&member).Error
 		if errors.Is(err, gorm.ErrDuplicatedKey) {
@@ -75,6 +79,21 @@ func applyTextChanges(member *User, changes ProfileChanges) {
 	}
 	if changes.Interests != nil {
 		member.Interests = removeDuplicateTags(*changes.Interests)
+	}
+}
+
+// applyPhotoChange attaches the new photo. A trigger releases the previous one.
+func applyPhotoChange(tx *gorm.DB, member *User, photoKey *string) error {
+	switch {
+	case photoKey == nil || (member.PhotoKey != nil && *member.PhotoKey == *photoKey):
+		return nil
+	case *photoKey == "":
+		member.PhotoKey = nil
+		return nil
+	default:
+		member.PhotoKey = photoKey
+		_, err := file.Attach(tx, member.ID, *photoKey, file.PurposeProfilePhoto)
+		return err
 	}
 }
 
