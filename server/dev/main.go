@@ -17,6 +17,7 @@ import (
 	"github.com/jonboulle/clockwork"
 
 	"covestly/internal/app"
+	"covestly/internal/llm"
 )
 
 func main() {
@@ -42,7 +43,11 @@ func runServer() (err error) {
 		return fmt.Errorf("%w; stop the program that has the port, or set HTTP_ADDRESS", err)
 	}
 
-	application, err := app.New(ctx, settings.Config, newDependencies(settings))
+	model, err := newModel()
+	if err != nil {
+		return err
+	}
+	application, err := app.New(ctx, settings.Config, newDependencies(settings, model))
 	if err != nil {
 		return err
 	}
@@ -55,12 +60,13 @@ func runServer() (err error) {
 	return application.Serve(ctx, listener)
 }
 
-func newDependencies(settings settings) app.Dependencies {
+func newDependencies(settings settings, model llm.Model) app.Dependencies {
 	logger := slog.New(slog.NewJSONHandler(os.Stdout, nil))
 	return app.Dependencies{
 		Clock:               clockwork.NewRealClock(),
 		Logger:              logger,
 		Mailer:              logMailer{logger: logger},
+		Model:               model,
 		PushSender:          logPushSender{logger: logger},
 		RateLimitMultiplier: settings.RateLimitMultiplier,
 		Middleware:          []gin.HandlerFunc{newPreviewCORS()},

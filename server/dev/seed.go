@@ -12,6 +12,8 @@ import (
 // seedSteps run in order, so a step can use what the earlier ones left in the seeder.
 var seedSteps = []func(ctx context.Context, s *seeder) error{
 	seedMembers,
+	seedPlans,
+	seedValuations,
 }
 
 type seeder struct {

@@ -18,6 +18,7 @@ import (
 	"covestly/internal/app"
 	"covestly/internal/config"
 	"covestly/internal/mail"
+	"covestly/test/fakemodel"
 	"covestly/test/testsmtp"
 )
 
@@ -31,6 +32,7 @@ type testServer struct {
 	clock *clockwork.FakeClock
 	logs  *logBuffer
 	smtp  *testsmtp.Server
+	model *fakemodel.Model
 
 	environment map[string]string
 	httpClient  *http.Client
@@ -53,6 +55,7 @@ func startServer(t testing.TB, options ...serverOption) *testServer {
 		clock:      clockwork.NewFakeClockAt(startTime),
 		logs:       &logBuffer{},
 		smtp:       testsmtp.Start(t),
+		model:      &fakemodel.Model{},
 		httpClient: &http.Client{Transport: &http.Transport{}},
 		environment: map[string]string{
 			"DATA_DIRECTORY":      t.TempDir(),
@@ -85,6 +88,7 @@ func (s *testServer) newDependencies() app.Dependencies {
 		Clock:  s.clock,
 		Logger: slog.New(slog.NewJSONHandler(s.logs, nil)),
 		Mailer: mailer,
+		Model:  s.model,
 	}
 }
 

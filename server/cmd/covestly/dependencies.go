@@ -8,6 +8,7 @@ import (
 
 	"covestly/internal/app"
 	"covestly/internal/config"
+	"covestly/internal/llm"
 	"covestly/internal/mail"
 	"covestly/internal/push"
 )
@@ -16,6 +17,7 @@ import (
 type settings struct {
 	config.Config
 	SMTP           mail.SMTPConfig
+	LLM            llm.ClientConfig
 	PushGatewayURL string     `env:"PUSH_GATEWAY_URL"`
 	IOSBundleID    string     `env:"IOS_BUNDLE_ID" envDefault:"com.covestly.app"`
 	LogLevel       slog.Level `env:"LOG_LEVEL" envDefault:"info"`
@@ -30,6 +32,7 @@ func newDependencies(settings settings) (app.Dependencies, error) {
 		Clock:  clockwork.NewRealClock(),
 		Logger: slog.New(slog.NewJSONHandler(os.Stdout, &slog.HandlerOptions{Level: settings.LogLevel})),
 		Mailer: mailer,
+		Model:  llm.NewClient(settings.LLM),
 	}
 	if settings.PushGatewayURL == "" {
 		dependencies.Logger.Warn("push notifications are off because PUSH_GATEWAY_URL is not set")

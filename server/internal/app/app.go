@@ -13,6 +13,7 @@ import (
 	"covestly/internal/config"
 	"covestly/internal/database"
 	"covestly/internal/httpapi"
+	"covestly/internal/llm"
 	"covestly/internal/mail"
 	"covestly/internal/notification"
 	"covestly/internal/ratelimit"
@@ -23,6 +24,7 @@ type Dependencies struct {
 	Clock  clockwork.Clock
 	Logger *slog.Logger
 	Mailer mail.Sender
+	Model  llm.Model
 	// PushSender is nil when push is off.
 	PushSender notification.PushSender
 	// RateLimitMultiplier scales every rate limit. Zero means 1.

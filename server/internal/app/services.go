@@ -49,6 +49,10 @@ func (a *App) buildServices(cfg config.Config, dependencies Dependencies, limite
 	a.addPeriodicJob("orphan scan", file.OrphanScanInterval, files.RemoveOrphanedBlobs)
 	a.Services.Documents = document.NewService(a.DB, files, signer, a.clock)
 
+	if err := a.buildAIServices(cfg.RedisURL, dependencies.Model); err != nil {
+		return err
+	}
+
 	a.Services.Users = user.NewService(a.DB)
 	a.Services.Auth = auth.NewService(cfg, auth.Dependencies{
 		DB:           a.DB,

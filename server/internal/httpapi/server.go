@@ -13,10 +13,12 @@ import (
 	"covestly/internal/file"
 	"covestly/internal/notification"
 	"covestly/internal/openapi"
+	"covestly/internal/plan"
 	"covestly/internal/ratelimit"
 	"covestly/internal/realtime"
 	"covestly/internal/user"
 	"covestly/internal/validation"
+	"covestly/internal/valuation"
 )
 
 // Services are the features that the handlers call.
@@ -27,6 +29,8 @@ type Services struct {
 	Documents     *document.Service
 	Hub           *realtime.Hub
 	Notifications *notification.Service
+	Plans         *plan.Service
+	Valuations    *valuation.Service
 }
 
 // Server implements the operations of openapi.yaml.

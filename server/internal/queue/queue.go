@@ -15,6 +15,7 @@ import (
 )
 
 const (
+	queueName         = "covestly"
 	workerCount       = 32
 	bufferedTaskCount = 1024
 	// asynq polls an empty queue, so this interval is the typical delay before a task starts.
@@ -26,7 +27,6 @@ type Handler func(ctx context.Context, payload []byte) error
 
 // Queue is both the producer and the consumer of one asynq queue.
 type Queue struct {
-	name         string
 	redisOptions asynq.RedisConnOpt
 	logger       *slog.Logger
 	handlers     map[string]Handler
@@ -34,14 +34,13 @@ type Queue struct {
 }
 
 // New validates redisURL without connecting, so the server starts while Redis is down.
-func New(redisURL, name string, logger *slog.Logger) (*Queue, error) {
+func New(redisURL string, logger *slog.Logger) (*Queue, error) {
 	redisOptions, err := asynq.ParseRedisURI(redisURL)
 	if err != nil {
 		// The parser's error quotes the URL, which may hold a password.
 		return nil, errors.New("REDIS_URL must have the form redis://[:password@]host:port[/database]")
 	}
 	return &Queue{
-		name:         name,
 		redisOptions: redisOptions,
 		logger:       logger,
 		handlers:     map[string]Handler{},
@@ -67,7 +66,7 @@ func (q *Queue) Enqueue(taskType string, payload []byte) {
 func (q *Queue) Run(ctx context.Context) error {
 	server := asynq.NewServer(q.redisOptions, asynq.Config{
 		Concurrency:       workerCount,
-		Queues:            map[string]int{q.name: 1},
+		Queues:            map[string]int{queueName: 1},
 		TaskCheckInterval: pollInterval,
 		Logger:            asynqLogger{q.logger},
 		LogLevel:          asynq.WarnLevel,
@@ -96,7 +95,7 @@ func (q *Queue) sendTasks(ctx context.Context) error {
 		case <-ctx.Done():
 			return client.Close()
 		case task := <-q.unsentTasks:
-			if _, err := client.EnqueueContext(ctx, task, asynq.Queue(q.name), asynq.MaxRetry(0)); err != nil {
+			if _, err := client.EnqueueContext(ctx, task, asynq.Queue(queueName), asynq.MaxRetry(0)); err != nil {
 				q.logger.WarnContext(ctx, "task not enqueued", "taskType", task.Type(), "error", err)
 			}
 		}
