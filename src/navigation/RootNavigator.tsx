@@ -49,7 +49,6 @@ export function RootNavigator() {
   const theme = useMemo(() => createNavigationTheme(palette), [palette]);
   const { user, needsProfileSetup } = useSession();
   const [isHomeMounted, setIsHomeMounted] = useState(false);
-  const signedInScreens = needsProfileSetup ? profileSetupScreens : memberScreens;
 
   useDeepLinks(isHomeMounted);
 
@@ -68,7 +67,8 @@ export function RootNavigator() {
       {/* Every screen has a dark header in both palettes. */}
       <StatusBar style="light" />
       <AppStack.Navigator screenOptions={{ headerShown: false }}>
-        {user ? signedInScreens : authScreens}
+        {needsProfileSetup && profileSetupScreens}
+        {user ? memberScreens : authScreens}
       </AppStack.Navigator>
     </NavigationContainer>
   );

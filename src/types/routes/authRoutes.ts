@@ -1,6 +1,6 @@
 export type AuthRoutes = {
   Welcome: undefined;
-  SignIn: undefined;
+  SignIn: { email?: string } | undefined;
   SignUp: undefined;
   PasswordResetRequest: { email?: string } | undefined;
   PasswordReset: { email: string };

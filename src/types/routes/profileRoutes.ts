@@ -1,4 +1,6 @@
 export type ProfileRoutes = {
   ProfileSetup: undefined;
   MyProfile: undefined;
+  ProfileEdit: undefined;
+  Account: undefined;
 };

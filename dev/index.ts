@@ -1,0 +1,4 @@
+import { registerApp } from '../registerApp';
+import { browserAdapters } from './browserAdapters';
+
+registerApp(browserAdapters);

@@ -1,0 +1,14 @@
+import { registerApp } from './registerApp';
+import { getApiUrl } from './src/platform/native/apiUrl';
+import { biometrics } from './src/platform/native/biometrics';
+import { bugsnagReporter } from './src/platform/native/bugsnagReporter';
+import { keychainStorage } from './src/platform/native/keychainStorage';
+import { createUploadPart } from './src/platform/native/uploadPart';
+
+registerApp({
+  apiUrl: getApiUrl(),
+  biometrics,
+  crashReporter: bugsnagReporter,
+  createUploadPart,
+  secretStorage: keychainStorage,
+});

@@ -1,0 +1,82 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useForm } from 'react-hook-form';
+
+import { Button } from '../../components/common/Button';
+import { PasswordField } from '../../components/forms/PasswordField';
+import { SubmitButton } from '../../components/forms/SubmitButton';
+import { TextField } from '../../components/forms/TextField';
+import { FormScreen } from '../../components/layout/FormScreen';
+import { StackHeader } from '../../components/layout/StackHeader';
+import { useSnackbar } from '../../contexts/SnackbarContext';
+import { useFormSubmission } from '../../hooks/useFormSubmission';
+import { getErrorMessage } from '../../services/apiError';
+import { confirmPasswordReset, requestPasswordReset } from '../../store/authThunks';
+import { useAppDispatch } from '../../store/hooks';
+import type { AppScreenProps } from '../../types/routes/appRoutes';
+import { NEW_PASSWORD_HINT, passwordResetSchema, RESET_CODE_LENGTH } from './authSchemas';
+import { FormIntroduction } from './FormIntroduction';
+
+const ERROR_MESSAGES = {
+  invalid_reset_code: 'That code is wrong or has expired. Check it, or send a new one.',
+};
+
+export function PasswordResetScreen({ route }: AppScreenProps<'PasswordReset'>) {
+  const { email } = route.params;
+  const dispatch = useAppDispatch();
+  const showSnackbar = useSnackbar();
+  const form = useForm({
+    resolver: yupResolver(passwordResetSchema),
+    defaultValues: { code: '', password: '' },
+  });
+  const submission = useFormSubmission(
+    form,
+    async (values) => {
+      await dispatch(confirmPasswordReset({ ...values, email })).unwrap();
+      showSnackbar({ kind: 'success', message: 'Password changed. Other devices are signed out.' });
+    },
+    ERROR_MESSAGES,
+  );
+
+  async function resendCode() {
+    try {
+      await dispatch(requestPasswordReset({ email })).unwrap();
+      form.resetField('code');
+      showSnackbar({ kind: 'success', message: 'New code sent. Earlier ones no longer work.' });
+    } catch (error) {
+      showSnackbar({ kind: 'error', message: getErrorMessage(error) });
+    }
+  }
+
+  return (
+    <FormScreen
+      header={<StackHeader title="New password" />}
+      footer={<SubmitButton label="Change password" submission={submission} />}
+    >
+      <FormIntroduction
+        title="Check your email"
+        message={`If ${email} has an account, we’ve sent it a code. It works for 30 minutes.`}
+      />
+      <TextField
+        control={form.control}
+        name="code"
+        label="Code"
+        hint={`${RESET_CODE_LENGTH} letters and numbers.`}
+        autoComplete="one-time-code"
+        autoCapitalize="characters"
+        autoCorrect={false}
+        returnKeyType="next"
+        onSubmitEditing={() => form.setFocus('password')}
+      />
+      <PasswordField
+        control={form.control}
+        name="password"
+        label="New password"
+        hint={NEW_PASSWORD_HINT}
+        isNew
+        returnKeyType="go"
+        onSubmitEditing={submission.submit}
+      />
+      <Button variant="plain" size="compact" label="Send a new code" onPress={resendCode} />
+    </FormScreen>
+  );
+}

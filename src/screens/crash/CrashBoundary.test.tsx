@@ -1,0 +1,37 @@
+import { screen, userEvent } from '@testing-library/react-native';
+import { Text } from 'react-native';
+
+import { renderWithProviders } from '../../../test/render';
+import { CrashBoundary } from './CrashBoundary';
+
+const renderError = new Error('render failure');
+
+async function renderCrashedContent() {
+  // React logs every error that a boundary catches.
+  jest.spyOn(console, 'error').mockImplementation(() => undefined);
+  const onError = jest.fn();
+  const Content = jest.fn((): React.ReactNode => {
+    throw renderError;
+  });
+  await renderWithProviders(
+    <CrashBoundary onError={onError}>
+      <Content />
+    </CrashBoundary>,
+  );
+  return { onError, Content };
+}
+
+it('reports a rendering error', async () => {
+  const { onError } = await renderCrashedContent();
+
+  expect(onError).toHaveBeenCalledWith(renderError);
+});
+
+it('mounts the content again on Try again', async () => {
+  const { Content } = await renderCrashedContent();
+  Content.mockReturnValue(<Text>Chats</Text>);
+
+  await userEvent.press(screen.getByRole('button', { name: 'Try again' }));
+
+  expect(screen.getByText('Chats')).toBeOnTheScreen();
+});

@@ -1,0 +1,46 @@
+import { Button } from '../../components/common/Button';
+import { SubmitButton } from '../../components/forms/SubmitButton';
+import { FormScreen } from '../../components/layout/FormScreen';
+import { StackHeader } from '../../components/layout/StackHeader';
+import { useAppDispatch } from '../../store/hooks';
+import { profileSetupFinished } from '../../store/sessionSlice';
+import type { AppScreenProps } from '../../types/routes/appRoutes';
+import { ProfileFields } from './ProfileFields';
+import { useProfileEditor } from './useProfileEditor';
+
+export function ProfileSetupScreen({ navigation }: AppScreenProps<'ProfileSetup'>) {
+  const dispatch = useAppDispatch();
+  const editor = useProfileEditor(() => {
+    navigation.reset({ index: 1, routes: [{ name: 'Home' }, { name: 'MyProfile' }] });
+    dispatch(profileSetupFinished());
+  });
+
+  return (
+    <FormScreen
+      header={
+        <StackHeader
+          title="Set up your profile"
+          subtitle="This is what other members see"
+          hasBackButton={false}
+        />
+      }
+      footer={
+        <SubmitButton
+          label="Save profile"
+          submission={editor.submission}
+          disabled={editor.photoEditor.isUploading}
+        />
+      }
+    >
+      <ProfileFields editor={editor} />
+      {!editor.isDirty && (
+        <Button
+          variant="plain"
+          size="compact"
+          label="Skip for now"
+          onPress={() => dispatch(profileSetupFinished())}
+        />
+      )}
+    </FormScreen>
+  );
+}
