@@ -215,6 +215,18 @@ paths:
             application/json:
               schema: { $ref: '#/components/schemas/UploadedFile' }
         default: { $ref: '#/components/responses/Problem' }
+  /storage:
+    get:
+      operationId: getStorageUsage
+      tags: [files]
+      summary: Report how much of the storage quota the caller uses
+      responses:
+        '200':
+          description: The usage.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/StorageUsage' }
+        default: { $ref: '#/components/responses/Problem' }
   /files/{key}/url:
     get:
       operationId: getFileUrl
@@ -1655,6 +1667,12 @@ components:
         mimeType: { type: string }
         sizeBytes: { type: integer, format: int64 }
         duplicateDocument: { $ref: '#/components/schemas/DocumentReference' }
+    StorageUsage:
+      type: object
+      required: [usedBytes, quotaBytes]
+      properties:
+        usedBytes: { type: integer, format: int64 }
+        quotaBytes: { type: integer, format: int64 }
     SignedUrl:
       type: object
       required: [url, expiresAt]

@@ -14,6 +14,7 @@ var seedSteps = []func(ctx context.Context, s *seeder) error{
 	seedMembers,
 	seedPlans,
 	seedValuations,
+	seedDocuments,
 }
 
 type seeder struct {

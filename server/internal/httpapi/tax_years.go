@@ -1,0 +1,91 @@
+package httpapi
+
+import (
+	"context"
+	"errors"
+	"mime"
+	"net/http"
+	"time"
+
+	"covestly/internal/document"
+	"covestly/internal/openapi"
+	"covestly/internal/signedurl"
+)
+
+// ListTaxYears implements GET /tax-years.
+func (s *Server) ListTaxYears(ctx context.Context, _ openapi.ListTaxYearsRequestObject) (openapi.ListTaxYearsResponseObject, error) {
+	taxYears, err := s.Documents.ListTaxYears(ctx)
+	if err != nil {
+		return nil, err
+	}
+	return openapi.ListTaxYears200JSONResponse{Items: taxYears}, nil
+}
+
+// GetK1Checklist implements GET /tax-years/{taxYear}/k1-checklist.
+func (s *Server) GetK1Checklist(ctx context.Context, request openapi.GetK1ChecklistRequestObject) (openapi.GetK1ChecklistResponseObject, error) {
+	checklist, err := s.Documents.GetChecklist(ctx, request.TaxYear)
+	if err != nil {
+		return nil, err
+	}
+	missingCount := len(checklist.ListMissingIssuers())
+	return openapi.GetK1Checklist200JSONResponse{
+		TaxYear:       request.TaxYear,
+		ReceivedCount: len(checklist.Items) - missingCount,
+		MissingCount:  missingCount,
+		Items:         mapSlice(checklist.Items, toK1ChecklistItem),
+	}, nil
+}
+
+// GetTaxPackageURL implements GET /tax-years/{taxYear}/package-url.
+func (s *Server) GetTaxPackageURL(ctx context.Context, request openapi.GetTaxPackageURLRequestObject) (openapi.GetTaxPackageURLResponseObject, error) {
+	taxPackage, err := s.Documents.GetTaxPackage(ctx, request.TaxYear)
+	if err != nil {
+		return nil, err
+	}
+	signed := s.Documents.SignTaxPackage(getUserID(ctx), request.TaxYear)
+	return openapi.GetTaxPackageURL200JSONResponse{
+		URL:           signed.Path,
+		ExpiresAt:     signed.ExpiresAt,
+		FileName:      taxPackage.GetFileName(),
+		DocumentCount: len(taxPackage.Documents),
+		MissingCount:  len(taxPackage.MissingIssuers),
+		SizeBytes:     taxPackage.SumSizeBytes(),
+	}, nil
+}
+
+// DownloadTaxPackage implements GET /tax-packages/{ownerId}/{taxYear}.
+func (s *Server) DownloadTaxPackage(ctx context.Context, request openapi.DownloadTaxPackageRequestObject) (openapi.DownloadTaxPackageResponseObject, error) {
+	grant := signedurl.Grant{ExpiresUnixSeconds: request.Params.Expires, Signature: request.Params.Signature}
+	taxPackage, err := s.Documents.GetSignedTaxPackage(ctx, request.OwnerID, request.TaxYear, grant)
+	if err != nil {
+		return nil, err
+	}
+	return taxPackageResponse(func(writer http.ResponseWriter) error {
+		writer.Header().Set("Content-Type", "application/zip")
+		writer.Header().Set("Content-Disposition", mime.FormatMediaType("attachment", map[string]string{"filename": taxPackage.GetFileName()}))
+		err := s.Documents.WriteTaxPackage(ctx, taxPackage, writer)
+		if err == nil || ctx.Err() != nil {
+			return err
+		}
+		s.logger.ErrorContext(ctx, "tax package failed", "error", err)
+		// The status is already sent. An expired deadline breaks the connection, so the client cannot
+		// take the truncated archive for a complete one.
+		return errors.Join(err, http.NewResponseController(writer).SetWriteDeadline(time.Now()))
+	}), nil
+}
+
+// taxPackageResponse streams the archive as it is built.
+type taxPackageResponse func(http.ResponseWriter) error
+
+func (writeResponse taxPackageResponse) VisitDownloadTaxPackageResponse(writer http.ResponseWriter) error {
+	return writeResponse(writer)
+}
+
+func toK1ChecklistItem(item document.ChecklistItem) openapi.K1ChecklistItem {
+	response := openapi.K1ChecklistItem{Issuer: toIssuer(item.Issuer), Status: openapi.K1ChecklistItemStatusMissing}
+	if item.Document != nil {
+		response.Status = openapi.K1ChecklistItemStatusReceived
+		response.Document = new(toVaultDocument(*item.Document))
+	}
+	return response
+}
