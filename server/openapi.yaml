@@ -746,14 +746,8 @@ paths:
       tags: [chat]
       operationId: listConversations
       summary: List the caller's conversations, latest message first
-      description: |
-        A direct conversation is listed once it has a message. `query` matches the group's name,
-        or the other member's name or handle.
+      description: A direct conversation is listed once it has a message.
       parameters:
-        - name: filter
-          in: query
-          schema: { $ref: '#/components/schemas/ConversationFilter' }
-        - $ref: '#/components/parameters/Query'
         - $ref: '#/components/parameters/Cursor'
         - $ref: '#/components/parameters/Limit'
       responses:
@@ -779,18 +773,6 @@ paths:
           content:
             application/json:
               schema: { $ref: '#/components/schemas/Conversation' }
-        default: { $ref: '#/components/responses/Problem' }
-  /conversations/unread-count:
-    get:
-      tags: [chat]
-      operationId: getUnreadMessageCount
-      summary: Count the unread messages of all conversations that are not muted
-      responses:
-        '200':
-          description: The total for the tab badge.
-          content:
-            application/json:
-              schema: { $ref: '#/components/schemas/UnreadMessageTotal' }
         default: { $ref: '#/components/responses/Problem' }
   /conversations/{id}:
     parameters:
@@ -1914,19 +1896,6 @@ components:
     ConversationKind:
       type: string
       enum: [direct, group]
-    ConversationFilter:
-      type: string
-      enum: [all, unread, group, direct]
-    UnreadMessageCount:
-      description: Other members' messages after the read marker. Counting stops at 100; show that as "99+".
-      type: integer
-      minimum: 0
-      maximum: 100
-    UnreadMessageTotal:
-      type: object
-      required: [unreadCount]
-      properties:
-        unreadCount: { $ref: '#/components/schemas/UnreadMessageCount' }
     ConversationGroup:
       type: object
       required: [id, name, isPrivate, memberCount, ownerId]
@@ -1972,7 +1941,11 @@ components:
           description: The creation time while there is no message.
           type: string
           format: date-time
-        unreadCount: { $ref: '#/components/schemas/UnreadMessageCount' }
+        unreadCount:
+          description: |
+            The messages after the read marker that are not deleted, and are neither the caller's
+            nor from `blockedUserIds`. Counting stops at 100; show that as "99+".
+          type: integer
         readSequenceNumber: { type: integer, format: int64, description: The caller's read marker. }
         peerReadSequenceNumber:
           description: The other member's read marker, for "Seen". Always 0 in a group.
@@ -2063,7 +2036,7 @@ components:
         revision: { type: integer, format: int64, description: The next `afterRevision`. }
         requiresReload:
           description: |
-            True, with no items, when `afterRevision` is more than 200 revisions behind or is ahead
+            True, with no items, when `afterRevision` is more than 200 changes behind or is ahead
             of the server. The client discards its pages and loads the newest.
           type: boolean
 

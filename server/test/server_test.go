@@ -26,13 +26,14 @@ var startTime = time.Date(2026, time.March, 2, 9, 0, 0, 0, time.UTC)
 
 // testServer is the application on a loopback port, with its own data and a fake clock.
 type testServer struct {
-	t     testing.TB
-	app   *app.App
-	url   string
-	clock *clockwork.FakeClock
-	logs  *logBuffer
-	smtp  *testsmtp.Server
-	model *fakemodel.Model
+	t      testing.TB
+	app    *app.App
+	url    string
+	clock  *clockwork.FakeClock
+	logs   *logBuffer
+	smtp   *testsmtp.Server
+	model  *fakemodel.Model
+	pushes *pushRecorder
 
 	environment map[string]string
 	httpClient  *http.Client
@@ -56,6 +57,7 @@ func startServer(t testing.TB, options ...serverOption) *testServer {
 		logs:       &logBuffer{},
 		smtp:       testsmtp.Start(t),
 		model:      &fakemodel.Model{},
+		pushes:     &pushRecorder{},
 		httpClient: &http.Client{Transport: &http.Transport{}},
 		environment: map[string]string{
 			"DATA_DIRECTORY":      t.TempDir(),
@@ -85,10 +87,11 @@ func (s *testServer) newDependencies() app.Dependencies {
 	mailer, err := mail.NewSMTPSender(s.smtp.Config)
 	require.NoError(s.t, err)
 	return app.Dependencies{
-		Clock:  s.clock,
-		Logger: slog.New(slog.NewJSONHandler(s.logs, nil)),
-		Mailer: mailer,
-		Model:  s.model,
+		Clock:      s.clock,
+		Logger:     slog.New(slog.NewJSONHandler(s.logs, nil)),
+		Mailer:     mailer,
+		PushSender: s.pushes,
+		Model:      s.model,
 	}
 }
 

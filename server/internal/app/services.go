@@ -7,6 +7,7 @@ import (
 
 	"covestly/internal/auth"
 	"covestly/internal/blob"
+	"covestly/internal/chat"
 	"covestly/internal/config"
 	"covestly/internal/document"
 	"covestly/internal/file"
@@ -48,6 +49,8 @@ func (a *App) buildServices(cfg config.Config, dependencies Dependencies, limite
 	a.addPeriodicJob("file cleanup", file.CleanupInterval, files.RemoveDeletedFiles)
 	a.addPeriodicJob("orphan scan", file.OrphanScanInterval, files.RemoveOrphanedBlobs)
 	a.Services.Documents = document.NewService(a.DB, files, signer, a.clock)
+
+	a.Services.Chat = chat.NewService(a.DB, hub, notifications, limiters.New(cfg.RateLimits.MessagesPerMember), a.clock)
 
 	if err := a.buildAIServices(cfg.RedisURL, dependencies.Model); err != nil {
 		return err

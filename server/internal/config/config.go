@@ -47,6 +47,9 @@ type RateLimits struct {
 	PasswordResetPerAccount ratelimit.Rule `env:"PASSWORD_RESET_PER_ACCOUNT" envDefault:"5/1h"`
 	RefreshPerSession       ratelimit.Rule `env:"REFRESH_PER_SESSION" envDefault:"30/1m"`
 	RequestsPerMember       ratelimit.Rule `env:"REQUESTS_PER_MEMBER" envDefault:"1200/1m"`
+	MessagesPerMember       ratelimit.Rule `env:"MESSAGES_PER_MEMBER" envDefault:"120/1m"`
+	// SocketFramesPerMember covers every frame but message.send.
+	SocketFramesPerMember ratelimit.Rule `env:"SOCKET_FRAMES_PER_MEMBER" envDefault:"1200/1m"`
 }
 
 // Load parses environment into the settings struct T, and names every missing variable at once.

@@ -38,15 +38,17 @@ func NewHandler(cfg config.Config, dependencies Dependencies) (http.Handler, err
 		return nil, fmt.Errorf("load OpenAPI specification: %w", err)
 	}
 	server := &Server{
-		Services:       dependencies.Services,
-		db:             dependencies.DB,
-		clock:          dependencies.Clock,
-		logger:         dependencies.Logger,
-		validator:      validation.NewValidator(specification),
-		operations:     indexOperations(specification),
-		addressLimiter: dependencies.Limiters.New(cfg.RateLimits.AuthPerAddress),
-		memberLimiter:  dependencies.Limiters.New(cfg.RateLimits.RequestsPerMember),
+		Services:           dependencies.Services,
+		db:                 dependencies.DB,
+		clock:              dependencies.Clock,
+		logger:             dependencies.Logger,
+		validator:          validation.NewValidator(specification),
+		operations:         indexOperations(specification),
+		addressLimiter:     dependencies.Limiters.New(cfg.RateLimits.AuthPerAddress),
+		memberLimiter:      dependencies.Limiters.New(cfg.RateLimits.RequestsPerMember),
+		socketFrameLimiter: dependencies.Limiters.New(cfg.RateLimits.SocketFramesPerMember),
 	}
+	server.Chat.OnMessageChange(server.publishMessageChange)
 
 	engine := gin.New()
 	engine.ContextWithFallback = true
@@ -65,6 +67,7 @@ func NewHandler(cfg config.Config, dependencies Dependencies) (http.Handler, err
 }
 
 func (s *Server) registerRoutes(engine *gin.Engine) {
+	engine.GET("/ws", s.serveSocket)
 	handlers := openapi.NewStrictHandlerWithOptions(s, []openapi.StrictMiddlewareFunc{copyContext},
 		openapi.StrictGinServerOptions{
 			RequestErrorHandlerFunc:  writeBindingProblem,

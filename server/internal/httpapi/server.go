@@ -8,6 +8,7 @@ import (
 	"github.com/jonboulle/clockwork"
 
 	"covestly/internal/auth"
+	"covestly/internal/chat"
 	"covestly/internal/database"
 	"covestly/internal/document"
 	"covestly/internal/file"
@@ -24,6 +25,7 @@ import (
 // Services are the features that the handlers call.
 type Services struct {
 	Auth          *auth.Service
+	Chat          *chat.Service
 	Users         *user.Service
 	Files         *file.Service
 	Documents     *document.Service
@@ -43,7 +45,8 @@ type Server struct {
 	logger    *slog.Logger
 	validator *validation.Validator
 
-	operations     map[routeKey]operation
-	addressLimiter *ratelimit.Limiter
-	memberLimiter  *ratelimit.Limiter
+	operations         map[routeKey]operation
+	addressLimiter     *ratelimit.Limiter
+	memberLimiter      *ratelimit.Limiter
+	socketFrameLimiter *ratelimit.Limiter
 }
