@@ -17,7 +17,7 @@ export function SummaryBand({ children }: PropsWithChildren) {
   const isOnline = useIsOnline();
 
   return (
-    <View style={isOnline && styles.overlapping}>
+    <View style={[styles.cards, isOnline && styles.overlapping]}>
       {isOnline && <HeaderGradient style={styles.band} />}
       {children}
     </View>
@@ -25,6 +25,7 @@ export function SummaryBand({ children }: PropsWithChildren) {
 }
 
 const styles = StyleSheet.create({
+  cards: { gap: spacing.md },
   overlapping: { marginTop: -spacing.lg },
   band: {
     position: 'absolute',

@@ -1,0 +1,108 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/common/AppText';
+import { Button } from '../../components/common/Button';
+import { Card } from '../../components/common/Card';
+import { IconCircle } from '../../components/common/IconCircle';
+import { IndeterminateBar } from '../../components/common/IndeterminateBar';
+import { Pill } from '../../components/common/Pill';
+import { ProgressBar } from '../../components/common/ProgressBar';
+import { Touchable } from '../../components/common/Touchable';
+import { spacing } from '../../constants/tokens';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import type { Plan } from '../../services/generated/schema';
+import { formatCount } from '../../utils/formatting';
+import { formatMoney } from '../../utils/money';
+import { countDoneSteps, formatChance, formatPlanSubtitle, getChanceTone } from './planText';
+import { usePlanActions } from './usePlanActions';
+
+const statusStyles = {
+  ready: { icon: 'flag', tone: 'accent', message: undefined },
+  pending: { icon: 'sparkles', tone: 'highlight', message: 'Writing your plan…' },
+  failed: { icon: 'alert-circle', tone: 'danger', message: 'We couldn’t finish this plan' },
+} as const;
+
+function StepProgress({ plan }: { plan: Plan }) {
+  const doneCount = countDoneSteps(plan);
+  const isComplete = doneCount === plan.steps.length;
+
+  return (
+    <>
+      <ProgressBar
+        label="Steps done"
+        progress={doneCount / plan.steps.length}
+        tone={isComplete ? 'success' : 'accent'}
+      />
+      <View style={styles.captions}>
+        <AppText variant="caption" color="secondaryText">
+          {doneCount} of {formatCount(plan.steps.length, 'step')} done
+        </AppText>
+        {plan.targetAmount && plan.currency && (
+          <AppText variant="caption" color="secondaryText">
+            Goal {formatMoney(plan.targetAmount, plan.currency)}
+          </AppText>
+        )}
+      </View>
+    </>
+  );
+}
+
+export function PlanCard({ plan }: { plan: Plan }) {
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
+  const { retryPlan, showPlanMenu } = usePlanActions();
+  const { icon, tone, message } = statusStyles[plan.status];
+  const probability = plan.projection?.successProbability;
+
+  return (
+    <Card style={styles.row}>
+      <Touchable
+        onPress={() => navigation.navigate('PlanDetail', { planId: plan.id })}
+        onLongPress={() => showPlanMenu(plan)}
+        style={styles.content}
+      >
+        <View style={styles.row}>
+          <IconCircle icon={icon} tone={tone} />
+          <View style={styles.text}>
+            <AppText weight="semibold" numberOfLines={2}>
+              {plan.title}
+            </AppText>
+            <AppText variant="small" color="secondaryText">
+              {message ?? formatPlanSubtitle(plan)}
+            </AppText>
+          </View>
+          {plan.status === 'pending' && <Pill label="In progress" tone="highlight" />}
+          {plan.status === 'ready' && probability !== undefined && (
+            <Pill label={`${formatChance(probability)} chance`} tone={getChanceTone(probability)} />
+          )}
+        </View>
+        {plan.status === 'pending' && <IndeterminateBar />}
+        {plan.status === 'ready' && <StepProgress plan={plan} />}
+      </Touchable>
+      {plan.status === 'failed' && (
+        <Button
+          key={plan.id}
+          label="Retry"
+          aria-label={`Retry ${plan.title}`}
+          variant="secondary"
+          size="compact"
+          disabled={!isOnline}
+          onPress={() => retryPlan(plan)}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  content: { flex: 1, gap: spacing.md },
+  text: { flex: 1 },
+  captions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
+});

@@ -1,0 +1,123 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { AiSubmitFooter } from '../../components/ai/AiSubmitFooter';
+import { SegmentedField } from '../../components/forms/SegmentedField';
+import { StepperField } from '../../components/forms/StepperField';
+import { TagsField } from '../../components/forms/TagsField';
+import { TextField } from '../../components/forms/TextField';
+import { FormScreen } from '../../components/layout/FormScreen';
+import { StackHeader } from '../../components/layout/StackHeader';
+import { useAiConsent } from '../../hooks/useAiConsent';
+import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
+import { applyServerError } from '../../services/formErrors';
+import { useCreatePlanMutation } from '../../services/planApi';
+import type { AppScreenProps } from '../../types/routes/appRoutes';
+import { getDeviceCurrency } from '../../utils/currencies';
+import { formatCount } from '../../utils/formatting';
+import { playHaptic } from '../../utils/haptics';
+import { buildPlanRequest, planFormSchema, planLimits, type PlanFormValues } from './planForm';
+import { riskLabels } from './planText';
+import { ProjectionFields } from './ProjectionFields';
+
+const DEFAULT_HORIZON_YEARS = 10;
+
+const goalSuggestions = [
+  'Retire early',
+  'Buy a home',
+  'Pay off debt',
+  'Build passive income',
+  'Pay for college',
+  'Lower my taxes',
+];
+
+const riskOptions = planLimits.risk.enum.map((risk) => ({ value: risk, label: riskLabels[risk] }));
+
+export function PlanCreateScreen({ navigation, route }: AppScreenProps<'PlanCreate'>) {
+  // One id for every submission, so that repeating one after a timeout creates no second plan.
+  const [planId] = useState(randomUUID);
+  const [createPlan] = useCreatePlanMutation();
+  const { requestAiConsent, aiConsentSheet } = useAiConsent();
+  const form = useForm<PlanFormValues>({
+    resolver: yupResolver(planFormSchema),
+    defaultValues: {
+      title: route.params?.title ?? '',
+      scenario: route.params?.scenario ?? '',
+      goals: [],
+      horizonYears: DEFAULT_HORIZON_YEARS,
+      risk: 'medium',
+      currency: getDeviceCurrency(),
+      initialBalance: '',
+      monthlyContribution: '',
+      targetAmount: '',
+    },
+  });
+  const { control, formState } = form;
+  const allowLeaving = useUnsavedChangesGuard(formState.isDirty);
+
+  async function submitPlan(values: PlanFormValues) {
+    if (!(await requestAiConsent())) return;
+    const { error } = await createPlan(buildPlanRequest(planId, values));
+    if (error) {
+      playHaptic('failure');
+      applyServerError(form, error);
+      return;
+    }
+    playHaptic('success');
+    if (navigation.isFocused()) {
+      allowLeaving();
+      navigation.replace('PlanDetail', { planId });
+    }
+  }
+
+  return (
+    <FormScreen
+      header={<StackHeader title="New plan" />}
+      footer={
+        <AiSubmitFooter
+          label="Create plan"
+          errorMessage={formState.errors.root?.message}
+          onSubmit={form.handleSubmit(submitPlan, () => playHaptic('failure'))}
+        />
+      }
+    >
+      <TextField
+        control={control}
+        name="title"
+        label="Title"
+        placeholder="For example, Retire at 60"
+        returnKeyType="next"
+        onSubmitEditing={() => form.setFocus('scenario')}
+      />
+      <TextField
+        control={control}
+        name="scenario"
+        label="Describe your asset or situation"
+        placeholder="What you own, earn and owe, and what you’re deciding"
+        multiline
+        characterLimit={planLimits.scenario.maxLength}
+      />
+      <TagsField
+        control={control}
+        name="goals"
+        label="Goals"
+        addLabel="Add a goal"
+        placeholder="What do you want to achieve?"
+        maxItems={planLimits.goals.maxItems}
+        suggestions={goalSuggestions}
+      />
+      <StepperField
+        control={control}
+        name="horizonYears"
+        label="Time horizon"
+        {...planLimits.horizonYears}
+        formatValue={(years) => formatCount(years, 'year')}
+      />
+      <SegmentedField control={control} name="risk" label="Risk tolerance" options={riskOptions} />
+      <ProjectionFields control={control} />
+      {aiConsentSheet}
+    </FormScreen>
+  );
+}

@@ -1,0 +1,87 @@
+import { useActionSheet, useConfirmation } from '../../contexts/DialogContext';
+import { useSnackbar } from '../../contexts/SnackbarContext';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { getErrorMessage } from '../../services/apiError';
+import type { Plan, PlanStep } from '../../services/generated/schema';
+import {
+  useDeletePlanMutation,
+  useRestartPlanMutation,
+  useUpdatePlanStepMutation,
+} from '../../services/planApi';
+import { playHaptic } from '../../utils/haptics';
+
+/** The actions that the list and the detail screen share. Each reports its own failure. */
+export function usePlanActions() {
+  const isOnline = useIsOnline();
+  const showSnackbar = useSnackbar();
+  const showActionSheet = useActionSheet();
+  const requestConfirmation = useConfirmation();
+  const [restartPlan] = useRestartPlanMutation();
+  const [updatePlanStep] = useUpdatePlanStepMutation();
+  const [deletePlan] = useDeletePlanMutation();
+
+  /** Resolves to whether the mutation succeeded. */
+  async function reportFailure(mutation: Promise<{ error?: unknown }>): Promise<boolean> {
+    const { error } = await mutation;
+    if (error) showSnackbar({ kind: 'error', message: getErrorMessage(error) });
+    return !error;
+  }
+
+  function retryPlan(plan: Plan) {
+    return reportFailure(restartPlan({ planId: plan.id, action: 'retry' }));
+  }
+
+  function setStepDone(plan: Plan, { order }: PlanStep, isDone: boolean) {
+    playHaptic('selection');
+    return reportFailure(updatePlanStep({ planId: plan.id, order, isDone }));
+  }
+
+  async function confirmRegeneration(plan: Plan) {
+    const isConfirmed = await requestConfirmation({
+      title: `Regenerate “${plan.title}”?`,
+      message: 'A new version replaces the summary and the steps, including those you checked off.',
+      confirmLabel: 'Regenerate',
+    });
+    if (isConfirmed) await reportFailure(restartPlan({ planId: plan.id, action: 'regenerate' }));
+  }
+
+  async function confirmDeletion(plan: Plan, onDeleted?: () => void) {
+    const isConfirmed = await requestConfirmation({
+      title: `Delete “${plan.title}”?`,
+      message: 'The plan and your progress on its steps will be deleted for good.',
+      confirmLabel: 'Delete plan',
+      isDestructive: true,
+    });
+    if (isConfirmed && (await reportFailure(deletePlan(plan.id)))) {
+      showSnackbar({ kind: 'success', message: 'Plan deleted' });
+      onDeleted?.();
+    }
+  }
+
+  function showPlanMenu(plan: Plan, onDeleted?: () => void) {
+    const availability = {
+      disabled: !isOnline,
+      description: isOnline ? undefined : 'Available when you’re online',
+    };
+    const regenerateAction = {
+      ...availability,
+      label: 'Regenerate',
+      icon: 'sparkles',
+      onPress: () => confirmRegeneration(plan),
+    } as const;
+    const deleteAction = {
+      ...availability,
+      label: 'Delete',
+      icon: 'trash',
+      isDestructive: true,
+      onPress: () => confirmDeletion(plan, onDeleted),
+    } as const;
+    showActionSheet({
+      title: plan.title,
+      // A failed plan offers Retry instead, which does not count toward the daily limit.
+      actions: plan.status === 'ready' ? [regenerateAction, deleteAction] : [deleteAction],
+    });
+  }
+
+  return { retryPlan, setStepDone, showPlanMenu };
+}
