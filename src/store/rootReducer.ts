@@ -1,6 +1,7 @@
 import { combineReducers } from '@reduxjs/toolkit';
 
 import { baseApi } from '../services/baseApi';
+import { aiConsentSlice } from './aiConsentSlice';
 import { appLockSlice } from './appLockSlice';
 import { createChatReducers } from './chat/chatReducers';
 import { connectivitySlice } from './connectivitySlice';
@@ -15,6 +16,7 @@ const CACHE_WRITE_INTERVAL_MS = 1000;
 export function createRootReducer() {
   return combineReducers({
     ...createChatReducers(),
+    aiConsent: persistMemberState({ key: 'aiConsent', version: 1 }, aiConsentSlice.reducer),
     api: persistMemberState(
       {
         key: 'api',
