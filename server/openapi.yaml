@@ -10,12 +10,14 @@ info:
     - The server normalizes each string of a request (byte-order mark, line endings, NFC, surrounding
       whitespace), then enforces the limits stated here. Lengths count Unicode code points.
       A string with `format: password` is left as sent. `x-maxBytes` limits the UTF-8 size.
-      `x-normalize: lowercase` also folds case; `x-normalize: handle` also drops a leading `@`.
+      `x-normalize: lowercase` also folds case; `x-normalize: handle` also drops a leading `@`;
+      `x-normalize: line` turns each run of whitespace into one space.
     - In a PATCH body an absent field is unchanged, and `null` clears a nullable field.
     - A list is `{items, nextCursor}`. `nextCursor` is absent on the last page.
     - Times are RFC 3339 in UTC. Signed URLs are relative to the server's address.
     - Every error is a `Problem`. Clients choose their wording by its `code`.
     - `x-streaming: true` exempts an operation from the JSON body limit and the request timeout.
+    - `x-address-limited: true` counts an operation against the rate limit of the client's address.
 
 security:
   - bearerAuth: []
@@ -41,6 +43,7 @@ paths:
     post:
       operationId: signUp
       tags: [auth]
+      x-address-limited: true
       summary: Create an account and its first session
       description: 'Errors: `email_taken` (409).'
       security: []
@@ -60,6 +63,7 @@ paths:
     post:
       operationId: signIn
       tags: [auth]
+      x-address-limited: true
       summary: Start a session
       description: 'Errors: `invalid_credentials` (401), `account_suspended` (403).'
       security: []
@@ -116,6 +120,7 @@ paths:
     post:
       operationId: requestPasswordReset
       tags: [auth]
+      x-address-limited: true
       summary: Mail a reset code
       description: The code expires after 30 minutes. A new request voids the previous code.
       security: []
@@ -132,6 +137,7 @@ paths:
     post:
       operationId: confirmPasswordReset
       tags: [auth]
+      x-address-limited: true
       summary: Set a new password with a reset code
       description: |
         Ends every session of the account and starts a new one. A code allows 5 attempts.
@@ -167,7 +173,7 @@ paths:
       operationId: updateCurrentUser
       tags: [profile]
       summary: Edit the caller's profile
-      description: 'Errors: `handle_taken` (409).'
+      description: 'Errors: `handle_taken` (409), `file_unavailable` (422).'
       requestBody:
         required: true
         content:
@@ -1465,7 +1471,7 @@ components:
           description: |
             A stable identifier. Any operation may return `validation_failed` (400),
             `unauthenticated` (401), `forbidden` (403), `not_found` (404), `body_too_large` (413),
-            `rate_limited` (429), `internal_error` (500) or `unavailable` (503).
+            `rate_limited` (429), `internal_error` (500), `unavailable` (503) or `disk_full` (507).
             An operation's description lists its other codes.
         detail:
           type: string
@@ -1540,6 +1546,7 @@ components:
       type: string
       description: Names the session in the list of signed-in devices.
       maxLength: 100
+      x-normalize: line
     SignUpRequest:
       type: object
       required: [email, password, displayName]
@@ -1590,6 +1597,7 @@ components:
       type: string
       minLength: 2
       maxLength: 50
+      x-normalize: line
     CurrentUser:
       type: object
       required: [id, email, displayName, handle, aboutMe, interests, createdAt]
@@ -1625,7 +1633,7 @@ components:
           type: array
           description: Tags that differ only in letter case are stored once.
           maxItems: 10
-          items: { type: string, minLength: 1, maxLength: 30 }
+          items: { type: string, minLength: 1, maxLength: 30, x-normalize: line }
 
     # --- Schemas: account ---
 
