@@ -6,12 +6,15 @@ import (
 
 	"covestly/internal/app"
 	"covestly/internal/database"
+	"covestly/internal/group"
 	"covestly/internal/user"
 )
 
 // seedSteps run in order, so a step can use what the earlier ones left in the seeder.
 var seedSteps = []func(ctx context.Context, s *seeder) error{
 	seedMembers,
+	seedPeople,
+	seedGroups,
 	seedPlans,
 	seedValuations,
 	seedDocuments,
@@ -21,6 +24,10 @@ type seeder struct {
 	app *app.App
 	// members is keyed by the part of the email address before the @.
 	members map[string]user.User
+	// extraMemberIDs are the members who have no login.
+	extraMemberIDs []string
+	// groups is keyed by name.
+	groups map[string]group.View
 }
 
 // seedSampleData fills a database that has no members, and leaves any other as it is.

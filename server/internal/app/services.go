@@ -9,8 +9,10 @@ import (
 	"covestly/internal/blob"
 	"covestly/internal/chat"
 	"covestly/internal/config"
+	"covestly/internal/connection"
 	"covestly/internal/document"
 	"covestly/internal/file"
+	"covestly/internal/group"
 	"covestly/internal/mail"
 	"covestly/internal/notification"
 	"covestly/internal/ratelimit"
@@ -50,6 +52,12 @@ func (a *App) buildServices(cfg config.Config, dependencies Dependencies, limite
 	a.addPeriodicJob("orphan scan", file.OrphanScanInterval, files.RemoveOrphanedBlobs)
 	a.Services.Documents = document.NewService(a.DB, files, signer, a.clock)
 
+	a.Services.Connections = connection.NewService(a.DB, a.clock, hub, notifications,
+		limiters.New(cfg.RateLimits.ConnectionRequestsPerMember))
+	a.Services.Groups = group.NewService(a.DB, a.clock, hub, notifications, a.Services.Connections, group.Limiters{
+		Groups:  limiters.New(cfg.RateLimits.GroupsPerMember),
+		Invites: limiters.New(cfg.RateLimits.GroupInvitesPerMember),
+	})
 	a.Services.Chat = chat.NewService(a.DB, hub, notifications, limiters.New(cfg.RateLimits.MessagesPerMember), a.clock)
 
 	if err := a.buildAIServices(cfg.RedisURL, dependencies.Model); err != nil {

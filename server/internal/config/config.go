@@ -42,12 +42,15 @@ type Config struct {
 // RateLimits holds each configurable limit, written as COUNT/PERIOD.
 type RateLimits struct {
 	// AuthPerAddress covers sign-up, sign-in and password reset. It fits a club on one network.
-	AuthPerAddress          ratelimit.Rule `env:"AUTH_PER_ADDRESS" envDefault:"600/10m"`
-	SignInPerAccount        ratelimit.Rule `env:"SIGN_IN_PER_ACCOUNT" envDefault:"20/10m"`
-	PasswordResetPerAccount ratelimit.Rule `env:"PASSWORD_RESET_PER_ACCOUNT" envDefault:"5/1h"`
-	RefreshPerSession       ratelimit.Rule `env:"REFRESH_PER_SESSION" envDefault:"30/1m"`
-	RequestsPerMember       ratelimit.Rule `env:"REQUESTS_PER_MEMBER" envDefault:"1200/1m"`
-	MessagesPerMember       ratelimit.Rule `env:"MESSAGES_PER_MEMBER" envDefault:"120/1m"`
+	AuthPerAddress              ratelimit.Rule `env:"AUTH_PER_ADDRESS" envDefault:"600/10m"`
+	SignInPerAccount            ratelimit.Rule `env:"SIGN_IN_PER_ACCOUNT" envDefault:"20/10m"`
+	PasswordResetPerAccount     ratelimit.Rule `env:"PASSWORD_RESET_PER_ACCOUNT" envDefault:"5/1h"`
+	RefreshPerSession           ratelimit.Rule `env:"REFRESH_PER_SESSION" envDefault:"30/1m"`
+	ConnectionRequestsPerMember ratelimit.Rule `env:"CONNECTION_REQUESTS_PER_MEMBER" envDefault:"200/24h"`
+	GroupsPerMember             ratelimit.Rule `env:"GROUPS_PER_MEMBER" envDefault:"30/24h"`
+	GroupInvitesPerMember       ratelimit.Rule `env:"GROUP_INVITES_PER_MEMBER" envDefault:"600/24h"`
+	RequestsPerMember           ratelimit.Rule `env:"REQUESTS_PER_MEMBER" envDefault:"1200/1m"`
+	MessagesPerMember           ratelimit.Rule `env:"MESSAGES_PER_MEMBER" envDefault:"120/1m"`
 	// SocketFramesPerMember covers every frame but message.send.
 	SocketFramesPerMember ratelimit.Rule `env:"SOCKET_FRAMES_PER_MEMBER" envDefault:"1200/1m"`
 }

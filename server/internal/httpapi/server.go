@@ -9,9 +9,11 @@ import (
 
 	"covestly/internal/auth"
 	"covestly/internal/chat"
+	"covestly/internal/connection"
 	"covestly/internal/database"
 	"covestly/internal/document"
 	"covestly/internal/file"
+	"covestly/internal/group"
 	"covestly/internal/notification"
 	"covestly/internal/openapi"
 	"covestly/internal/plan"
@@ -26,6 +28,8 @@ import (
 type Services struct {
 	Auth          *auth.Service
 	Chat          *chat.Service
+	Connections   *connection.Service
+	Groups        *group.Service
 	Users         *user.Service
 	Files         *file.Service
 	Documents     *document.Service
