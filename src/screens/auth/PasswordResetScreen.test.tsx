@@ -1,0 +1,43 @@
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+
+import { buildCurrentUser } from '../../../test/builders';
+import { TEST_RESET_CODE } from '../../../test/inMemoryAuth';
+import { renderApp } from '../../../test/render';
+
+const email = 'alex@example.com';
+
+async function renderPasswordReset() {
+  const app = await renderApp({ user: null, route: { name: 'PasswordReset', params: { email } } });
+  app.server.auth.addAccount(buildCurrentUser({ email }));
+  return app;
+}
+
+async function submitCode(code: string) {
+  fireEvent.changeText(screen.getByLabelText('Code'), code);
+  fireEvent.changeText(screen.getByLabelText('New password'), 'a new password');
+  await userEvent.press(screen.getByRole('button', { name: 'Change password' }));
+}
+
+it('signs in with a code pasted in lower case with spaces', async () => {
+  await renderPasswordReset();
+
+  await submitCode(` ${TEST_RESET_CODE.toLowerCase()} `);
+
+  expect(await screen.findByRole('tab', { name: 'Plans' })).toBeOnTheScreen();
+});
+
+it('explains a wrong code', async () => {
+  await renderPasswordReset();
+
+  await submitCode('ZZZZZZZZ');
+
+  expect(await screen.findByText(/wrong or has expired/)).toBeOnTheScreen();
+});
+
+it('requests a new code for the same address', async () => {
+  const { server } = await renderPasswordReset();
+
+  await userEvent.press(screen.getByRole('button', { name: 'Send a new code' }));
+
+  expect(server.getRequests('POST /auth/password-reset')).toMatchObject([{ body: { email } }]);
+});
