@@ -2,6 +2,7 @@ import { registerApp } from './registerApp';
 import { getApiUrl } from './src/platform/native/apiUrl';
 import { biometrics } from './src/platform/native/biometrics';
 import { bugsnagReporter } from './src/platform/native/bugsnagReporter';
+import { expoPushNotifications } from './src/platform/native/expoPushNotifications';
 import { keychainStorage } from './src/platform/native/keychainStorage';
 import { createUploadPart } from './src/platform/native/uploadPart';
 
@@ -10,5 +11,6 @@ registerApp({
   biometrics,
   crashReporter: bugsnagReporter,
   createUploadPart,
+  pushNotifications: expoPushNotifications,
   secretStorage: keychainStorage,
 });

@@ -1,4 +1,5 @@
 import type { Adapters } from '../src/platform/adapters';
+import { browserPushNotifications } from './browserPushNotifications';
 
 const DEFAULT_API_PORT = '8080';
 
@@ -24,6 +25,7 @@ export const browserAdapters: Adapters = {
     const response = await fetch(uri);
     return new File([await response.blob()], name, { type: mimeType });
   },
+  pushNotifications: browserPushNotifications,
   secretStorage: {
     getItem: (key) => Promise.resolve(localStorage.getItem(`keychain:${key}`)),
     setItem: (key, value) => Promise.resolve(localStorage.setItem(`keychain:${key}`, value)),

@@ -20,6 +20,14 @@ export function createFakeAdapters(): Adapters {
     },
     crashReporter: { start: jest.fn(), reportError: jest.fn() },
     createUploadPart: jest.fn().mockResolvedValue(new Blob(['content'])),
+    pushNotifications: {
+      getPermission: jest.fn().mockResolvedValue('denied'),
+      requestPermission: jest.fn().mockResolvedValue('granted'),
+      getDeviceToken: jest.fn().mockResolvedValue({ token: 'device-token', platform: 'ios' }),
+      addTokenListener: jest.fn(() => jest.fn()),
+      addTapListener: jest.fn(() => jest.fn()),
+      dismissAll: jest.fn().mockResolvedValue(undefined),
+    },
     secretStorage: createMemorySecretStorage(),
   };
 }

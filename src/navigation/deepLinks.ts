@@ -1,7 +1,10 @@
 import { getStateFromPath, StackActions } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import { Linking } from 'react-native';
+import { shallowEqual } from 'react-redux';
 
+import { useAdapters } from '../contexts/AdaptersContext';
+import type { PushTarget } from '../services/generated/schema';
 import type { AppRoutes } from '../types/routes/appRoutes';
 import { navigationRef } from './navigationRef';
 
@@ -17,6 +20,14 @@ const routePaths = {
   ValuationDetail: 'valuations/:valuationId',
 } satisfies Partial<Record<keyof AppRoutes, string>>;
 
+const notificationPaths: Partial<Record<string, string>> = {
+  conversation: routePaths.Conversation,
+  invitations: routePaths.Invitations,
+  plan: routePaths.PlanDetail,
+  user: routePaths.UserProfile,
+  valuation: routePaths.ValuationDetail,
+} satisfies Record<PushTarget, string>;
+
 // Screens put ids into request paths, so a link may not contain a query or an escaped character.
 const PATH_PATTERN = /^[\w/-]+$/;
 
@@ -29,11 +40,24 @@ export function parseDeepLink(url: string) {
   return getStateFromPath(path, { screens: routePaths })?.routes[0];
 }
 
+/** Returns the link of a notification's PushData, or undefined for a target that is unknown here. */
+function getNotificationUrl({ target, targetId }: Record<string, unknown>): string | undefined {
+  const path = notificationPaths[String(target)];
+  return path && URL_PREFIX + path.replace(/:\w+/, String(targetId));
+}
+
+function isCurrentRoute({ name, params }: { name: string; params?: object }): boolean {
+  const currentRoute = navigationRef.getCurrentRoute();
+  return currentRoute?.name === name && shallowEqual(currentRoute.params, params);
+}
+
 /**
- * Pushes the screen of each opened link, holding the link until `canNavigate` is true. Unlike the
- * container's `linking` prop, this keeps a link through sign-in and leaves Home under its screen.
+ * Pushes the screen of each opened link or tapped notification, holding it until `canNavigate` is
+ * true. Unlike the container's `linking` prop, this keeps a link through sign-in and leaves Home
+ * under its screen.
  */
 export function useDeepLinks(canNavigate: boolean): void {
+  const { pushNotifications } = useAdapters();
   const [link, setLink] = useState<{ url: string }>();
   const handledLinkRef = useRef(link);
 
@@ -43,13 +67,22 @@ export function useDeepLinks(canNavigate: boolean): void {
     return () => subscription.remove();
   }, []);
 
+  useEffect(
+    () =>
+      pushNotifications.addTapListener((data) => {
+        const url = getNotificationUrl(data);
+        if (url) setLink({ url });
+      }),
+    [pushNotifications],
+  );
+
   useEffect(() => {
     if (!canNavigate || !link || link === handledLinkRef.current) {
       return;
     }
     handledLinkRef.current = link;
     const route = parseDeepLink(link.url);
-    if (route) {
+    if (route && !isCurrentRoute(route)) {
       navigationRef.dispatch(StackActions.push(route.name, route.params));
     }
   }, [canNavigate, link]);

@@ -1,5 +1,6 @@
 import type { Biometrics } from './biometrics';
 import type { CrashReporter } from './crashReporter';
+import type { PushNotifications } from './pushNotifications';
 import type { SecretStorage } from './secretStorage';
 import type { CreateUploadPart } from './uploadPart';
 
@@ -10,5 +11,6 @@ export interface Adapters {
   biometrics: Biometrics;
   crashReporter: CrashReporter;
   createUploadPart: CreateUploadPart;
+  pushNotifications: PushNotifications;
   secretStorage: SecretStorage;
 }

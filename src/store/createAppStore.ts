@@ -11,6 +11,7 @@ import { createHttpClient } from '../services/httpClient';
 import type { ThunkServices } from '../services/thunkServices';
 import { addChatListeners } from './chat/chatListeners';
 import { connectivityChanged, selectIsOnline } from './connectivitySlice';
+import { addNotificationListeners } from './notifications/notificationListeners';
 import { addRefetchListeners } from './refetchListeners';
 import { createRootReducer } from './rootReducer';
 import { addSessionListeners } from './sessionListeners';
@@ -70,6 +71,7 @@ export function createAppStore(
     await store.dispatch(restoreSession());
     void store.dispatch(revokePendingSessions());
   });
+  addNotificationListeners(listeners.startListening);
   addRefetchListeners(listeners.startListening);
   const chatSocket = addChatListeners(listeners.startListening, {
     dispatch: store.dispatch,

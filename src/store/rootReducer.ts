@@ -5,6 +5,7 @@ import { aiConsentSlice } from './aiConsentSlice';
 import { appLockSlice } from './appLockSlice';
 import { createChatReducers } from './chat/chatReducers';
 import { connectivitySlice } from './connectivitySlice';
+import { notificationsSlice } from './notifications/notificationsSlice';
 import { persistDeviceState, persistMemberState, resetOnSessionEnd } from './persistence';
 import { preferencesSlice } from './preferencesSlice';
 import { queryCacheTransform } from './queryCacheTransform';
@@ -29,6 +30,10 @@ export function createRootReducer() {
     ),
     appLock: resetOnSessionEnd(appLockSlice.reducer),
     connectivity: connectivitySlice.reducer,
+    notifications: persistDeviceState(
+      { key: 'notifications', version: 1, whitelist: ['wasPermissionRequested'] },
+      notificationsSlice.reducer,
+    ),
     preferences: persistDeviceState({ key: 'preferences', version: 1 }, preferencesSlice.reducer),
     session: persistMemberState({ key: 'session', version: 1 }, sessionSlice.reducer),
   });

@@ -1,4 +1,5 @@
 import { AccountScreen } from '../../screens/account/AccountScreen';
+import { NotificationSettingsScreen } from '../../screens/notifications/NotificationSettingsScreen';
 import { MyProfileScreen } from '../../screens/profile/MyProfileScreen';
 import { ProfileEditScreen } from '../../screens/profile/ProfileEditScreen';
 import { ProfileSetupScreen } from '../../screens/profile/ProfileSetupScreen';
@@ -12,6 +13,7 @@ export const profileScreens = (
   <AppStack.Group>
     <AppStack.Screen name="MyProfile" component={MyProfileScreen} />
     <AppStack.Screen name="ProfileEdit" component={ProfileEditScreen} />
+    <AppStack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
     <AppStack.Screen name="Account" component={AccountScreen} />
   </AppStack.Group>
 );

@@ -38,6 +38,11 @@ export function MyProfileScreen({ navigation }: AppScreenProps<'MyProfile'>) {
       }
     >
       <RowGroup>
+        <SettingsRow
+          icon="notifications"
+          title="Notifications"
+          onPress={() => navigation.navigate('NotificationSettings')}
+        />
         <AppearanceRow />
         <AppLockRow />
       </RowGroup>

@@ -2,5 +2,6 @@ export type ProfileRoutes = {
   ProfileSetup: undefined;
   MyProfile: undefined;
   ProfileEdit: undefined;
+  NotificationSettings: undefined;
   Account: undefined;
 };

@@ -1,0 +1,114 @@
+import { ErrorPlaceholder } from '../../components/common/ErrorPlaceholder';
+import type { IconName } from '../../components/common/Icon';
+import { NoticeLine } from '../../components/common/NoticeLine';
+import { SectionHeading } from '../../components/common/SectionHeading';
+import { ScrollScreen } from '../../components/layout/ScrollScreen';
+import { StackHeader } from '../../components/layout/StackHeader';
+import { ListSkeleton } from '../../components/lists/ListSkeleton';
+import { RowGroup } from '../../components/lists/RowGroup';
+import { SwitchRow } from '../../components/lists/SwitchRow';
+import type { Tone } from '../../constants/palettes';
+import { useSnackbar } from '../../contexts/SnackbarContext';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { getErrorMessage } from '../../services/apiError';
+import type { NotificationPreferences } from '../../services/generated/schema';
+import {
+  useGetNotificationPreferencesQuery,
+  useUpdateNotificationPreferencesMutation,
+} from '../../services/notificationsApi';
+import { NotificationPermissionHint } from './NotificationPermissionHint';
+
+interface PreferenceRow {
+  name: keyof NotificationPreferences;
+  title: string;
+  description: string;
+  icon: IconName;
+  tone: Tone;
+}
+
+const PREFERENCE_ROWS: PreferenceRow[] = [
+  {
+    name: 'messages',
+    title: 'Messages',
+    description: 'In chats you haven’t muted',
+    icon: 'chatbubble',
+    tone: 'accent',
+  },
+  {
+    name: 'invites',
+    title: 'Group invites',
+    description: 'When a group invites you',
+    icon: 'mail',
+    tone: 'warning',
+  },
+  {
+    name: 'requests',
+    title: 'Connection requests',
+    description: 'When someone asks or accepts',
+    icon: 'person-add',
+    tone: 'success',
+  },
+  {
+    name: 'aiReady',
+    title: 'AI results',
+    description: 'When a plan or valuation is ready',
+    icon: 'sparkles',
+    tone: 'highlight',
+  },
+];
+
+export function NotificationSettingsScreen() {
+  const isOnline = useIsOnline();
+  const showSnackbar = useSnackbar();
+  const query = useGetNotificationPreferencesQuery();
+  const [updatePreferences] = useUpdateNotificationPreferencesMutation();
+  const preferences = query.data;
+
+  async function handleChange({ name }: PreferenceRow, isEnabled: boolean) {
+    const { error } = await updatePreferences({ [name]: isEnabled });
+    if (error) showSnackbar({ kind: 'error', message: getErrorMessage(error) });
+  }
+
+  return (
+    <ScrollScreen
+      header={<StackHeader title="Notifications" />}
+      lastUpdatedAt={query.fulfilledTimeStamp}
+      onRefresh={query.refetch}
+    >
+      <NotificationPermissionHint />
+      {preferences && (
+        <>
+          <SectionHeading title="Notify me about" />
+          <RowGroup>
+            {PREFERENCE_ROWS.map((row) => (
+              <SwitchRow
+                key={row.name}
+                title={row.title}
+                description={row.description}
+                icon={row.icon}
+                tone={row.tone}
+                value={preferences[row.name]}
+                disabled={!isOnline}
+                onValueChange={(isEnabled) => handleChange(row, isEnabled)}
+              />
+            ))}
+          </RowGroup>
+          <NoticeLine
+            text={
+              isOnline
+                ? 'These apply to all your devices. Alerts never show amounts from your plans or valuations.'
+                : 'Go online to change these settings.'
+            }
+          />
+        </>
+      )}
+      {!preferences && !query.error && <ListSkeleton rowCount={PREFERENCE_ROWS.length} />}
+      {!preferences && query.error && (
+        <ErrorPlaceholder
+          message={getErrorMessage(query.error)}
+          onRetry={async () => query.refetch()}
+        />
+      )}
+    </ScrollScreen>
+  );
+}
