@@ -58,7 +58,7 @@ func startServer(t testing.TB, options ...serverOption) *testServer {
 		smtp:       testsmtp.Start(t),
 		model:      &fakemodel.Model{},
 		pushes:     &pushRecorder{},
-		httpClient: &http.Client{Transport: &http.Transport{}},
+		httpClient: &http.Client{Transport: &http.Transport{ExpectContinueTimeout: conditionTimeout}},
 		environment: map[string]string{
 			"DATA_DIRECTORY":      t.TempDir(),
 			"REDIS_URL":           sharedRedis.AllocateURL(),

@@ -1,0 +1,107 @@
+package test
+
+import (
+	"bytes"
+	"net/http"
+	"slices"
+	"strings"
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"covestly/internal/file"
+	"covestly/internal/openapi"
+	"covestly/test/testfile"
+)
+
+func (m *member) updateProfile(changes object) openapi.CurrentUser {
+	m.server.t.Helper()
+	return decodeBody[openapi.CurrentUser](m.patch("/users/me", changes), http.StatusOK)
+}
+
+func (m *member) storeProfilePhoto() string {
+	t := m.server.t
+	t.Helper()
+	photo, err := m.server.app.Services.Files.Upload(t.Context(), m.id, file.PurposeProfilePhoto, bytes.NewReader(testfile.NewJPEG(64, 64)))
+	require.NoError(t, err)
+	return photo.Key
+}
+
+func TestUpdateProfile_StoresNormalizedText(t *testing.T) {
+	alex := startServer(t).signUp("Alex Rivera")
+
+	updated := alex.updateProfile(object{
+		"displayName": " Jose\u0301\n Rivera ",
+		"handle":      " @Jose_R ",
+		"aboutMe":     "\uFEFFLandlord.\r\nEngineer.\r\n",
+		"interests":   []string{" Real estate", "real ESTATE", "Cars"},
+	})
+
+	assert.Equal(t, "José Rivera", updated.DisplayName)
+	assert.Equal(t, "jose_r", updated.Handle)
+	assert.Equal(t, "Landlord.\nEngineer.", updated.AboutMe)
+	assert.Equal(t, []string{"Real estate", "Cars"}, updated.Interests)
+	assert.Equal(t, updated, decodeBody[openapi.CurrentUser](alex.get("/users/me"), http.StatusOK))
+}
+
+func TestUpdateProfile_KeepsAbsentFields(t *testing.T) {
+	alex := startServer(t).signUp("Alex Rivera")
+	before := alex.updateProfile(object{"aboutMe": "Landlord", "interests": []string{"Cars"}, "photoKey": alex.storeProfilePhoto()})
+
+	assert.Equal(t, before, alex.updateProfile(object{}))
+}
+
+func TestUpdateProfile_ClearsOptionalFields(t *testing.T) {
+	alex := startServer(t).signUp("Alex Rivera")
+	alex.updateProfile(object{"aboutMe": "Landlord", "interests": []string{"Cars"}, "photoKey": alex.storeProfilePhoto()})
+
+	alex.updateProfile(object{"aboutMe": "", "interests": []string{}, "photoKey": nil})
+
+	assert.Equal(t, alex.getSession().User, decodeBody[openapi.CurrentUser](alex.get("/users/me"), http.StatusOK))
+}
+
+func TestUpdateProfile_RefusesTakenHandle(t *testing.T) {
+	server := startServer(t)
+	alex, elena := server.signUp("Alex Rivera"), server.signUp("Elena Soto")
+
+	alex.patch("/users/me", object{"handle": strings.ToUpper(elena.handle)}).requireProblem(http.StatusConflict, "handle_taken")
+}
+
+func TestUpdateProfile_NamesInvalidField(t *testing.T) {
+	alex := startServer(t).signUp("Alex Rivera")
+
+	alex.patch("/users/me", object{"handle": "@ab"}).requireFieldError("handle", "too_short")
+	alex.patch("/users/me", object{"handle": "alex.r"}).requireFieldError("handle", "invalid")
+	alex.patch("/users/me", object{"aboutMe": strings.Repeat("a", 1001)}).requireFieldError("aboutMe", "too_long")
+	alex.patch("/users/me", object{"interests": slices.Repeat([]string{"Cars"}, 11)}).requireFieldError("interests", "too_long")
+	alex.patch("/users/me", object{"interests": []string{"Cars", " "}}).requireFieldError("interests.1", "too_short")
+}
+
+func TestUpdateProfile_IgnoresUndeclaredFields(t *testing.T) {
+	alex := startServer(t).signUp("Alex Rivera")
+
+	updated := alex.updateProfile(object{"HANDLE": "!", "email": "other@example.com"})
+
+	assert.Equal(t, alex.getSession().User, updated)
+}
+
+func TestUpdateProfile_AcceptsCurrentPhotoAgain(t *testing.T) {
+	alex := startServer(t).signUp("Alex Rivera")
+	photoKey := alex.storeProfilePhoto()
+	alex.updateProfile(object{"photoKey": photoKey})
+
+	updated := alex.updateProfile(object{"photoKey": photoKey})
+
+	require.NotNil(t, updated.Photo)
+	assert.Equal(t, photoKey, updated.Photo.Key)
+}
+
+func TestUpdateProfile_RefusesPhotoOfAnotherMember(t *testing.T) {
+	server := startServer(t)
+	alex, elena := server.signUp("Alex Rivera"), server.signUp("Elena Soto")
+
+	response := alex.patch("/users/me", object{"photoKey": elena.storeProfilePhoto()})
+
+	response.requireProblem(http.StatusUnprocessableEntity, "file_unavailable")
+}
