@@ -1,7 +1,6 @@
 package test
 
 import (
-	"bytes"
 	"net/http"
 	"slices"
 	"strings"
@@ -10,22 +9,12 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
-	"covestly/internal/file"
 	"covestly/internal/openapi"
-	"covestly/test/testfile"
 )
 
 func (m *member) updateProfile(changes object) openapi.CurrentUser {
 	m.server.t.Helper()
 	return decodeBody[openapi.CurrentUser](m.patch("/users/me", changes), http.StatusOK)
-}
-
-func (m *member) storeProfilePhoto() string {
-	t := m.server.t
-	t.Helper()
-	photo, err := m.server.app.Services.Files.Upload(t.Context(), m.id, file.PurposeProfilePhoto, bytes.NewReader(testfile.NewJPEG(64, 64)))
-	require.NoError(t, err)
-	return photo.Key
 }
 
 func TestUpdateProfile_StoresNormalizedText(t *testing.T) {
@@ -47,14 +36,14 @@ func TestUpdateProfile_StoresNormalizedText(t *testing.T) {
 
 func TestUpdateProfile_KeepsAbsentFields(t *testing.T) {
 	alex := startServer(t).signUp("Alex Rivera")
-	before := alex.updateProfile(object{"aboutMe": "Landlord", "interests": []string{"Cars"}, "photoKey": alex.storeProfilePhoto()})
+	before := alex.updateProfile(object{"aboutMe": "Landlord", "interests": []string{"Cars"}, "photoKey": alex.uploadPhoto("profile_photo")})
 
 	assert.Equal(t, before, alex.updateProfile(object{}))
 }
 
 func TestUpdateProfile_ClearsOptionalFields(t *testing.T) {
 	alex := startServer(t).signUp("Alex Rivera")
-	alex.updateProfile(object{"aboutMe": "Landlord", "interests": []string{"Cars"}, "photoKey": alex.storeProfilePhoto()})
+	alex.updateProfile(object{"aboutMe": "Landlord", "interests": []string{"Cars"}, "photoKey": alex.uploadPhoto("profile_photo")})
 
 	alex.updateProfile(object{"aboutMe": "", "interests": []string{}, "photoKey": nil})
 
@@ -88,7 +77,7 @@ func TestUpdateProfile_IgnoresUndeclaredFields(t *testing.T) {
 
 func TestUpdateProfile_AcceptsCurrentPhotoAgain(t *testing.T) {
 	alex := startServer(t).signUp("Alex Rivera")
-	photoKey := alex.storeProfilePhoto()
+	photoKey := alex.uploadPhoto("profile_photo")
 	alex.updateProfile(object{"photoKey": photoKey})
 
 	updated := alex.updateProfile(object{"photoKey": photoKey})
@@ -101,7 +90,7 @@ func TestUpdateProfile_RefusesPhotoOfAnotherMember(t *testing.T) {
 	server := startServer(t)
 	alex, elena := server.signUp("Alex Rivera"), server.signUp("Elena Soto")
 
-	response := alex.patch("/users/me", object{"photoKey": elena.storeProfilePhoto()})
+	response := alex.patch("/users/me", object{"photoKey": elena.uploadPhoto("profile_photo")})
 
 	response.requireProblem(http.StatusUnprocessableEntity, "file_unavailable")
 }

@@ -5,6 +5,7 @@ import (
 	"errors"
 	"fmt"
 	"reflect"
+	"slices"
 	"strings"
 	"unicode"
 
@@ -18,6 +19,8 @@ var (
 	ErrOwnerMismatch = errors.New("the row's owner differs from the context's owner")
 	ErrUnscopable    = errors.New("the statement cannot be limited to one owner")
 )
+
+const scopedWhereClause = "SCOPED WHERE"
 
 type ownerAccessKey struct{}
 
@@ -38,6 +41,7 @@ func WithoutOwnerScope(ctx context.Context) context.Context {
 
 // ownerScope is the GORM plugin that stands in for row-level policies, which SQLite lacks. It fails
 // closed: a statement on an owner-only table runs for the context's owner or not at all.
+// It does not parse conditions, so pass a subquery on such a table as a *gorm.DB, never as text.
 type ownerScope struct {
 	tables map[string]bool
 }
@@ -66,6 +70,8 @@ func (s ownerScope) newCallback(applyScope scopeFunc) func(*gorm.DB) {
 	return func(db *gorm.DB) {
 		if err := s.enforceRules(db.Statement, applyScope); err != nil {
 			_ = db.AddError(err) // AddError returns the error that it records.
+			// GORM discards the error of a subquery. This unknown name fails the outer statement.
+			db.Statement.SQL.WriteString(" row_level_rule_violation ")
 		}
 	}
 }
@@ -113,34 +119,37 @@ func isIdentifierSeparator(character rune) bool {
 	return character != '_' && !unicode.IsLetter(character) && !unicode.IsDigit(character)
 }
 
-func newOwnerCondition(ownerID string) clause.Expression {
-	return clause.Eq{Column: clause.Column{Table: clause.CurrentTable, Name: ownerColumn}, Value: ownerID}
+// addOwnerCondition groups the conditions of where, so that an OR among them cannot escape the owner's.
+func addOwnerCondition(where clause.Where, ownerID string) clause.Where {
+	ownerCondition := clause.Eq{Column: clause.Column{Table: clause.CurrentTable, Name: ownerColumn}, Value: ownerID}
+	if len(where.Exprs) == 0 {
+		return clause.Where{Exprs: []clause.Expression{ownerCondition}}
+	}
+	return clause.Where{Exprs: []clause.Expression{ownerCondition, parenthesized{where}}}
 }
 
-// parenthesized builds a WHERE clause's conditions as one group, so that an OR among them cannot
-// escape the owner condition.
 type parenthesized struct {
-	where clause.Where
+	clause.Expression
 }
 
 // Build implements clause.Expression.
 func (p parenthesized) Build(builder clause.Builder) {
 	clause.Expr{SQL: "("}.Build(builder)
-	p.where.Build(builder)
+	p.Expression.Build(builder)
 	clause.Expr{SQL: ")"}.Build(builder)
 }
 
-func addOwnerCondition(where clause.Where, ownerID string) clause.Where {
-	conditions := []clause.Expression{newOwnerCondition(ownerID)}
-	if len(where.Exprs) > 0 {
-		conditions = append(conditions, parenthesized{where})
-	}
-	return clause.Where{Exprs: conditions}
-}
-
+// filterByOwner has GORM build a scoped clause in place of WHERE. The statement's own WHERE stays as
+// it is, so GORM still refuses an update or delete that has no condition.
 func filterByOwner(statement *gorm.Statement, ownerID string) error {
-	where, _ := statement.Clauses["WHERE"].Expression.(clause.Where)
-	statement.Clauses["WHERE"] = clause.Clause{Name: "WHERE", Expression: addOwnerCondition(where, ownerID)}
+	statement.Clauses[scopedWhereClause] = clause.Clause{Builder: func(_ clause.Clause, builder clause.Builder) {
+		where, _ := statement.Clauses["WHERE"].Expression.(clause.Where)
+		clause.Clause{Name: "WHERE", Expression: addOwnerCondition(where, ownerID)}.Build(builder)
+	}}
+	if index := slices.Index(statement.BuildClauses, "WHERE"); index >= 0 {
+		statement.BuildClauses = slices.Clone(statement.BuildClauses)
+		statement.BuildClauses[index] = scopedWhereClause
+	}
 	return nil
 }
 

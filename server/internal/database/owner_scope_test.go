@@ -39,14 +39,38 @@ func TestOwnerScope_FailsWithoutOwner(t *testing.T) {
 		"Create": func(tx *gorm.DB) *gorm.DB { return tx.Create(&note{ID: "b", OwnerID: "alex"}) },
 		"Update": func(tx *gorm.DB) *gorm.DB { return tx.Model(&note{ID: "a"}).Update("text", "") },
 		"Delete": func(tx *gorm.DB) *gorm.DB { return tx.Delete(&note{ID: "a"}) },
-		"subquery": func(tx *gorm.DB) *gorm.DB {
-			return tx.Where("id IN (?)", tx.Model(&note{}).Select("id")).Find(&[]event{})
-		},
 	} {
 		t.Run(name, func(t *testing.T) {
 			assert.ErrorIs(t, db.Write(t.Context(), func(tx *gorm.DB) error { return run(tx).Error }), ErrOwnerMissing)
 		})
 	}
+}
+
+func TestOwnerScope_FailsSubqueryWithoutOwner(t *testing.T) {
+	db, _ := openNotes(t)
+	subquery := db.Read(t.Context()).Model(&note{}).Select("id")
+
+	err := db.Read(t.Context()).Where("id IN (?)", subquery).Find(&[]event{}).Error
+
+	assert.ErrorContains(t, err, "row_level_rule_violation")
+}
+
+func TestOwnerScope_CountsOnlyOwnRows(t *testing.T) {
+	db, ctx := openNotes(t)
+
+	var rowCount int64
+	require.NoError(t, db.Read(ctx).Model(&note{}).Count(&rowCount).Error)
+
+	assert.EqualValues(t, 1, rowCount)
+}
+
+func TestOwnerScope_ScansOnlyOwnRows(t *testing.T) {
+	db, ctx := openNotes(t)
+
+	var texts []string
+	require.NoError(t, db.Read(ctx).Model(&note{}).Select("text").Scan(&texts).Error)
+
+	assert.Equal(t, []string{alexNote.Text}, texts)
 }
 
 func TestOwnerScope_ReadsOnlyOwnRows(t *testing.T) {

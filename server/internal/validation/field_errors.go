@@ -43,10 +43,10 @@ func toFieldErrors(err error, path []string) []apperror.FieldError {
 			fieldErrors = append(fieldErrors, toFieldErrors(child, path)...)
 		}
 	case *openapi3.SchemaError:
-		fieldPath := slices.Concat(path, typedError.JSONPointer())
 		if causes, ok := errors.AsType[openapi3.MultiError](typedError.Origin); ok && typedError.SchemaField == "allOf" {
-			return toFieldErrors(causes, fieldPath)
+			return toFieldErrors(causes, path)
 		}
+		fieldPath := slices.Concat(path, typedError.JSONPointer())
 		code := cmp.Or(fieldCodeByKeyword[typedError.SchemaField], apperror.FieldInvalid)
 		fieldErrors = append(fieldErrors, newFieldError(fieldPath, code, describeViolation(typedError)))
 	default:
