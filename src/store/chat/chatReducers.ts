@@ -19,7 +19,6 @@ export function createChatReducers() {
       {
         key: 'conversations',
         version: 1,
-        whitelist: ['byId'],
         transforms: [createTransform(limitConversations, null, { whitelist: ['byId'] })],
         throttle: CACHE_WRITE_INTERVAL_MS,
       },
