@@ -14,9 +14,9 @@ import { connectivityChanged, selectIsOnline } from './connectivitySlice';
 import { addNotificationListeners } from './notifications/notificationListeners';
 import { addRefetchListeners } from './refetchListeners';
 import { createRootReducer } from './rootReducer';
-import { addSessionListeners } from './sessionListeners';
-import { sessionRefreshed } from './sessionSlice';
+import { sessionRefreshed, sessionRejected } from './sessionSlice';
 import { endSession, restoreSession, revokePendingSessions } from './sessionThunks';
+import { addStorageListeners } from './storageListeners';
 import type { AppDispatch, RootState } from './types';
 
 /** Replacements for the platform's XMLHttpRequest and WebSocket. */
@@ -42,7 +42,10 @@ export function createAppStore(
       },
     }),
     onSessionRefreshed: () => store.dispatch(sessionRefreshed()),
-    onSessionRejected: () => void store.dispatch(endSession()),
+    onSessionRejected: () => {
+      void store.dispatch(endSession());
+      store.dispatch(sessionRejected());
+    },
   });
   const services: ThunkServices = { adapters, apiClient, credentialStore };
 
@@ -66,7 +69,7 @@ export function createAppStore(
 
   const whenRestored = new Promise<void>((resolve) => {
     const persistor = persistStore(store, null, resolve);
-    addSessionListeners(listeners.startListening, persistor);
+    addStorageListeners(listeners.startListening, persistor);
   }).then(async () => {
     await store.dispatch(restoreSession());
     void store.dispatch(revokePendingSessions());

@@ -6,6 +6,8 @@ import { profileApi } from '../services/profileApi';
 interface SessionState {
   user: CurrentUser | null;
   needsProfileSetup: boolean;
+  /** The server, and not the member, ended the last session. */
+  wasRejected?: boolean;
 }
 
 const initialState: SessionState = { user: null, needsProfileSetup: false };
@@ -23,6 +25,9 @@ export const sessionSlice = createSlice({
     /** A member signed in, or the app launched with a stored session. The tokens are ready. */
     sessionStarted: (_state, action: PayloadAction<SessionState & { user: CurrentUser }>) =>
       action.payload,
+    sessionRejected(state) {
+      state.wasRejected = true;
+    },
     profileSetupFinished(state) {
       state.needsProfileSetup = false;
     },
@@ -41,8 +46,10 @@ export const sessionSlice = createSlice({
   selectors: {
     selectCurrentUser: (state) => state.user,
     selectNeedsProfileSetup: (state) => state.needsProfileSetup,
+    selectWasSessionRejected: (state) => state.wasRejected === true,
   },
 });
 
-export const { sessionStarted, profileSetupFinished } = sessionSlice.actions;
-export const { selectCurrentUser, selectNeedsProfileSetup } = sessionSlice.selectors;
+export const { sessionStarted, sessionRejected, profileSetupFinished } = sessionSlice.actions;
+export const { selectCurrentUser, selectNeedsProfileSetup, selectWasSessionRejected } =
+  sessionSlice.selectors;

@@ -7,6 +7,7 @@ import { createDeferredResponse } from '../../test/responses';
 import { restartTestApp, signInAs, startTestApp, type TestApp } from '../../test/testApp';
 import { profileApi } from '../services/profileApi';
 import { appearanceChanged, selectAppearance } from './preferencesSlice';
+import { appBackgrounded } from './refetchListeners';
 import { selectCurrentUser } from './sessionSlice';
 import { signOut } from './sessionThunks';
 
@@ -84,6 +85,15 @@ describe('persistence', () => {
 
     const stateText = JSON.stringify(app.store.getState());
     expect(stateText + (await readStoredText())).not.toMatch(/(access|refresh)\.\d/);
+  });
+
+  it('writes the cache at once when the app leaves the foreground', async () => {
+    const { store } = await startTestApp();
+    await store.dispatch(getCurrentUser.initiate());
+
+    store.dispatch(appBackgrounded());
+
+    expect(await AsyncStorage.getItem('member:api')).toContain('Alex');
   });
 
   it('writes the cache again after a write to full storage failed', async () => {

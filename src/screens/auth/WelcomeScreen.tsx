@@ -5,9 +5,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
+import { Callout } from '../../components/common/Callout';
 import { Icon } from '../../components/common/Icon';
 import { radii, sizes, spacing } from '../../constants/tokens';
 import { usePalette } from '../../contexts/PaletteContext';
+import { useAppSelector } from '../../store/hooks';
+import { selectWasSessionRejected } from '../../store/sessionSlice';
 import { WelcomeIllustration } from './WelcomeIllustration';
 
 /** On a shorter screen, the illustration would push the headline out of view. */
@@ -18,6 +21,7 @@ export function WelcomeScreen() {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const { height, fontScale } = useWindowDimensions();
+  const wasSessionRejected = useAppSelector(selectWasSessionRejected);
 
   return (
     <LinearGradient
@@ -51,6 +55,9 @@ export function WelcomeScreen() {
           { backgroundColor: palette.surface, paddingBottom: insets.bottom + spacing.xl },
         ]}
       >
+        {wasSessionRejected && (
+          <Callout tone="accent" message="Your session has ended. Sign in to continue." />
+        )}
         <Button label="Create account" onPress={() => navigation.navigate('SignUp')} />
         <Button variant="secondary" label="Sign in" onPress={() => navigation.navigate('SignIn')} />
       </View>

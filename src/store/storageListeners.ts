@@ -2,10 +2,19 @@ import { Image } from 'expo-image';
 import type { Persistor } from 'redux-persist';
 
 import { removeStoredMemberState } from './persistence';
+import { appBackgrounded } from './refetchListeners';
 import { sessionEnded } from './sessionSlice';
 import type { StartAppListening } from './types';
 
-export function addSessionListeners(startListening: StartAppListening, persistor: Persistor) {
+export function addStorageListeners(startListening: StartAppListening, persistor: Persistor) {
+  // The system may kill a backgrounded app before a throttled write runs.
+  startListening({
+    actionCreator: appBackgrounded,
+    effect: async () => {
+      await persistor.flush();
+    },
+  });
+
   startListening({
     actionCreator: sessionEnded,
     effect: async () => {
