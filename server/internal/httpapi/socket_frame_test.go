@@ -16,7 +16,7 @@ func FuzzDecodeClientFrame(f *testing.F) {
 	for _, seed := range []string{
 		`{"type":"auth","data":{"accessToken":"a.b.c"}}`,
 		`{"type":"message.send","data":{` + conversationID + `,"clientId":"c1","text":"e\u0301\r\n\ud83d"}}`,
-		`{"type":"message.send","data":{` + conversationID + `,"clientId":"c1","text":"a","TEXT":7,"CLIENTID":""}}`,
+		`{"type":"message.send","data":{` + conversationID + `,"clientId":"c1","text":"a","clientid":""}}`,
 		`{"type":"read","data":{` + conversationID + `,"sequenceNumber":1e30}}`,
 		`{"type":"typing","data":{` + conversationID + `}}`,
 		`{"type":"ping"}`,
