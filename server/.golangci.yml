@@ -111,6 +111,15 @@ linters:
             - '!$test'
           deny:
             - { pkg: covestly/internal/user$, desc: imports point down }
+        private-features:
+          files:
+            - '**/internal/{aijob,document,plan,valuation}/**'
+            - '!$test'
+          deny:
+            - { pkg: covestly/internal/deal$, desc: private records are not shared }
+            - { pkg: covestly/internal/group$, desc: private records are not shared }
+            - { pkg: covestly/internal/chat$, desc: private records are not shared }
+            - { pkg: covestly/internal/connection$, desc: private records are not shared }
     forbidigo:
       analyze-types: true
       forbid:

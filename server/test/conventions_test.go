@@ -75,6 +75,22 @@ func TestBody_MayStartWithByteOrderMark(t *testing.T) {
 	assert.Equal(t, "Hi", decodeBody[openapi.CurrentUser](response, http.StatusOK).AboutMe)
 }
 
+func TestQueryParameter_IsValidated(t *testing.T) {
+	alex := startServer(t).signUp("Alex Rivera")
+
+	alex.get("/plans?limit=101").requireFieldError("limit", "out_of_range")
+	alex.get("/plans?limit=ten").requireFieldError("limit", "invalid")
+	alex.get("/plans?cursor=garbage").requireFieldError("cursor", "invalid")
+}
+
+func TestQueryParameter_CountsAsAbsentWhenEmpty(t *testing.T) {
+	startServer(t).signUp("Alex Rivera").get("/plans?limit=&cursor=").requireStatus(http.StatusOK)
+}
+
+func TestPathParameter_IsNotFoundWhenMalformed(t *testing.T) {
+	startServer(t).signUp("Alex Rivera").get("/plans/42").requireProblem(http.StatusNotFound, "not_found")
+}
+
 func TestAddressLimit_IgnoresHeaderOfUntrustedProxy(t *testing.T) {
 	server := startServer(t, withVariable("RATE_LIMIT_AUTH_PER_ADDRESS", "1/1m"))
 	server.attemptSignInVia("192.0.2.1").requireStatus(http.StatusBadRequest)

@@ -11,6 +11,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"covestly/internal/openapi"
+	"covestly/internal/realtime"
 )
 
 const (
@@ -62,6 +63,16 @@ func TestPasswordReset_ReplacesEverySessionWithNewOne(t *testing.T) {
 	alex.get("/users/me").requireStatus(http.StatusUnauthorized)
 	server.newClient(session.AccessToken).get("/users/me").requireStatus(http.StatusOK)
 	elena.get("/users/me").requireStatus(http.StatusOK)
+}
+
+func TestPasswordReset_ClosesOpenSockets(t *testing.T) {
+	server := startServer(t)
+	alex := server.signUp("Alex Rivera")
+	socket := alex.connectSocket()
+
+	server.confirmPasswordReset(alex.email, server.fetchResetCode(alex.email)).requireStatus(http.StatusOK)
+
+	socket.requireClose(realtime.CloseUnauthorized)
 }
 
 func TestPasswordReset_AcceptsCodeInLowercase(t *testing.T) {

@@ -12,6 +12,7 @@ import (
 
 	"covestly/internal/auth"
 	"covestly/internal/openapi"
+	"covestly/internal/realtime"
 )
 
 const sessionIdleTimeout = 60 * 24 * time.Hour
@@ -143,6 +144,17 @@ func TestSignOut_EndsSessionAtOnce(t *testing.T) {
 	server.refreshSession(alex.getSession().RefreshToken).requireProblem(http.StatusUnauthorized, "invalid_refresh_token")
 }
 
+func TestSignOut_ClosesOnlySocketOfItsSession(t *testing.T) {
+	server := startServer(t)
+	phone := server.signUp("Alex Rivera")
+	phoneSocket, tabletSocket := phone.connectSocket(), server.signIn(phone.email).connectSocket()
+
+	phone.signOut()
+
+	phoneSocket.requireClose(realtime.CloseUnauthorized)
+	assert.Empty(t, tabletSocket.drainEventTypes())
+}
+
 func TestSignOut_KeepsOtherDevices(t *testing.T) {
 	server := startServer(t)
 	phone := server.signUp("Alex Rivera")
@@ -160,5 +172,16 @@ func TestSignOut_SucceedsWithoutSession(t *testing.T) {
 
 	for _, refreshToken := range []string{alex.getSession().RefreshToken, "not a token"} {
 		server.visitor().post("/auth/logout", object{"refreshToken": refreshToken}).requireStatus(http.StatusNoContent)
+	}
+}
+
+// Every authenticated request pays this cost.
+func BenchmarkAuthenticate(b *testing.B) {
+	server := startServer(b)
+	accessToken := server.signUp("Alex Rivera").getAccessToken()
+
+	for b.Loop() {
+		_, err := server.app.Services.Auth.Authenticate(b.Context(), accessToken)
+		require.NoError(b, err)
 	}
 }

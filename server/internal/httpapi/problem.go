@@ -6,6 +6,7 @@ import (
 	"fmt"
 	"net/http"
 	"runtime/debug"
+	"time"
 
 	"github.com/gin-gonic/gin"
 
@@ -36,6 +37,9 @@ func writeProblem(c *gin.Context, err error) {
 	c.Abort()
 	_ = c.Error(err) // Error returns the entry that it records for logRequest.
 	if c.Writer.Written() {
+		// The status is already sent. An expired deadline breaks the connection, so the client cannot
+		// take a truncated download for a complete one. Setting it fails only on a closed connection.
+		_ = http.NewResponseController(c.Writer).SetWriteDeadline(time.Now())
 		return
 	}
 
@@ -58,6 +62,9 @@ func writeProblem(c *gin.Context, err error) {
 	if status == http.StatusUnauthorized {
 		c.Header("WWW-Authenticate", "Bearer")
 	}
+	// A download that failed before its first byte may have set these two.
+	c.Header("Content-Disposition", "")
+	c.Header("Content-Length", "")
 	c.Header("Content-Type", "application/problem+json")
 	c.JSON(status, problem)
 }

@@ -43,7 +43,7 @@ func (s *Server) logRequest(c *gin.Context) {
 	case lastError == nil:
 	case errors.Is(connectionContext.Err(), context.Canceled):
 		attributes = append(attributes, slog.String("code", "client_disconnected"))
-	case c.Writer.Status() >= http.StatusInternalServerError:
+	case c.Writer.Status() >= http.StatusInternalServerError || apperror.From(lastError.Err).Kind == apperror.Internal:
 		level = slog.LevelError
 		attributes = append(attributes, slog.Any("error", lastError.Err))
 	default:
