@@ -19,7 +19,7 @@ func seedValuations(ctx context.Context, s *seeder) error {
 
 	roadster := buildRoadsterValuation()
 	for _, view := range roadsterViews {
-		photo, err := drawRoadster(view)
+		photo, err := drawScene(buildRoadsterScene(), view)
 		if err != nil {
 			return err
 		}
