@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { expect, type Page } from '@playwright/test';
 
+import { API_URL } from './support/environment';
 import { openTab, test } from './support/fixtures';
 import { choosePhotoFromLibrary } from './support/photos';
 import { readServerLog } from './support/serverLog';
@@ -71,13 +72,15 @@ test('a member resets a forgotten password by mailed code', async ({ createMembe
   await openApp({ email, password });
 });
 
-test('a session survives a restart', async ({ createMember, openApp }) => {
+test('a session survives a restart without the server', async ({ createMember, openApp }) => {
   const page = await openApp(await createMember('Robin Shaw'));
 
+  await page.route(`${API_URL}/**`, (route) => route.abort());
   await page.reload();
   await pressButton(page, 'My profile');
 
   await expect(page.getByRole('heading', { name: 'Robin Shaw' })).toBeVisible();
+  await expect(page.getByText('You’re offline.').filter({ visible: true })).toBeVisible();
 });
 
 test('signing out leaves nothing of the member on the device', async ({

@@ -26,7 +26,6 @@ export function subscribeToDeviceEvents(dispatch: AppDispatch, apiUrl: string) {
     if (status === 'inactive') return;
     if (status === 'background') dispatch(appBackgrounded());
     if (status === 'active' && wasInBackground) dispatch(appForegrounded());
-    if (status === 'background') dispatch(appBackgrounded());
     wasInBackground = status === 'background';
   });
 }

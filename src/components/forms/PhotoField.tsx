@@ -8,8 +8,8 @@ import { Avatar } from '../common/Avatar';
 import { Button } from '../common/Button';
 import { Callout } from '../common/Callout';
 import type { IconName } from '../common/Icon';
-import { ProgressBar } from '../common/ProgressBar';
 import { Touchable } from '../common/Touchable';
+import { UploadProgress } from '../common/UploadProgress';
 
 interface PhotoFieldProps {
   editor: PhotoEditor;
@@ -48,15 +48,7 @@ export function PhotoField({ editor, name, icon }: PhotoFieldProps) {
         )}
       </View>
       {progress !== null && (
-        <View style={styles.upload}>
-          <View style={styles.progress}>
-            <AppText variant="small" color="secondaryText" isTabular>
-              Uploading {Math.round(progress * 100)}%
-            </AppText>
-            <ProgressBar label="Photo upload" progress={progress} />
-          </View>
-          <Button variant="plain" size="compact" label="Cancel" onPress={editor.cancelUpload} />
-        </View>
+        <UploadProgress label="Photo upload" progress={progress} onCancel={editor.cancelUpload} />
       )}
       {errorMessage && (
         <Callout
@@ -72,6 +64,4 @@ export function PhotoField({ editor, name, icon }: PhotoFieldProps) {
 const styles = StyleSheet.create({
   field: { gap: spacing.xs },
   center: { alignItems: 'center', gap: spacing.xs },
-  upload: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  progress: { flex: 1, gap: spacing.xs },
 });
