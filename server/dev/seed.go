@@ -15,6 +15,7 @@ var seedSteps = []func(ctx context.Context, s *seeder) error{
 	seedMembers,
 	seedPeople,
 	seedGroups,
+	seedChats,
 	seedPlans,
 	seedValuations,
 	seedDocuments,
