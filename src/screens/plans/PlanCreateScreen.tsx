@@ -11,8 +11,8 @@ import { TextField } from '../../components/forms/TextField';
 import { FormScreen } from '../../components/layout/FormScreen';
 import { StackHeader } from '../../components/layout/StackHeader';
 import { useAiConsent } from '../../hooks/useAiConsent';
+import { useFormSubmission } from '../../hooks/useFormSubmission';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
-import { applyServerError } from '../../services/formErrors';
 import { useCreatePlanMutation } from '../../services/planApi';
 import type { AppScreenProps } from '../../types/routes/appRoutes';
 import { getDeviceCurrency } from '../../utils/currencies';
@@ -57,20 +57,15 @@ export function PlanCreateScreen({ navigation, route }: AppScreenProps<'PlanCrea
   const { control, formState } = form;
   const allowLeaving = useUnsavedChangesGuard(formState.isDirty);
 
-  async function submitPlan(values: PlanFormValues) {
+  const submission = useFormSubmission(form, async (values) => {
     if (!(await requestAiConsent())) return;
-    const { error } = await createPlan(buildPlanRequest(planId, values));
-    if (error) {
-      playHaptic('failure');
-      applyServerError(form, error);
-      return;
-    }
+    await createPlan(buildPlanRequest(planId, values)).unwrap();
     playHaptic('success');
     if (navigation.isFocused()) {
       allowLeaving();
       navigation.replace('PlanDetail', { planId });
     }
-  }
+  });
 
   return (
     <FormScreen
@@ -78,8 +73,8 @@ export function PlanCreateScreen({ navigation, route }: AppScreenProps<'PlanCrea
       footer={
         <AiSubmitFooter
           label="Create plan"
-          errorMessage={formState.errors.root?.message}
-          onSubmit={form.handleSubmit(submitPlan, () => playHaptic('failure'))}
+          errorMessage={submission.errorMessage}
+          onSubmit={submission.submit}
         />
       }
     >

@@ -1,0 +1,90 @@
+import { randomUUID } from 'node:crypto';
+
+import { expect, type Page } from '@playwright/test';
+
+import { openTab, test } from './support/fixtures';
+
+const THIRTY_CHARACTER_SCENARIO = 'I own a duplex and rent a unit';
+const DAILY_PLAN_LIMIT = 20;
+
+function buildPlanRequest() {
+  return {
+    title: 'Retire at 60',
+    scenario: THIRTY_CHARACTER_SCENARIO,
+    goals: ['Retire early'],
+    horizonYears: 20,
+    risk: 'medium',
+  };
+}
+
+async function submitPlan(page: Page, scenario: string) {
+  await openTab(page, 'Plans');
+  await page.getByRole('button', { name: 'New plan' }).click();
+  await page.getByLabel('Title').fill('Keep the duplex');
+  await page.getByLabel('Describe your asset or situation').fill(scenario);
+  await page.getByRole('button', { name: 'Add a goal' }).click();
+  await page.getByRole('textbox', { name: 'Add a goal' }).fill('Retire early');
+  await page.getByRole('button', { name: 'Create plan' }).click();
+  await page.getByRole('button', { name: 'Agree and continue' }).click();
+}
+
+test('a plan goes from pending to ready, with steps and the notice', async ({
+  createMember,
+  openApp,
+}) => {
+  const page = await openApp(await createMember());
+
+  await submitPlan(page, THIRTY_CHARACTER_SCENARIO);
+
+  await expect(page.getByRole('heading', { name: 'Writing your plan…' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Steps' })).toBeVisible();
+  await expect(page.getByRole('checkbox').first()).toBeVisible();
+  await expect(page.getByText(/Not financial advice/).filter({ visible: true })).toBeVisible();
+});
+
+test('a model error fails the plan, and Retry completes it', async ({ createMember, openApp }) => {
+  const page = await openApp(await createMember());
+
+  // The development model fails the first attempt of each distinct request with this phrase.
+  await submitPlan(page, `simulate failure ${randomUUID()}`);
+
+  await expect(page.getByRole('heading', { name: 'We couldn’t finish this plan' })).toBeVisible();
+  await page.getByRole('button', { name: 'Retry', exact: true }).click();
+  await expect(page.getByRole('heading', { name: 'Steps' })).toBeVisible();
+});
+
+test('the request past the daily limit is refused and keeps its text', async ({
+  createMember,
+  openApp,
+}) => {
+  const member = await createMember();
+  for (let planCount = 0; planCount < DAILY_PLAN_LIMIT; planCount++) {
+    await expect(await member.api.post('/plans', { data: buildPlanRequest() })).toBeOK();
+  }
+  const page = await openApp(member);
+
+  await submitPlan(page, THIRTY_CHARACTER_SCENARIO);
+
+  await expect(page.getByText(/Daily limit reached/)).toBeVisible();
+  await expect(page.getByLabel('Title')).toHaveValue('Keep the duplex');
+});
+
+test('moving the what-if slider changes the chance of the goal', async ({
+  createMember,
+  openApp,
+}) => {
+  const member = await createMember();
+  const amounts = { initialBalance: '240000', monthlyContribution: '2500', targetAmount: '900000' };
+  await member.api.post('/plans', { data: { ...buildPlanRequest(), ...amounts, currency: 'USD' } });
+  const page = await openApp(member);
+  await openTab(page, 'Plans');
+  await page.getByRole('button', { name: /Retire at 60/ }).click();
+  await expect(page.getByRole('heading', { name: 'Steps' })).toBeVisible();
+  await expect(page.getByText(/8\d% chance of goal/)).toBeVisible();
+
+  await page
+    .getByRole('slider', { name: 'What if I save each month' })
+    .click({ position: { x: 1, y: 20 } });
+
+  await expect(page.getByText(/^\d% chance of goal/)).toBeVisible();
+});
