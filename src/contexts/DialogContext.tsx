@@ -1,4 +1,4 @@
-import { createContext, useMemo, useState, type PropsWithChildren } from 'react';
+import { createContext, useEffect, useMemo, useState, type PropsWithChildren } from 'react';
 
 import { ActionSheet, type ActionSheetOptions } from '../components/modals/ActionSheet';
 import {
@@ -6,6 +6,7 @@ import {
   type ConfirmationOptions,
 } from '../components/modals/ConfirmationDialog';
 import { useRequiredContext } from '../hooks/useRequiredContext';
+import { useSession } from '../hooks/useSession';
 import { OverlayProvider } from './OverlayContext';
 
 interface Dialogs {
@@ -37,6 +38,16 @@ export function DialogProvider({ children }: PropsWithChildren) {
       showActionSheet: setActionSheet,
     }),
     [],
+  );
+
+  // A session can end at any moment, and an open dialog names that member's records.
+  const userId = useSession().user?.id;
+  useEffect(
+    () => () => {
+      setActionSheet(null);
+      setConfirmation(null);
+    },
+    [userId],
   );
 
   function handleResult(isConfirmed: boolean) {

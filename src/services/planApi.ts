@@ -58,6 +58,17 @@ export const planApi = baseApi.injectEndpoints({
     restartPlan: build.mutation<Plan, { planId: string; action: 'regenerate' | 'retry' }>({
       query: ({ planId, action }) => ({ url: `/plans/${planId}/${action}`, method: 'POST' }),
       invalidatesTags: (_plan, _error, { planId }) => getPlanTags(planId),
+      // Without this, the old status and its Retry button would show until the refetch answers.
+      onQueryStarted: ({ planId }, { dispatch, queryFulfilled }): Promise<void> =>
+        queryFulfilled.then(
+          ({ data }) => {
+            updateCachedPlan(dispatch, planId, (plan) => {
+              plan.status = data.status;
+            });
+          },
+          // The caller reports the error.
+          () => undefined,
+        ),
     }),
     updatePlanStep: build.mutation<Plan, StepUpdate>({
       query: ({ planId, order, isDone }) => ({

@@ -66,10 +66,10 @@ export function parseAmountText(
   }
   const numberText = removeCurrencyMarks(normalizedText, currency, locale);
   if (/^[-−–(]|[-−–]$/.test(numberText)) {
-    return { errorMessage: 'Enter an amount that isn’t negative' };
+    return { errorMessage: 'Enter an amount that isn’t negative.' };
   }
   if (!/^[\d., ']+$/.test(numberText) || !/\d/.test(numberText)) {
-    return { errorMessage: `Enter the amount in ${currency}, using digits only` };
+    return { errorMessage: `Enter the amount in ${currency}, using digits only.` };
   }
 
   const separator = getDecimalSeparator(locale);
@@ -79,7 +79,7 @@ export function parseAmountText(
     GROUPED_INTEGER_PATTERNS.some((pattern) => pattern.test(integerText));
   if (!hasValidGrouping || extraParts.length > 0 || /\D/.test(fraction)) {
     return {
-      errorMessage: `Use “${separator}” for decimals and no other marks, as in 1250${separator}50`,
+      errorMessage: `Use “${separator}” for decimals and no other marks, as in 1250${separator}50.`,
     };
   }
 
@@ -90,12 +90,12 @@ export function parseAmountText(
   if (significantFraction.length > digits || resemblesGroup) {
     const limit = digits === 0 ? 'no decimals' : formatCount(digits, 'decimal');
     const advice = resemblesGroup ? `. For thousands, leave out the “${separator}”` : '';
-    return { errorMessage: `${currency} has ${limit}${advice}` };
+    return { errorMessage: `${currency} has ${limit}${advice}.` };
   }
 
   const integer = integerText.replace(/\D/g, '').replace(/^0+/, '') || '0';
   if (integer.length > MAX_INTEGER_DIGITS) {
-    return { errorMessage: 'Enter an amount below one trillion' };
+    return { errorMessage: 'Enter an amount below one trillion.' };
   }
   return { amount: significantFraction ? `${integer}.${fraction.slice(0, digits)}` : integer };
 }

@@ -10,7 +10,10 @@ const UNSUPPORTED_CODE_PATTERN = /^(ANG|BGN|CUC|X(AG|AU|B[A-D]|DR|PD|PT|SU|TS|UA
 const currenciesByCode = new Map(
   isoCurrencies
     .filter(({ code }) => !UNSUPPORTED_CODE_PATTERN.test(code))
-    .map(({ code, currency, digits }) => [code, { code, name: currency, digits }]),
+    .map(({ code, currency, digits, countries }) => [
+      code,
+      { code, name: currency, digits, countries },
+    ]),
 );
 
 /** Returns the currency of the device's region, or USD when it has no supported one. */

@@ -1,7 +1,9 @@
-import { StyleSheet, View } from 'react-native';
+import type { Ref } from 'react';
+import { StyleSheet, View, type TextInput } from 'react-native';
 
 import { radii, sizes, spacing } from '../../constants/tokens';
 import { usePalette } from '../../contexts/PaletteContext';
+import { apiLimits } from '../../services/generated/apiLimits';
 import { AppTextInput } from './AppTextInput';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -13,6 +15,7 @@ interface SearchFieldProps {
   placeholder: string;
   /** Uses the muted background, for a field on a card or in a sheet. */
   isMuted?: boolean;
+  ref?: Ref<TextInput>;
   maxLength?: number;
   autoFocus?: boolean;
 }
@@ -24,6 +27,7 @@ export function SearchField({ isMuted = false, ...inputProps }: SearchFieldProps
     <View style={[styles.field, { backgroundColor: isMuted ? palette.muted : palette.surface }]}>
       <Icon name="search-outline" />
       <AppTextInput
+        maxLength={apiLimits.SearchQuery.maxLength}
         {...inputProps}
         role="searchbox"
         aria-label={inputProps.placeholder}

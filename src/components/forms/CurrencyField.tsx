@@ -10,7 +10,12 @@ export function CurrencyField<Values extends FieldValues, Output>(
   fieldProps: Omit<FieldProps<Values, Output>, 'label'>,
 ) {
   const options = useMemo(
-    () => listCurrencies().map(({ code, name }) => ({ value: code, label: `${code} · ${name}` })),
+    () =>
+      listCurrencies().map(({ code, name, countries }) => ({
+        value: code,
+        label: `${code} · ${name}`,
+        keywords: countries.join(' '),
+      })),
     [],
   );
 
@@ -19,7 +24,7 @@ export function CurrencyField<Values extends FieldValues, Output>(
       {...fieldProps}
       label="Currency"
       options={options}
-      searchPlaceholder="Search by name or code"
+      searchPlaceholder="Search by name, code or country"
     />
   );
 }

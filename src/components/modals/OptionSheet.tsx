@@ -15,6 +15,8 @@ export interface SelectOption<Value> {
   label: string;
   description?: string;
   icon?: IconName;
+  /** Further text that the search matches. It is not shown. */
+  keywords?: string;
 }
 
 interface OptionSheetProps<Value> {
@@ -85,8 +87,8 @@ export function OptionSheet<Value extends string | number | null>({
   }
 
   const foldedSearchText = foldText(searchText.trim());
-  const matchingOptions = options.filter(({ label, description = '' }) =>
-    foldText(`${label} ${description}`).includes(foldedSearchText),
+  const matchingOptions = options.filter(({ label, description = '', keywords = '' }) =>
+    foldText(`${label} ${description} ${keywords}`).includes(foldedSearchText),
   );
 
   return (

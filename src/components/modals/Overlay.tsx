@@ -1,4 +1,4 @@
-import { NavigationContext } from '@react-navigation/native';
+import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
 import { use, useEffect, useEffectEvent, useLayoutEffect, type PropsWithChildren } from 'react';
 import { BackHandler, Keyboard, Platform, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
@@ -19,6 +19,7 @@ interface OverlayProps extends PropsWithChildren {
 export function Overlay({ label, role = 'dialog', onClose, children }: OverlayProps) {
   const palette = usePalette();
   const navigation = use(NavigationContext);
+  const route = use(NavigationRouteContext);
 
   const handleBackPress = useEffectEvent(() => {
     onClose();
@@ -37,23 +38,25 @@ export function Overlay({ label, role = 'dialog', onClose, children }: OverlayPr
   return (
     <OverlayPortal>
       <NavigationContext value={navigation}>
-        <View
-          role={role}
-          aria-modal
-          aria-label={label}
-          onAccessibilityEscape={onClose}
-          style={styles.layer}
-        >
-          <Animated.View
-            aria-hidden
-            entering={FadeIn.duration(TRANSITION_DURATION_MS)}
-            exiting={FadeOut.duration(TRANSITION_DURATION_MS)}
-            style={[StyleSheet.absoluteFill, { backgroundColor: palette.scrim }]}
+        <NavigationRouteContext value={route}>
+          <View
+            role={role}
+            aria-modal
+            aria-label={label}
+            onAccessibilityEscape={onClose}
+            style={styles.layer}
           >
-            <Pressable tabIndex={-1} onPress={() => onClose()} style={styles.layer} />
-          </Animated.View>
-          {children}
-        </View>
+            <Animated.View
+              aria-hidden
+              entering={FadeIn.duration(TRANSITION_DURATION_MS)}
+              exiting={FadeOut.duration(TRANSITION_DURATION_MS)}
+              style={[StyleSheet.absoluteFill, { backgroundColor: palette.scrim }]}
+            >
+              <Pressable tabIndex={-1} onPress={() => onClose()} style={styles.layer} />
+            </Animated.View>
+            {children}
+          </View>
+        </NavigationRouteContext>
       </NavigationContext>
     </OverlayPortal>
   );

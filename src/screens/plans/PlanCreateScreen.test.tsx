@@ -1,0 +1,128 @@
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+
+import { FakeServer } from '../../../test/fakeServer';
+import { buildPlanWithoutResult } from '../../../test/planBuilders';
+import { renderApp } from '../../../test/render';
+import { createProblem } from '../../../test/responses';
+import { aiConsentGranted } from '../../store/aiConsentSlice';
+
+const SCENARIO = 'I own a duplex and rent a unit';
+
+function pressButton(name: string | RegExp) {
+  return userEvent.press(screen.getByRole('button', { name }));
+}
+
+function enterText(label: string, text: string) {
+  return act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
+}
+
+/** Leaves the goal typed but not confirmed, as a member who goes straight to the button does. */
+async function renderCompletedForm({ hasConsent = true } = {}) {
+  const server = new FakeServer();
+  server.on('POST /plans', ({ body }) => {
+    const plan = buildPlanWithoutResult({ id: String(body.id) });
+    server.on(`GET /plans/${plan.id}`, () => plan);
+    return plan;
+  });
+  const params = { title: 'Keep the duplex', scenario: SCENARIO };
+  const { store } = await renderApp({ server, route: { name: 'PlanCreate', params } });
+  if (hasConsent) await act(async () => store.dispatch(aiConsentGranted()));
+  await pressButton('Add a goal');
+  await enterText('Add a goal', ' Retire early ');
+  return { server, getBodies: () => server.getRequests('POST /plans').map(({ body }) => body) };
+}
+
+describe('PlanCreateScreen', () => {
+  it('sends a plan without amounts and without a currency', async () => {
+    const { getBodies } = await renderCompletedForm();
+
+    await pressButton('Create plan');
+
+    expect(getBodies()).toEqual([
+      {
+        id: expect.any(String),
+        title: 'Keep the duplex',
+        scenario: SCENARIO,
+        goals: ['Retire early'],
+        horizonYears: 10,
+        risk: 'medium',
+      },
+    ]);
+  });
+
+  it('opens the pending plan without asking about unsaved changes', async () => {
+    await renderCompletedForm();
+
+    await pressButton('Create plan');
+
+    expect(await screen.findByRole('heading', { name: 'Writing your plan…' })).toBeOnTheScreen();
+  });
+
+  it('sends amounts as decimal strings in the chosen currency', async () => {
+    const { getBodies } = await renderCompletedForm();
+    await pressButton(/^Currency/);
+    await enterText('Search by name, code or country', 'kuwait');
+    await userEvent.press(screen.getByRole('radio', { name: /KWD/ }));
+    await enterText('Saved so far', '240,000.125');
+
+    await pressButton('Create plan');
+
+    expect(getBodies()[0]).toMatchObject({ currency: 'KWD', initialBalance: '240000.125' });
+  });
+
+  it.each([
+    ['Describe your asset or situation', 'I own a duplex', /at least 20 characters/],
+    ['Add a goal', '', /Add at least one goal/],
+    ['Add a goal', 'x'.repeat(121), /at most 120 characters/],
+    ['Each month', '7,50', /for decimals/],
+    ['Goal amount', '0', /above zero/],
+  ])('shows an inline error and sends nothing for an invalid “%s”', async (label, text, error) => {
+    const { getBodies } = await renderCompletedForm();
+    await enterText(label, text);
+
+    await pressButton('Create plan');
+
+    expect(await screen.findByText(error)).toBeOnTheScreen();
+    expect(getBodies()).toEqual([]);
+  });
+
+  it('sends nothing when the member declines the consent sheet', async () => {
+    const { getBodies } = await renderCompletedForm({ hasConsent: false });
+
+    await pressButton('Create plan');
+    await pressButton('Not now');
+
+    expect(getBodies()).toEqual([]);
+  });
+
+  it('asks for consent only once', async () => {
+    const { server, getBodies } = await renderCompletedForm({ hasConsent: false });
+    server.on('POST /plans', () => createProblem(503, 'unavailable'));
+
+    await pressButton('Create plan');
+    await pressButton('Agree and continue');
+    await pressButton('Create plan');
+
+    expect(getBodies()).toHaveLength(2);
+  });
+
+  it('repeats a failed request with the same id', async () => {
+    const { server, getBodies } = await renderCompletedForm();
+    server.on('POST /plans', () => createProblem(503, 'unavailable'));
+
+    await pressButton('Create plan');
+    await pressButton('Create plan');
+
+    const [firstBody, secondBody] = getBodies();
+    expect(secondBody?.id).toBe(firstBody?.id);
+  });
+
+  it('asks before leaving the edited form, and keeps its text', async () => {
+    await renderCompletedForm();
+
+    await pressButton('Back');
+    await pressButton('Keep editing');
+
+    expect(screen.getByLabelText('Add a goal')).toHaveDisplayValue(/Retire early/);
+  });
+});
