@@ -80,7 +80,7 @@ describe('PlanDetailScreen', () => {
 
   it('leaves the screen after a deletion', async () => {
     const { server } = await renderPlan(buildPlan());
-    server.on('DELETE /plans/plan-1', () => new FakeResponse(204));
+    server.on('DELETE /plans/plan-1', () => new FakeResponse(204, ''));
 
     await pressButton('Plan options');
     await pressButton('Delete');
