@@ -1,6 +1,9 @@
 export type PeopleRoutes = {
   UserProfile: { userId: string };
-  GroupInfo: { groupId: string };
+  BlockedMembers: undefined;
+  Invitations: { segment: 'received' | 'sent' } | undefined;
   GroupCreate: undefined;
-  Invitations: undefined;
+  GroupEdit: { groupId: string };
+  GroupInfo: { groupId: string };
+  GroupInvite: { groupId: string };
 };

@@ -1,0 +1,46 @@
+import { NoticeLine } from '../../components/common/NoticeLine';
+import { isRecordUnavailable, RecordFallback } from '../../components/layout/RecordFallback';
+import { Screen } from '../../components/layout/Screen';
+import { ScrollScreen } from '../../components/layout/ScrollScreen';
+import { StackHeader } from '../../components/layout/StackHeader';
+import { useGetGroupQuery } from '../../services/groupsApi';
+import type { AppScreenProps } from '../../types/routes/appRoutes';
+import { GroupCard } from './GroupCard';
+import { MemberRoster, OwnerRoster } from './GroupRoster';
+
+const TITLE = 'Group info';
+
+export function GroupInfoScreen({ route }: AppScreenProps<'GroupInfo'>) {
+  const query = useGetGroupQuery(route.params.groupId);
+  const group = query.currentData;
+
+  if (!group || isRecordUnavailable(query.error)) {
+    return <RecordFallback title={TITLE} noun="group" query={query} />;
+  }
+  const screenProps = {
+    header: <StackHeader title={TITLE} />,
+    lastUpdatedAt: query.fulfilledTimeStamp,
+  };
+
+  if (!group.conversationId) {
+    return (
+      <ScrollScreen
+        {...screenProps}
+        summary={<GroupCard group={group} />}
+        onRefresh={query.refetch}
+      >
+        <NoticeLine
+          icon="lock-closed-outline"
+          text="Only members can see who is in this group and read its messages."
+        />
+      </ScrollScreen>
+    );
+  }
+  const Roster = group.membership === 'owner' ? OwnerRoster : MemberRoster;
+
+  return (
+    <Screen {...screenProps}>
+      <Roster group={group} refetchGroup={query.refetch} />
+    </Screen>
+  );
+}
