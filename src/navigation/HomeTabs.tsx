@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
+import { useInvitationCount } from '../hooks/useInvitationCount';
 import { ChatsScreen } from '../screens/chats/ChatsScreen';
 import { DocumentsScreen } from '../screens/documents/DocumentsScreen';
 import { PeopleScreen } from '../screens/people/PeopleScreen';
@@ -11,6 +12,8 @@ import { TabBar } from './TabBar';
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
 export function HomeTabs() {
+  const invitationCount = useInvitationCount();
+
   return (
     <Tabs.Navigator
       screenOptions={{ headerShown: false }}
@@ -20,7 +23,11 @@ export function HomeTabs() {
       <Tabs.Screen name="Plans" component={PlansScreen} />
       <Tabs.Screen name="Valuations" component={ValuationsScreen} />
       <Tabs.Screen name="Documents" component={DocumentsScreen} />
-      <Tabs.Screen name="People" component={PeopleScreen} />
+      <Tabs.Screen
+        name="People"
+        component={PeopleScreen}
+        options={{ tabBarBadge: invitationCount }}
+      />
     </Tabs.Navigator>
   );
 }

@@ -45,6 +45,12 @@ export function MyProfileScreen({ navigation }: AppScreenProps<'MyProfile'>) {
         />
         <AppearanceRow />
         <AppLockRow />
+        <SettingsRow
+          icon="ban"
+          tone="neutral"
+          title="Blocked members"
+          onPress={() => navigation.navigate('BlockedMembers')}
+        />
       </RowGroup>
       <RowGroup>
         <SettingsRow icon="person" title="Account" onPress={() => navigation.navigate('Account')} />
