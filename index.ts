@@ -2,8 +2,10 @@ import { registerApp } from './registerApp';
 import { getApiUrl } from './src/platform/native/apiUrl';
 import { biometrics } from './src/platform/native/biometrics';
 import { bugsnagReporter } from './src/platform/native/bugsnagReporter';
+import { deviceFiles } from './src/platform/native/deviceFiles';
 import { expoPushNotifications } from './src/platform/native/expoPushNotifications';
 import { keychainStorage } from './src/platform/native/keychainStorage';
+import { NativePdfView } from './src/platform/native/NativePdfView';
 import { createUploadPart } from './src/platform/native/uploadPart';
 
 registerApp({
@@ -12,5 +14,7 @@ registerApp({
   crashReporter: bugsnagReporter,
   createUploadPart,
   pushNotifications: expoPushNotifications,
+  deviceFiles,
+  PdfView: NativePdfView,
   secretStorage: keychainStorage,
 });

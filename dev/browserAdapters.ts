@@ -1,5 +1,7 @@
-import type { Adapters } from '../src/platform/adapters';
+import { browserDeviceFiles } from './browserDeviceFiles';
+import { BrowserPdfView } from './BrowserPdfView';
 import { browserPushNotifications } from './browserPushNotifications';
+import type { Adapters } from '../src/platform/adapters';
 
 const DEFAULT_API_PORT = '8080';
 
@@ -26,6 +28,8 @@ export const browserAdapters: Adapters = {
     return new File([await response.blob()], name, { type: mimeType });
   },
   pushNotifications: browserPushNotifications,
+  deviceFiles: browserDeviceFiles,
+  PdfView: BrowserPdfView,
   secretStorage: {
     getItem: (key) => Promise.resolve(localStorage.getItem(`keychain:${key}`)),
     setItem: (key, value) => Promise.resolve(localStorage.setItem(`keychain:${key}`, value)),

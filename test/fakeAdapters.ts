@@ -28,6 +28,17 @@ export function createFakeAdapters(): Adapters {
       addTapListener: jest.fn(() => jest.fn()),
       dismissAll: jest.fn().mockResolvedValue(undefined),
     },
+    deviceFiles: {
+      downloadFile: jest.fn().mockResolvedValue('file:///cache/download'),
+      inspectFile: jest
+        .fn()
+        .mockResolvedValue({ sizeBytes: 2048, header: new TextEncoder().encode('%PDF-1.7') }),
+      shareFile: jest.fn().mockResolvedValue(undefined),
+      removeFile: jest.fn(),
+      removeTemporaryFiles: jest.fn(),
+      removeResizedPhotos: jest.fn(),
+    },
+    PdfView: jest.fn().mockReturnValue(null),
     secretStorage: createMemorySecretStorage(),
   };
 }

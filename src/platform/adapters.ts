@@ -1,5 +1,9 @@
+import type { ComponentType } from 'react';
+
 import type { Biometrics } from './biometrics';
 import type { CrashReporter } from './crashReporter';
+import type { DeviceFiles } from './deviceFiles';
+import type { PdfViewProps } from './pdfView';
 import type { PushNotifications } from './pushNotifications';
 import type { SecretStorage } from './secretStorage';
 import type { CreateUploadPart } from './uploadPart';
@@ -12,5 +16,7 @@ export interface Adapters {
   crashReporter: CrashReporter;
   createUploadPart: CreateUploadPart;
   pushNotifications: PushNotifications;
+  deviceFiles: DeviceFiles;
+  PdfView: ComponentType<PdfViewProps>;
   secretStorage: SecretStorage;
 }

@@ -17,6 +17,7 @@ import { createRootReducer } from './rootReducer';
 import { sessionRefreshed, sessionRejected } from './sessionSlice';
 import { endSession, restoreSession, revokePendingSessions } from './sessionThunks';
 import { addStorageListeners } from './storageListeners';
+import { addTemporaryFileListeners } from './temporaryFileListeners';
 import type { AppDispatch, RootState } from './types';
 
 /** Replacements for the platform's XMLHttpRequest and WebSocket. */
@@ -76,6 +77,7 @@ export function createAppStore(
   });
   addNotificationListeners(listeners.startListening);
   addRefetchListeners(listeners.startListening);
+  addTemporaryFileListeners(listeners.startListening);
   const chatSocket = addChatListeners(listeners.startListening, {
     dispatch: store.dispatch,
     services,

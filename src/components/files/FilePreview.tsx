@@ -1,0 +1,80 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { PdfPreview } from './PdfPreview';
+import { PreviewMessage } from './PreviewMessage';
+import { TransferProgress } from './TransferProgress';
+import { spacing } from '../../constants/tokens';
+import { usePalette } from '../../contexts/PaletteContext';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useTemporaryDownload } from '../../hooks/useTemporaryDownload';
+import { EmptyPlaceholder } from '../common/EmptyPlaceholder';
+import { ErrorPlaceholder } from '../common/ErrorPlaceholder';
+import { ZoomableImage } from '../common/ZoomableImage';
+
+interface FilePreviewProps {
+  label: string;
+  mimeType: string;
+  sizeBytes: number;
+  /** Supplies a newly signed URL. */
+  requestUrl: () => Promise<string>;
+}
+
+/** Fills its parent with a remote PDF or image. The copy on the device is removed on unmount. */
+export function FilePreview({ label, mimeType, sizeBytes, requestUrl }: FilePreviewProps) {
+  const palette = usePalette();
+  const isOnline = useIsOnline();
+  const download = useTemporaryDownload(mimeType.replace('/', '.'), requestUrl);
+  const [isUnreadable, setIsUnreadable] = useState(false);
+
+  if (download.status === 'downloading') {
+    return (
+      <View style={styles.progress}>
+        <TransferProgress label="Opening" progress={download.downloadedBytes / sizeBytes} />
+      </View>
+    );
+  }
+
+  if (download.status === 'failed') {
+    const message = isOnline
+      ? 'We couldn’t download this file. Please try again.'
+      : 'Files aren’t kept on this phone, so opening one needs a connection.';
+    return (
+      <PreviewMessage>
+        <ErrorPlaceholder message={message} onRetry={download.retryDownload} />
+      </PreviewMessage>
+    );
+  }
+
+  if (isUnreadable) {
+    return (
+      <PreviewMessage>
+        <EmptyPlaceholder
+          icon="eye-off"
+          title="No preview"
+          message="This device can’t display the file. Share it to open it in another app."
+        />
+      </PreviewMessage>
+    );
+  }
+
+  if (mimeType === 'application/pdf') {
+    return <PdfPreview uri={download.uri} onUnreadable={() => setIsUnreadable(true)} />;
+  }
+
+  return (
+    <View style={[styles.image, { backgroundColor: palette.muted }]}>
+      <ZoomableImage
+        source={{ uri: download.uri }}
+        label={label}
+        cachePolicy="memory"
+        onError={() => setIsUnreadable(true)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  progress: { flex: 1, justifyContent: 'center', padding: spacing.xxl },
+  image: { flex: 1 },
+});

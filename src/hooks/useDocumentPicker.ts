@@ -1,0 +1,64 @@
+import { usePhotoPicker } from './usePhotoPicker';
+import { useAdapters } from '../contexts/AdaptersContext';
+import { useActionSheet } from '../contexts/DialogContext';
+import { useSnackbar } from '../contexts/SnackbarContext';
+import {
+  pickDeviceFile,
+  validatePickedFile,
+  type FileRefusal,
+  type PickedFile,
+} from '../services/documentPicker';
+import type { PhotoSource } from '../services/photoPicker';
+import { formatFullDate } from '../utils/dates';
+
+const REFUSAL_MESSAGES: Record<FileRefusal, string> = {
+  tooLarge: 'File exceeds 25 MB. Choose a smaller one.',
+  unsupportedType: 'Choose a PDF, or a JPEG, PNG, WebP, HEIC or TIFF image.',
+};
+
+/**
+ * Returns a function that offers files, the library and the camera, and calls `onPick` with a file
+ * that the server will accept. The caller removes that copy with `deviceFiles.removeFile`.
+ */
+export function useDocumentPicker() {
+  const { crashReporter, deviceFiles } = useAdapters();
+  const { pickPhotos } = usePhotoPicker();
+  const showActionSheet = useActionSheet();
+  const showSnackbar = useSnackbar();
+
+  async function pickPhoto(source: PhotoSource) {
+    const [photo] = await pickPhotos(source);
+    return photo ? { uri: photo.uri, name: `Photo, ${formatFullDate(Date.now())}.jpg` } : null;
+  }
+
+  return function showDocumentSources(title: string, onPick: (file: PickedFile) => void) {
+    async function pickFrom(source: PhotoSource | 'files') {
+      try {
+        const selection = await (source === 'files' ? pickDeviceFile() : pickPhoto(source));
+        if (!selection) return;
+        const result = await validatePickedFile(deviceFiles, selection);
+        if (typeof result !== 'string') return onPick(result);
+        deviceFiles.removeFile(selection.uri);
+        showSnackbar({ kind: 'error', message: REFUSAL_MESSAGES[result] });
+      } catch (error) {
+        // The native message may hold the file's name, which a crash report must not.
+        crashReporter.reportError(new Error(`Picking failed: ${(error as Error).name}`));
+        showSnackbar({ kind: 'error', message: 'We couldn’t open that file. Try another one.' });
+      }
+    }
+
+    showActionSheet({
+      title,
+      actions: [
+        {
+          label: 'Choose a file',
+          description: 'PDF or image, up to 25 MB',
+          icon: 'folder-open',
+          onPress: () => pickFrom('files'),
+        },
+        { label: 'Take photo', icon: 'camera', onPress: () => pickFrom('camera') },
+        { label: 'Choose from library', icon: 'images', onPress: () => pickFrom('library') },
+      ],
+    });
+  };
+}

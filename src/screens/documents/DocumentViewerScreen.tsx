@@ -1,0 +1,80 @@
+import { DocumentDetailsBar } from './DocumentDetailsBar';
+import { describeDocument } from './documentLabels';
+import { useDocumentActions } from './useDocumentActions';
+import { Button } from '../../components/common/Button';
+import { ButtonRow } from '../../components/common/ButtonRow';
+import { IconButton } from '../../components/common/IconButton';
+import { FilePreview } from '../../components/files/FilePreview';
+import { isRecordUnavailable, RecordFallback } from '../../components/layout/RecordFallback';
+import { Screen } from '../../components/layout/Screen';
+import { StackHeader } from '../../components/layout/StackHeader';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useGetDocumentQuery } from '../../services/documentsApi';
+import { signFileUrl } from '../../services/filesApi';
+import { useAppDispatch } from '../../store/hooks';
+import type { AppScreenProps } from '../../types/routes/appRoutes';
+
+export function DocumentViewerScreen({ navigation, route }: AppScreenProps<'DocumentViewer'>) {
+  const dispatch = useAppDispatch();
+  const isOnline = useIsOnline();
+  const query = useGetDocumentQuery(route.params.documentId);
+  const { shareDocument, showActions, sheets } = useDocumentActions(navigation.goBack);
+  const document = query.currentData;
+
+  if (!document || isRecordUnavailable(query.error)) {
+    return <RecordFallback title="Document" noun="document" query={query} />;
+  }
+
+  const { fileKey, replacedByDocumentId } = document;
+
+  async function requestUrl() {
+    return (await dispatch(signFileUrl(fileKey)).unwrap()).url;
+  }
+
+  const header = (
+    <StackHeader
+      title={document.name}
+      subtitle={describeDocument(document)}
+      actions={
+        <IconButton
+          icon="ellipsis-horizontal"
+          label="More actions"
+          variant="headerPlain"
+          onPress={() => showActions(document)}
+        />
+      }
+    />
+  );
+
+  const footer = (
+    <ButtonRow>
+      {replacedByDocumentId && (
+        <Button
+          label="View amended"
+          variant="secondary"
+          onPress={() => navigation.push('DocumentViewer', { documentId: replacedByDocumentId })}
+        />
+      )}
+      <Button
+        label="Share"
+        icon="share-outline"
+        disabled={!isOnline}
+        onPress={() => shareDocument(document)}
+      />
+    </ButtonRow>
+  );
+
+  return (
+    <Screen header={header} footer={footer} lastUpdatedAt={query.fulfilledTimeStamp}>
+      <DocumentDetailsBar document={document} />
+      <FilePreview
+        key={fileKey}
+        label={document.name}
+        mimeType={document.mimeType}
+        sizeBytes={document.sizeBytes}
+        requestUrl={requestUrl}
+      />
+      {sheets}
+    </Screen>
+  );
+}

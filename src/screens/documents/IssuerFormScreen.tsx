@@ -1,0 +1,115 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import type { InferType } from 'yup';
+
+import { issuerSchema, VAULT_ERROR_MESSAGES } from './documentSchemas';
+import { getFilingTaxYear, getTaxYearOptions } from './taxYears';
+import { Button } from '../../components/common/Button';
+import { SelectField } from '../../components/forms/SelectField';
+import { SubmitButton } from '../../components/forms/SubmitButton';
+import { TextField } from '../../components/forms/TextField';
+import { FormScreen } from '../../components/layout/FormScreen';
+import { StackHeader } from '../../components/layout/StackHeader';
+import { useConfirmation } from '../../contexts/DialogContext';
+import { useSnackbar } from '../../contexts/SnackbarContext';
+import { useFormSubmission } from '../../hooks/useFormSubmission';
+import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
+import { getErrorMessage } from '../../services/apiError';
+import type { Issuer } from '../../services/generated/schema';
+import {
+  useCreateIssuerMutation,
+  useDeleteIssuerMutation,
+  useUpdateIssuerMutation,
+} from '../../services/issuersApi';
+import type { AppScreenProps } from '../../types/routes/appRoutes';
+
+export function IssuerFormScreen({ navigation, route }: AppScreenProps<'IssuerForm'>) {
+  const { issuer, firstTaxYear = issuer?.firstTaxYear ?? getFilingTaxYear() } = route.params;
+  const requestConfirmation = useConfirmation();
+  const showSnackbar = useSnackbar();
+  const [createIssuer] = useCreateIssuerMutation();
+  const [updateIssuer] = useUpdateIssuerMutation();
+  const [deleteIssuer] = useDeleteIssuerMutation();
+  const [newIssuerId] = useState(randomUUID);
+  const form = useForm({
+    resolver: yupResolver(issuerSchema),
+    defaultValues: {
+      name: issuer?.name ?? '',
+      firstTaxYear,
+      lastTaxYear: issuer?.lastTaxYear ?? null,
+    },
+  });
+  const allowLeaving = useUnsavedChangesGuard(form.formState.isDirty);
+  const submission = useFormSubmission(form, saveIssuer, VAULT_ERROR_MESSAGES);
+
+  function closeForm(message: string) {
+    showSnackbar({ kind: 'success', message });
+    allowLeaving();
+    navigation.goBack();
+  }
+
+  async function saveIssuer(values: InferType<typeof issuerSchema>) {
+    const request = issuer
+      ? updateIssuer({ id: issuer.id, changes: values })
+      : createIssuer({ id: newIssuerId, ...values });
+    await request.unwrap();
+    closeForm('Issuer saved');
+  }
+
+  async function confirmDeletion({ id, name }: Issuer) {
+    const isConfirmed = await requestConfirmation({
+      title: `Delete “${name}”?`,
+      message: 'It leaves the checklist of every year. Its K-1s stay in your vault.',
+      confirmLabel: 'Delete',
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+
+    const { error } = await deleteIssuer(id);
+    if (error) showSnackbar({ kind: 'error', message: getErrorMessage(error) });
+    else closeForm('Issuer deleted');
+  }
+
+  return (
+    <FormScreen
+      header={<StackHeader title={issuer ? 'Edit issuer' : 'New issuer'} />}
+      footer={<SubmitButton label="Save issuer" submission={submission} />}
+    >
+      <TextField
+        control={form.control}
+        name="name"
+        label="Partnership name"
+        hint="Held twice, say personally and in an IRA? Add it once for each."
+        autoCapitalize="words"
+        autoFocus={!issuer}
+        returnKeyType="done"
+      />
+      <SelectField
+        control={form.control}
+        name="firstTaxYear"
+        label="First tax year"
+        hint="A K-1 is expected for each year from this one."
+        options={getTaxYearOptions(firstTaxYear)}
+      />
+      <SelectField
+        control={form.control}
+        name="lastTaxYear"
+        label="Last tax year"
+        hint="Marking a K-1 as final sets this for you."
+        options={[
+          { value: null, label: 'Still invested' },
+          ...getTaxYearOptions(issuer?.lastTaxYear),
+        ]}
+      />
+      {issuer && (
+        <Button
+          label="Delete issuer"
+          variant="dangerSecondary"
+          onPress={() => confirmDeletion(issuer)}
+        />
+      )}
+    </FormScreen>
+  );
+}

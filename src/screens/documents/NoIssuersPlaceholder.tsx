@@ -1,0 +1,18 @@
+import { EmptyPlaceholder } from '../../components/common/EmptyPlaceholder';
+
+interface NoIssuersPlaceholderProps {
+  title: string;
+  onAdd: () => void;
+}
+
+export function NoIssuersPlaceholder({ title, onAdd }: NoIssuersPlaceholderProps) {
+  return (
+    <EmptyPlaceholder
+      icon="business"
+      badge={{ icon: 'checkmark', tone: 'success' }}
+      title={title}
+      message="Add each partnership you’re invested in, and see every year which K-1s are still missing."
+      action={{ label: 'Add issuer', icon: 'add', onPress: onAdd }}
+    />
+  );
+}

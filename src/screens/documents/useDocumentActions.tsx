@@ -1,0 +1,117 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+
+import { documentNameSchema } from './documentSchemas';
+import { useUploadLauncher } from './useUploadLauncher';
+import { DownloadSheet } from '../../components/files/DownloadSheet';
+import type { SheetAction } from '../../components/modals/ActionSheet';
+import { TextPromptSheet } from '../../components/modals/TextPromptSheet';
+import { useActionSheet, useConfirmation } from '../../contexts/DialogContext';
+import { useSnackbar } from '../../contexts/SnackbarContext';
+import { useFileSharing } from '../../hooks/useFileSharing';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { getErrorMessage } from '../../services/apiError';
+import { useDeleteDocumentMutation, useUpdateDocumentMutation } from '../../services/documentsApi';
+import { signFileUrl } from '../../services/filesApi';
+import type { VaultDocument } from '../../services/generated/schema';
+import { useAppDispatch } from '../../store/hooks';
+
+/** The actions on a document, for the list and the viewer. The screen renders `sheets`. */
+export function useDocumentActions(onDeleted?: () => void) {
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
+  const launchUpload = useUploadLauncher();
+  const requestConfirmation = useConfirmation();
+  const sharing = useFileSharing();
+  const showActionSheet = useActionSheet();
+  const showSnackbar = useSnackbar();
+  const [updateDocument] = useUpdateDocumentMutation();
+  const [deleteDocument] = useDeleteDocumentMutation();
+  const [documentToRename, setDocumentToRename] = useState<VaultDocument>();
+
+  function shareDocument({ fileKey, fileName, mimeType, sizeBytes }: VaultDocument) {
+    return sharing.shareRemoteFile(async () => {
+      const { url } = await dispatch(signFileUrl(fileKey)).unwrap();
+      return { url, fileName, mimeType, sizeBytes };
+    });
+  }
+
+  function uploadAmendment({ id, name, taxYear, issuer, isFinal }: VaultDocument) {
+    launchUpload('Upload amended K-1', {
+      name,
+      taxYear: taxYear ?? null,
+      issuerId: issuer?.id,
+      replacesDocumentId: id,
+      isFinal,
+    });
+  }
+
+  async function confirmDeletion(document: VaultDocument) {
+    const restoresOriginal = document.replacesDocumentId && !document.replacedByDocumentId;
+    const isConfirmed = await requestConfirmation({
+      title: `Delete “${document.name}”?`,
+      message: restoresOriginal
+        ? 'The file is deleted for good, and the K-1 it replaced becomes current again.'
+        : 'The file is deleted from your vault for good.',
+      confirmLabel: 'Delete',
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+
+    const { error } = await deleteDocument(document.id);
+    if (error) return showSnackbar({ kind: 'error', message: getErrorMessage(error) });
+    showSnackbar({ kind: 'success', message: 'Document deleted' });
+    onDeleted?.();
+  }
+
+  function showActions(document: VaultDocument) {
+    const canAmend = document.docType === 'k1' && !document.replacedByDocumentId;
+    const amendAction: SheetAction = {
+      label: 'Upload amended K-1',
+      icon: 'swap-horizontal',
+      onPress: () => uploadAmendment(document),
+    };
+    const actions: SheetAction[] = [
+      { label: 'Share', icon: 'share-outline', onPress: () => shareDocument(document) },
+      { label: 'Rename', icon: 'pencil', onPress: () => setDocumentToRename(document) },
+      {
+        label: 'Edit details',
+        icon: 'options',
+        onPress: () => navigation.navigate('DocumentEdit', { document }),
+      },
+      ...(canAmend ? [amendAction] : []),
+      {
+        label: 'Delete',
+        icon: 'trash',
+        isDestructive: true,
+        onPress: () => confirmDeletion(document),
+      },
+    ];
+    const offlineState = { disabled: true, description: 'Needs a connection' };
+    showActionSheet({
+      title: document.name,
+      actions: isOnline ? actions : actions.map((action) => ({ ...action, ...offlineState })),
+    });
+  }
+
+  const sheets = (
+    <>
+      <DownloadSheet title="Preparing to share" sharing={sharing} />
+      {documentToRename && (
+        <TextPromptSheet
+          title="Rename document"
+          label="Name"
+          initialValue={documentToRename.name}
+          schema={documentNameSchema}
+          onSubmit={(name) =>
+            updateDocument({ id: documentToRename.id, changes: { name } }).unwrap()
+          }
+          onClose={() => setDocumentToRename(undefined)}
+        />
+      )}
+    </>
+  );
+
+  return { shareDocument, showActions, sheets };
+}
