@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { useSnackbar } from '../contexts/SnackbarContext';
@@ -11,7 +11,7 @@ const ERROR_MESSAGES: ErrorMessages = {
 };
 
 /** Opens the direct conversation with a member, creating it if needed, or shows why it cannot. */
-export function useOpenDirectChat() {
+export function useOpenDirectChat({ replacesScreen = false } = {}) {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const showSnackbar = useSnackbar();
@@ -21,8 +21,16 @@ export function useOpenDirectChat() {
     setIsOpening(true);
     const { data: conversation, error } = await dispatch(resolveDirectConversation(userId));
     setIsOpening(false);
-    if (error) showSnackbar({ kind: 'error', message: getErrorMessage(error, ERROR_MESSAGES) });
-    else navigation.navigate('Conversation', { conversationId: conversation.id });
+    if (error) {
+      showSnackbar({ kind: 'error', message: getErrorMessage(error, ERROR_MESSAGES) });
+      return;
+    }
+    // The member may have left, or an earlier press may have opened the conversation.
+    if (!navigation.isFocused()) return;
+
+    const params = { conversationId: conversation.id };
+    if (replacesScreen) navigation.dispatch(StackActions.replace('Conversation', params));
+    else navigation.navigate('Conversation', params);
   }
 
   return { openDirectChat, isOpening };

@@ -5,7 +5,7 @@ export interface TextSegment {
   /** Offset of `text` in the source string. */
   startIndex: number;
   /** The http or https URL that the segment links to. */
-  url?: string;
+  url?: URL;
 }
 
 const linkify = new LinkifyIt({ fuzzyEmail: false })
@@ -17,15 +17,18 @@ const linkify = new LinkifyIt({ fuzzyEmail: false })
 export function splitLinks(text: string): TextSegment[] {
   const segments: TextSegment[] = [];
   let startIndex = 0;
-  for (const match of linkify.match(text) ?? []) {
-    segments.push({ text: text.slice(startIndex, match.index), startIndex });
-    segments.push({
-      text: match.raw,
-      startIndex: match.index,
-      url: match.schema === '' ? `https://${match.raw}` : match.url,
-    });
-    startIndex = match.lastIndex;
+  for (const { index, lastIndex, raw, schema } of linkify.match(text) ?? []) {
+    const address = schema === '' ? `https://${raw}` : raw;
+    if (!URL.canParse(address)) continue;
+    segments.push({ text: text.slice(startIndex, index), startIndex });
+    segments.push({ text: raw, startIndex: index, url: new URL(address) });
+    startIndex = lastIndex;
   }
   segments.push({ text: text.slice(startIndex), startIndex });
   return segments.filter((segment) => segment.text !== '');
+}
+
+/** Returns whether the host name has non-ASCII letters, which can imitate another name. */
+export function hasInternationalHost({ hostname }: URL): boolean {
+  return /[^a-z0-9._:[\]-]|(^|\.)xn--/.test(hostname);
 }

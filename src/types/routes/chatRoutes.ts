@@ -1,3 +1,4 @@
 export type ChatRoutes = {
   Conversation: { conversationId: string };
+  DirectChatCreate: undefined;
 };

@@ -1,0 +1,43 @@
+import { IconButton } from '../../components/common/IconButton';
+import { StackHeader } from '../../components/layout/StackHeader';
+import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import type { Conversation } from '../../services/generated/schema';
+import { selectIsSocketReady } from '../../store/chat/socketSlice';
+import { useAppSelector } from '../../store/hooks';
+import { formatCount } from '../../utils/formatting';
+import { getConversationTitle } from '../chats/chatText';
+import { useConversationActions } from '../chats/useConversationActions';
+
+function getSubtitle({ group, peer }: Conversation): string | undefined {
+  if (!group) return peer && `@${peer.handle}`;
+  return `${formatCount(group.memberCount, 'member')} · ${group.isPrivate ? 'Private' : 'Public'}`;
+}
+
+export function ConversationHeader({ conversation }: { conversation: Conversation }) {
+  const { muteAction, detailsAction } = useConversationActions(conversation);
+  const isOnline = useIsOnline();
+  const isSocketReady = useAppSelector(selectIsSocketReady);
+  // The delay hides the usual quick reconnect after a return to the foreground.
+  const isConnecting = useDebouncedValue(isOnline && !isSocketReady);
+
+  return (
+    <StackHeader
+      title={getConversationTitle(conversation)}
+      subtitle={isConnecting ? 'Connecting…' : getSubtitle(conversation)}
+      onTitlePress={detailsAction?.onPress}
+      actions={[muteAction, detailsAction].map(
+        (action) =>
+          action && (
+            <IconButton
+              key={action.label}
+              icon={action.icon}
+              label={action.label}
+              variant="headerPlain"
+              onPress={action.onPress}
+            />
+          ),
+      )}
+    />
+  );
+}

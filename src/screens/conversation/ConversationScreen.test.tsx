@@ -1,0 +1,201 @@
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import * as Clipboard from 'expo-clipboard';
+import { Linking } from 'react-native';
+
+import {
+  ALEX,
+  buildConversation,
+  buildGroupConversation,
+  CONVERSATION_ID,
+  MARCUS,
+} from '../../../test/chatBuilders';
+import { FakeConversation } from '../../../test/fakeConversation';
+import { FakeServer } from '../../../test/fakeServer';
+import { advanceTime } from '../../../test/render';
+import { renderChat } from '../../../test/renderChat';
+import { createProblem } from '../../../test/responses';
+import type { Conversation, Message } from '../../services/generated/schema';
+import { SEND_TIMEOUT_MS } from '../../store/chat/outboxListeners';
+
+jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
+
+async function openConversation(messages: Partial<Message>[] = [], fields?: Conversation) {
+  const server = new FakeServer();
+  const conversation = new FakeConversation(server, { conversation: fields });
+  for (const message of messages) conversation.addMessage(message);
+  return { ...(await renderChat(server, CONVERSATION_ID)), conversation };
+}
+
+function typeText(text: string) {
+  fireEvent.changeText(screen.getByLabelText('Message'), text);
+}
+
+function pressButton(name: string) {
+  return userEvent.press(screen.getByRole('button', { name }));
+}
+
+function openMessageActions(text: string) {
+  fireEvent(screen.getByText(text), 'longPress');
+}
+
+describe('sending', () => {
+  it('shows a message in the render that follows the press', async () => {
+    await openConversation();
+    typeText(' hello ');
+
+    fireEvent.press(screen.getByRole('button', { name: 'Send' }));
+
+    expect(screen.getByLabelText('You: hello')).toBeOnTheScreen();
+    expect(screen.getByText('Sending…')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Message')).toHaveDisplayValue('');
+  });
+
+  it('offers Retry after 30 s without an ack', async () => {
+    await openConversation();
+    typeText('hello');
+    await pressButton('Send');
+
+    await advanceTime(SEND_TIMEOUT_MS);
+    expect(screen.getByText('Not sent. Tap to retry')).toBeOnTheScreen();
+    await pressButton('Retry');
+    expect(screen.getByText('Sending…')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['only spaces', '  \n', true],
+    ['4,000 emoji', '😀'.repeat(4000), false],
+    ['4,001 characters', 'a'.repeat(4001), true],
+  ])('decides whether %s can be sent', async (_name, text, disabled) => {
+    await openConversation();
+
+    typeText(text);
+
+    expect(screen.getByRole('button', { name: 'Send', disabled })).toBeOnTheScreen();
+  });
+
+  it('shows Seen once the peer has read the message', async () => {
+    const { deliverFrame } = await openConversation([{ sender: ALEX }]);
+    expect(screen.getByText(/· Sent$/)).toBeOnTheScreen();
+
+    const data = { conversationId: CONVERSATION_ID, userId: MARCUS.id, sequenceNumber: 1 };
+    await deliverFrame({ type: 'read', data });
+
+    expect(screen.getByText(/· Seen$/)).toBeOnTheScreen();
+  });
+});
+
+describe('reading', () => {
+  it('marks where the unread messages start, and reports them as read', async () => {
+    const { server } = await openConversation([{}, {}], buildConversation({ readSequenceNumber: 1 }));
+
+    expect(screen.getByText('New messages')).toBeOnTheScreen();
+    expect(server.sockets.latest.getSentData('read').at(-1)?.sequenceNumber).toBe(2);
+  });
+
+  it('adds no divider for a message that arrives while the chat is open', async () => {
+    const { conversation, deliverFrame } = await openConversation([{ sender: ALEX }]);
+
+    await deliverFrame({ type: 'message.new', data: conversation.addMessage({ text: 'hi' }) });
+
+    expect(screen.getByText('hi')).toBeOnTheScreen();
+    expect(screen.queryByText('New messages')).toBeNull();
+  });
+
+  it('collapses a blocked member’s message until Show is pressed', async () => {
+    await openConversation([{ text: 'hi' }], buildGroupConversation({ blockedUserIds: [MARCUS.id] }));
+    expect(screen.queryByText('hi')).toBeNull();
+
+    await userEvent.press(screen.getByText('Show'));
+
+    expect(screen.getByText('hi')).toBeOnTheScreen();
+  });
+
+  it('shows a link’s real host before opening it', async () => {
+    const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+    await openConversation([{ text: 'See https://bank.com@example.org/login' }]);
+
+    await userEvent.press(screen.getByRole('link'));
+    expect(screen.getByText('Open example.org?')).toBeOnTheScreen();
+    expect(openUrl).not.toHaveBeenCalled();
+
+    await pressButton('Open link');
+    expect(openUrl).toHaveBeenCalledWith('https://bank.com@example.org/login');
+  });
+});
+
+describe('long press', () => {
+  it('sends a reply with the quoted message’s id', async () => {
+    const { server } = await openConversation([{ text: 'Fixed or floating?' }]);
+
+    openMessageActions('Fixed or floating?');
+    await pressButton('Reply');
+    typeText('Fixed');
+    await pressButton('Send');
+
+    expect(server.sockets.latest.getSentData('message.send')).toMatchObject([
+      { text: 'Fixed', replyToMessageId: 'message-1' },
+    ]);
+  });
+
+  it('copies the text', async () => {
+    await openConversation([{ text: 'hi' }]);
+
+    openMessageActions('hi');
+    await pressButton('Copy');
+
+    expect(Clipboard.setStringAsync).toHaveBeenCalledWith('hi');
+  });
+
+  it('deletes the member’s own message after a confirmation', async () => {
+    await openConversation([{ text: 'oops', sender: ALEX }]);
+
+    openMessageActions('oops');
+    await pressButton('Delete');
+    await pressButton('Delete');
+
+    expect(await screen.findByText('Message deleted')).toBeOnTheScreen();
+  });
+
+  it.each([
+    { ownerId: ALEX.id, expectedCount: 1 },
+    { ownerId: MARCUS.id, expectedCount: 0 },
+  ])('offers Delete on others’ messages only to the owner ($ownerId)', async (testCase) => {
+    const group = { ...buildGroupConversation().group!, ownerId: testCase.ownerId };
+    await openConversation([{ text: 'hi' }], buildGroupConversation({ group }));
+
+    openMessageActions('hi');
+
+    expect(screen.queryAllByRole('button', { name: 'Delete' })).toHaveLength(testCase.expectedCount);
+  });
+});
+
+describe('states', () => {
+  it('is read-only after the connection ends', async () => {
+    await openConversation([{ text: 'hi' }], buildConversation({ canPost: false }));
+
+    expect(screen.getByText('hi')).toBeOnTheScreen();
+    expect(screen.getByText(/no longer connected/)).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Message')).toBeNull();
+  });
+
+  it('replaces the messages with an explanation when the member is removed', async () => {
+    const app = await openConversation([{ text: 'hi' }], buildGroupConversation());
+
+    app.conversation.isRemoved = true;
+    await app.deliverFrame({ type: 'resource.changed', data: { resource: 'group', id: 'group-1' } });
+
+    expect(await screen.findByText('This chat isn’t available')).toBeOnTheScreen();
+    expect(screen.queryByText('hi')).toBeNull();
+  });
+
+  it('loads the messages on Retry after a server error', async () => {
+    const server = new FakeServer();
+    server.on(`GET /conversations/${CONVERSATION_ID}`, () => createProblem(500, 'internal_error'));
+    await renderChat(server, CONVERSATION_ID);
+
+    new FakeConversation(server).addMessage({ text: 'hi' });
+    await pressButton('Retry');
+
+    expect(await screen.findByText('hi')).toBeOnTheScreen();
+  });
+});

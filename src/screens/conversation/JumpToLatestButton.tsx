@@ -1,0 +1,37 @@
+import { StyleSheet, View } from 'react-native';
+
+import { IconButton } from '../../components/common/IconButton';
+import { elevations, radii, spacing } from '../../constants/tokens';
+import { usePalette } from '../../contexts/PaletteContext';
+
+interface JumpToLatestButtonProps {
+  unreadCount: number;
+  onPress: () => void;
+}
+
+/** Floats over the lower right corner of the message list. */
+export function JumpToLatestButton({ unreadCount, onPress }: JumpToLatestButtonProps) {
+  const palette = usePalette();
+
+  return (
+    <View style={[styles.frame, { backgroundColor: palette.surface, borderColor: palette.border }]}>
+      <IconButton
+        icon="chevron-down"
+        label="Jump to latest"
+        badgeCount={unreadCount}
+        onPress={onPress}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    position: 'absolute',
+    right: spacing.lg,
+    bottom: spacing.sm,
+    borderWidth: 1,
+    borderRadius: radii.full,
+    boxShadow: elevations.raised,
+  },
+});

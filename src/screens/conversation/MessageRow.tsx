@@ -1,0 +1,96 @@
+import { useRecyclingState } from '@shopify/flash-list';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { IconButton } from '../../components/common/IconButton';
+import { spacing } from '../../constants/tokens';
+import type { MessageQuote } from '../../services/generated/schema';
+import { BLOCKED_MESSAGE_TEXT, DELETED_MESSAGE_TEXT } from '../chats/chatText';
+import { MessageBubble } from './MessageBubble';
+import { PlaceholderBubble } from './PlaceholderBubble';
+import { SenderAvatar } from './SenderAvatar';
+import { isFailed, isStored, type TimelineMessage } from './timeline';
+import { useMessageActions } from './useMessageActions';
+
+/** Every prop is a primitive or has a stable identity, so that the row renders only on a change. */
+interface MessageRowProps {
+  itemKey: string;
+  message: TimelineMessage;
+  isOwn: boolean;
+  isGroupStart: boolean;
+  isInGroup: boolean;
+  isSenderBlocked: boolean;
+  isQuotedSenderBlocked: boolean;
+  canPost: boolean;
+  canDelete: boolean;
+  onImagePress: (itemKey: string) => void;
+  onQuotePress: (quote: MessageQuote) => void;
+}
+
+export const MessageRow = memo(function MessageRow(props: MessageRowProps) {
+  const { itemKey, message, isOwn, isGroupStart, isInGroup, canPost, canDelete } = props;
+  const [isRevealed, setIsRevealed] = useRecyclingState(false, [itemKey]);
+  const { retryMessage, showActions } = useMessageActions(message, { canPost, canDelete });
+
+  const isCollapsed = props.isSenderBlocked && !isRevealed;
+  const hasSenderColumn = isInGroup && !isOwn;
+  const showsSender = hasSenderColumn && isGroupStart && !isCollapsed;
+  const sender = showsSender && isStored(message) ? message.sender : undefined;
+  const canRetry = isFailed(message) && canPost;
+
+  function renderContent() {
+    if (isStored(message) && message.isDeleted) {
+      return <PlaceholderBubble icon="trash-outline" text={DELETED_MESSAGE_TEXT} />;
+    }
+    if (isCollapsed) {
+      return (
+        <PlaceholderBubble
+          icon="ban-outline"
+          text={BLOCKED_MESSAGE_TEXT}
+          onReveal={() => setIsRevealed(true)}
+        />
+      );
+    }
+
+    const openImage = message.image && (() => props.onImagePress(itemKey));
+    return (
+      <MessageBubble
+        itemKey={itemKey}
+        message={message}
+        isOwn={isOwn}
+        isGroupStart={isGroupStart}
+        senderName={sender?.displayName}
+        isQuotedSenderBlocked={props.isQuotedSenderBlocked}
+        onPress={canRetry ? retryMessage : openImage}
+        onLongPress={showActions}
+        // A new object makes a second press on the same quote scroll again.
+        onQuotePress={(quote) => props.onQuotePress({ ...quote })}
+      />
+    );
+  }
+
+  return (
+    <View
+      style={[styles.row, isOwn ? styles.own : styles.other, isGroupStart && styles.groupStart]}
+    >
+      {hasSenderColumn && <SenderAvatar sender={sender} />}
+      {canRetry && (
+        <IconButton icon="refresh" label="Retry" variant="danger" onPress={retryMessage} />
+      )}
+      {renderContent()}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    gap: spacing.sm,
+    paddingTop: 3,
+    paddingHorizontal: spacing.lg,
+  },
+  groupStart: { paddingTop: spacing.sm },
+  own: { justifyContent: 'flex-end', paddingLeft: '16%' },
+  other: { paddingRight: '14%' },
+});

@@ -1,0 +1,41 @@
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '../../components/common/AppText';
+import { splitLinks } from '../../utils/textLinks';
+import { useOpenLink } from './useOpenLink';
+
+interface MessageTextProps {
+  text: string;
+  isOwn: boolean;
+  /** A link takes the touch from its bubble, so it repeats the bubble's long press. */
+  onLongPress: () => void;
+}
+
+export function MessageText({ text, isOwn, onLongPress }: MessageTextProps) {
+  const openLink = useOpenLink();
+
+  return (
+    <AppText color={isOwn ? 'onFilled' : 'text'}>
+      {splitLinks(text).map(({ text: segmentText, startIndex, url }) =>
+        url ? (
+          <AppText
+            key={startIndex}
+            role="link"
+            color={isOwn ? 'onFilled' : 'accent'}
+            onPress={() => openLink(url)}
+            onLongPress={onLongPress}
+            style={styles.link}
+          >
+            {segmentText}
+          </AppText>
+        ) : (
+          segmentText
+        ),
+      )}
+    </AppText>
+  );
+}
+
+const styles = StyleSheet.create({
+  link: { textDecorationLine: 'underline' },
+});

@@ -1,0 +1,14 @@
+import type { Message } from '../../services/generated/schema';
+import { isStored, type TimelineMessage } from './timeline';
+
+/** Returns the stored image, or the local file of an unsent message in the same shape. */
+export function getMessageImage(message: TimelineMessage) {
+  if (isStored(message)) return message.image;
+  const uri = message.image?.uri;
+  return uri ? { key: uri, url: uri, thumbnailUrl: uri } : undefined;
+}
+
+export function hasExpiredImage(message: TimelineMessage): message is Message & { image: object } {
+  if (!isStored(message) || !message.image) return false;
+  return Date.parse(message.image.expiresAt) <= Date.now();
+}
