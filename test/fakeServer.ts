@@ -43,6 +43,7 @@ export class FakeServer {
   private readonly requests: FakeRequest[] = [];
   private readonly handlers = new Map<string, RouteHandler>([
     ['GET /healthz', () => ({ status: 'ok' })],
+    ['GET /conversations', () => ({ items: [] })],
     ...Object.entries(this.auth.routes),
   ]);
 

@@ -18,7 +18,11 @@ export function DirectChatCreateScreen() {
         </StackHeader>
       }
     >
-      <ConnectionPicker query={query} onClearQuery={() => setQuery('')} onSelect={({ id }) => openDirectChat(id)} />
+      <ConnectionPicker
+        query={query}
+        onClearQuery={() => setQuery('')}
+        onSelect={({ id }) => openDirectChat(id)}
+      />
     </Screen>
   );
 }

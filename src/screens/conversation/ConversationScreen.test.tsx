@@ -86,7 +86,10 @@ describe('sending', () => {
 
 describe('reading', () => {
   it('marks where the unread messages start, and reports them as read', async () => {
-    const { server } = await openConversation([{}, {}], buildConversation({ readSequenceNumber: 1 }));
+    const { server } = await openConversation(
+      [{}, {}],
+      buildConversation({ readSequenceNumber: 1 }),
+    );
 
     expect(screen.getByText('New messages')).toBeOnTheScreen();
     expect(server.sockets.latest.getSentData('read').at(-1)?.sequenceNumber).toBe(2);
@@ -102,7 +105,10 @@ describe('reading', () => {
   });
 
   it('collapses a blocked member’s message until Show is pressed', async () => {
-    await openConversation([{ text: 'hi' }], buildGroupConversation({ blockedUserIds: [MARCUS.id] }));
+    await openConversation(
+      [{ text: 'hi' }],
+      buildGroupConversation({ blockedUserIds: [MARCUS.id] }),
+    );
     expect(screen.queryByText('hi')).toBeNull();
 
     await userEvent.press(screen.getByText('Show'));
@@ -165,7 +171,9 @@ describe('long press', () => {
 
     openMessageActions('hi');
 
-    expect(screen.queryAllByRole('button', { name: 'Delete' })).toHaveLength(testCase.expectedCount);
+    expect(screen.queryAllByRole('button', { name: 'Delete' })).toHaveLength(
+      testCase.expectedCount,
+    );
   });
 });
 
@@ -182,7 +190,10 @@ describe('states', () => {
     const app = await openConversation([{ text: 'hi' }], buildGroupConversation());
 
     app.conversation.isRemoved = true;
-    await app.deliverFrame({ type: 'resource.changed', data: { resource: 'group', id: 'group-1' } });
+    await app.deliverFrame({
+      type: 'resource.changed',
+      data: { resource: 'group', id: 'group-1' },
+    });
 
     expect(await screen.findByText('This chat isn’t available')).toBeOnTheScreen();
     expect(screen.queryByText('hi')).toBeNull();

@@ -75,13 +75,16 @@ it('delivers each message once and in order when the connection drops before an 
   expect(await client.getStoredTexts()).toEqual(['one', 'two', 'three']);
 });
 
-it.each(['drop-ack', 'drop-message'] as const)('delivers a message once after %s', async (fault) => {
-  const client = await startClient();
-  await socketServer.setFaults([fault]);
+it.each(['drop-ack', 'drop-message'] as const)(
+  'delivers a message once after %s',
+  async (fault) => {
+    const client = await startClient();
+    await socketServer.setFaults([fault]);
 
-  client.sendText('hello');
-  await jest.advanceTimersByTimeAsync(RESPONSE_TIMEOUT_MS + MAX_FIRST_BACKOFF_MS);
-  await client.waitForAcks();
+    client.sendText('hello');
+    await jest.advanceTimersByTimeAsync(RESPONSE_TIMEOUT_MS + MAX_FIRST_BACKOFF_MS);
+    await client.waitForAcks();
 
-  expect(await client.getStoredTexts()).toEqual(['hello']);
-});
+    expect(await client.getStoredTexts()).toEqual(['hello']);
+  },
+);
