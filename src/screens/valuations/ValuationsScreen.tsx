@@ -1,16 +1,85 @@
+import { useNavigation } from '@react-navigation/native';
+
 import { EmptyPlaceholder } from '../../components/common/EmptyPlaceholder';
-import { ScrollScreen } from '../../components/layout/ScrollScreen';
+import { IconButton } from '../../components/common/IconButton';
+import { NoticeLine } from '../../components/common/NoticeLine';
+import { Screen } from '../../components/layout/Screen';
 import { TabHeader } from '../../components/layout/TabHeader';
+import { PagedList } from '../../components/lists/PagedList';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { usePendingPolling } from '../../hooks/usePendingPolling';
+import { getPageItems } from '../../services/pagination';
+import {
+  useGetValuationTotalsQuery,
+  useListValuationsInfiniteQuery,
+} from '../../services/valuationApi';
+import { TotalsCard } from './TotalsCard';
+import { useValuationActions } from './useValuationActions';
+import { ValuationRow } from './ValuationRow';
+import { ESTIMATE_NOTICE } from './valuationText';
 
 export function ValuationsScreen() {
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
+  const { retryValuation, showValuationMenu, renameSheet } = useValuationActions();
+  const query = useListValuationsInfiniteQuery();
+  const { data: totalsData, refetch: refetchTotals } = useGetValuationTotalsQuery();
+  const valuations = getPageItems(query.data);
+  const [mainTotal, ...otherTotals] = totalsData?.totals ?? [];
+  const hasPendingValuation = valuations.some(({ status }) => status === 'pending');
+
+  usePendingPolling(hasPendingValuation, query.refetch);
+  usePendingPolling(hasPendingValuation, refetchTotals);
+
+  const createAction = {
+    disabled: !isOnline,
+    onPress: () => navigation.navigate('ValuationCreate'),
+  };
+
   return (
-    <ScrollScreen header={<TabHeader title="Valuations" />}>
-      <EmptyPlaceholder
-        icon="pricetags"
-        badge={{ icon: 'camera', tone: 'highlight' }}
-        title="No valuations yet"
-        message="Add a photo or a description of something you own, and get an estimate of its worth."
+    <Screen
+      lastUpdatedAt={query.fulfilledTimeStamp}
+      header={
+        <TabHeader
+          title="Valuations"
+          actions={
+            <IconButton icon="add" label="New valuation" variant="header" {...createAction} />
+          }
+        />
+      }
+    >
+      <PagedList
+        query={query}
+        items={valuations}
+        keyExtractor={({ id }) => id}
+        renderItem={(valuation) => (
+          <ValuationRow
+            valuation={valuation}
+            onRetry={retryValuation}
+            onLongPress={showValuationMenu}
+          />
+        )}
+        onRefresh={() => Promise.all([query.refetch(), refetchTotals()])}
+        summary={mainTotal && <TotalsCard mainTotal={mainTotal} otherTotals={otherTotals} />}
+        footer={
+          <>
+            {valuations.length > 0 && <NoticeLine text={ESTIMATE_NOTICE} />}
+            {!isOnline && (
+              <NoticeLine icon="cloud-offline-outline" text="New valuations need a connection." />
+            )}
+          </>
+        }
+        empty={
+          <EmptyPlaceholder
+            icon="pricetags"
+            badge={{ icon: 'camera', tone: 'highlight' }}
+            title="No valuations yet"
+            message="Add a photo or a description of something you own, and get an estimate of its worth."
+            action={{ label: 'Value your first asset', icon: 'add', ...createAction }}
+          />
+        }
       />
-    </ScrollScreen>
+      {renameSheet}
+    </Screen>
   );
 }

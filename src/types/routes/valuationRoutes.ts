@@ -1,3 +1,5 @@
 export type ValuationRoutes = {
+  ValuationCreate: undefined;
   ValuationDetail: { valuationId: string };
+  ValuationRerun: { valuationId: string };
 };

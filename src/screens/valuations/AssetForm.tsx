@@ -1,0 +1,75 @@
+import { useNavigation } from '@react-navigation/native';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { FormProvider, type UseFormReturn } from 'react-hook-form';
+
+import { AiSubmitFooter } from '../../components/ai/AiSubmitFooter';
+import { UploadProgress } from '../../components/common/UploadProgress';
+import { FormScreen } from '../../components/layout/FormScreen';
+import { useAiConsent } from '../../hooks/useAiConsent';
+import { useFormSubmission } from '../../hooks/useFormSubmission';
+import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
+import type { ErrorMessages } from '../../services/apiError';
+import { UPLOAD_ERROR_MESSAGES } from '../../services/fileUpload';
+import { playHaptic } from '../../utils/haptics';
+import { usePhotoUploads } from './usePhotoUploads';
+import type { AssetValues } from './valuationForm';
+
+const ERROR_MESSAGES: ErrorMessages = {
+  ...UPLOAD_ERROR_MESSAGES,
+  request_in_progress: 'An estimate is already on its way. Try again once it’s ready.',
+};
+
+interface AssetFormProps<Values extends AssetValues> extends PropsWithChildren {
+  form: UseFormReturn<Values>;
+  header: ReactNode;
+  submitLabel: string;
+  sendRequest: (values: Values, photoKeys: string[]) => Promise<unknown>;
+  /** Leaves the screen after a successful request. */
+  onSent: () => void;
+}
+
+/** The screen of a valuation request. It asks for consent, uploads the photos, then sends. */
+export function AssetForm<Values extends AssetValues>({
+  form,
+  header,
+  submitLabel,
+  sendRequest,
+  onSent,
+  children,
+}: AssetFormProps<Values>) {
+  const navigation = useNavigation();
+  const { requestAiConsent, aiConsentSheet } = useAiConsent();
+  const { uploadPhotos, cancelUpload, progress } = usePhotoUploads();
+  const allowLeaving = useUnsavedChangesGuard(form.formState.isDirty);
+
+  async function submitRequest(values: Values) {
+    if (!(await requestAiConsent())) return;
+    const photoKeys = await uploadPhotos(values.photos);
+    if (!photoKeys) return;
+    await sendRequest(values, photoKeys);
+    playHaptic('success');
+    if (navigation.isFocused()) {
+      allowLeaving();
+      onSent();
+    }
+  }
+
+  const { submit, errorMessage } = useFormSubmission(form, submitRequest, ERROR_MESSAGES);
+
+  return (
+    <FormScreen
+      header={header}
+      footer={
+        <>
+          {progress !== null && (
+            <UploadProgress label="Photo upload" progress={progress} onCancel={cancelUpload} />
+          )}
+          <AiSubmitFooter label={submitLabel} errorMessage={errorMessage} onSubmit={submit} />
+        </>
+      }
+    >
+      <FormProvider {...form}>{children}</FormProvider>
+      {aiConsentSheet}
+    </FormScreen>
+  );
+}

@@ -1,0 +1,79 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+
+import { CurrencyField } from '../../components/forms/CurrencyField';
+import { SelectField } from '../../components/forms/SelectField';
+import { TextField } from '../../components/forms/TextField';
+import { StackHeader } from '../../components/layout/StackHeader';
+import { useCreateValuationMutation } from '../../services/valuationApi';
+import type { AppScreenProps } from '../../types/routes/appRoutes';
+import { getDeviceCurrency } from '../../utils/currencies';
+import { AssetFields } from './AssetFields';
+import { AssetForm } from './AssetForm';
+import { newValuationSchema, valuationLimits, type NewValuationValues } from './valuationForm';
+import { categoryStyles } from './valuationText';
+
+const categoryOptions = valuationLimits.category.enum.map((value) => ({
+  value,
+  label: categoryStyles[value].label,
+  icon: categoryStyles[value].icon,
+}));
+
+export function ValuationCreateScreen({ navigation }: AppScreenProps<'ValuationCreate'>) {
+  // One id for every submission, so that repeating one after a timeout creates no second valuation.
+  const [valuationId] = useState(randomUUID);
+  const [createValuation] = useCreateValuationMutation();
+  const form = useForm<NewValuationValues>({
+    resolver: yupResolver(newValuationSchema),
+    defaultValues: {
+      photos: [],
+      description: '',
+      title: '',
+      category: undefined,
+      currency: getDeviceCurrency(),
+    },
+  });
+  const { control } = form;
+  const category = useWatch({ control, name: 'category' });
+
+  function sendRequest(values: NewValuationValues, photoKeys: string[]) {
+    return createValuation({
+      id: valuationId,
+      title: values.title || undefined,
+      category: values.category,
+      currency: values.currency,
+      description: values.description,
+      photoKeys,
+    }).unwrap();
+  }
+
+  return (
+    <AssetForm
+      form={form}
+      header={<StackHeader title="New valuation" />}
+      submitLabel="Get estimate"
+      sendRequest={sendRequest}
+      onSent={() => navigation.replace('ValuationDetail', { valuationId })}
+    >
+      <SelectField
+        control={control}
+        name="category"
+        label="Category"
+        placeholder="What kind of asset is it?"
+        options={categoryOptions}
+      />
+      <AssetFields category={category} />
+      <CurrencyField control={control} name="currency" />
+      <TextField
+        control={control}
+        name="title"
+        label="Name"
+        hint="Optional. Leave it empty and we’ll name it for you."
+        placeholder="For example, 1968 roadster"
+        returnKeyType="done"
+      />
+    </AssetForm>
+  );
+}

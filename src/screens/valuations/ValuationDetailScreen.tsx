@@ -1,0 +1,128 @@
+import { AiFailureCard, AiPendingCard } from '../../components/ai/AiStatusCard';
+import { AppText } from '../../components/common/AppText';
+import { Button } from '../../components/common/Button';
+import { ButtonRow } from '../../components/common/ButtonRow';
+import { Card } from '../../components/common/Card';
+import { IconButton } from '../../components/common/IconButton';
+import { NoticeLine } from '../../components/common/NoticeLine';
+import { RecordFallback } from '../../components/layout/RecordFallback';
+import { ScrollScreen } from '../../components/layout/ScrollScreen';
+import { StackHeader } from '../../components/layout/StackHeader';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { usePendingPolling } from '../../hooks/usePendingPolling';
+import type { AppScreenProps } from '../../types/routes/appRoutes';
+import { EstimateCard } from './EstimateCard';
+import { EstimateHistory } from './EstimateHistory';
+import { useValuation } from './useValuation';
+import { useValuationActions } from './useValuationActions';
+import { ValuationPhotos } from './ValuationPhotos';
+import { buildPlanScenario, categoryStyles, getValuationTitle } from './valuationText';
+
+function TextCard({ title, text }: { title: string; text: string }) {
+  return (
+    <Card>
+      <AppText role="heading" weight="semibold">
+        {title}
+      </AppText>
+      <AppText selectable color="secondaryText">
+        {text}
+      </AppText>
+    </Card>
+  );
+}
+
+export function ValuationDetailScreen({ navigation, route }: AppScreenProps<'ValuationDetail'>) {
+  const isOnline = useIsOnline();
+  const { query, valuation, lastUpdatedAt } = useValuation(route.params.valuationId);
+  const { retryValuation, openRerunForm, showValuationMenu, renameSheet } = useValuationActions();
+
+  usePendingPolling(valuation?.status === 'pending', query.refetch);
+
+  if (!valuation) {
+    return <RecordFallback title="Valuation" noun="valuation" query={query} />;
+  }
+
+  const { status, failureReason, category, currency, photos, reasoning, description, history } =
+    valuation;
+  const [estimate] = history;
+  const title = getValuationTitle(valuation);
+
+  const statusCard = {
+    ready: undefined,
+    pending: (
+      <AiPendingCard title={estimate ? 'Updating the estimate…' : 'Estimating the value…'} />
+    ),
+    failed: (
+      <AiFailureCard
+        title={estimate ? 'We couldn’t update the estimate' : 'We couldn’t finish this valuation'}
+        reason={failureReason}
+        hasPreviousResult={estimate !== undefined}
+        onRetry={() => retryValuation(valuation)}
+      >
+        {(failureReason === 'unidentified_asset' || failureReason === 'refused') && (
+          <Button
+            label="Edit photos or description"
+            size="compact"
+            disabled={!isOnline}
+            onPress={() => openRerunForm(valuation)}
+          />
+        )}
+      </AiFailureCard>
+    ),
+  }[status];
+
+  const footer = estimate && (
+    <>
+      {!isOnline && <NoticeLine text="Re-runs and new plans need a connection." />}
+      <ButtonRow>
+        <Button
+          label="Re-run"
+          variant="secondary"
+          disabled={!isOnline || status === 'pending'}
+          onPress={() => openRerunForm(valuation)}
+        />
+        <Button
+          label="Make a plan"
+          disabled={!isOnline}
+          onPress={() =>
+            navigation.navigate('PlanCreate', { title, scenario: buildPlanScenario(valuation) })
+          }
+        />
+      </ButtonRow>
+    </>
+  );
+
+  return (
+    <ScrollScreen
+      lastUpdatedAt={lastUpdatedAt}
+      onRefresh={query.refetch}
+      header={
+        <StackHeader
+          title={title}
+          subtitle={`${categoryStyles[category].label} · ${currency}`}
+          actions={
+            <IconButton
+              icon="ellipsis-horizontal"
+              label="Valuation options"
+              variant="headerPlain"
+              onPress={() => showValuationMenu(valuation, navigation.goBack)}
+            />
+          }
+        />
+      }
+      summary={
+        <>
+          {statusCard}
+          {estimate && <EstimateCard estimate={estimate} currency={currency} />}
+        </>
+      }
+      footer={footer}
+    >
+      {photos.length > 0 && <ValuationPhotos photos={photos} title={title} />}
+      {reasoning && <TextCard title="Why this range" text={reasoning} />}
+      {estimate && <EstimateHistory history={history} currency={currency} />}
+      {description && <TextCard title="What you told us" text={description} />}
+      {renameSheet}
+    </ScrollScreen>
+  );
+}

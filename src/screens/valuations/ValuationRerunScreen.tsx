@@ -1,0 +1,53 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useForm } from 'react-hook-form';
+
+import { AppText } from '../../components/common/AppText';
+import { RecordFallback } from '../../components/layout/RecordFallback';
+import { StackHeader } from '../../components/layout/StackHeader';
+import type { Valuation } from '../../services/generated/schema';
+import { useRerunValuationMutation } from '../../services/valuationApi';
+import type { AppScreenProps } from '../../types/routes/appRoutes';
+import { AssetFields } from './AssetFields';
+import { AssetForm } from './AssetForm';
+import { useValuation } from './useValuation';
+import { assetSchema, type AssetValues } from './valuationForm';
+import { getValuationTitle } from './valuationText';
+
+const SCREEN_TITLE = 'Re-run valuation';
+
+function RerunForm({ valuation, onSent }: { valuation: Valuation; onSent: () => void }) {
+  const [rerunValuation] = useRerunValuationMutation();
+  const form = useForm<AssetValues>({
+    resolver: yupResolver(assetSchema),
+    defaultValues: { photos: valuation.photos, description: valuation.description ?? '' },
+  });
+
+  return (
+    <AssetForm
+      form={form}
+      header={<StackHeader title={SCREEN_TITLE} subtitle={getValuationTitle(valuation)} />}
+      submitLabel="Get new estimate"
+      sendRequest={({ description }, photoKeys) =>
+        rerunValuation({ id: valuation.id, description, photoKeys }).unwrap()
+      }
+      onSent={onSent}
+    >
+      <AppText color="secondaryText">
+        {valuation.history.length > 0
+          ? 'Update the photos or the description, or send them as they are. Earlier estimates stay in the history.'
+          : 'A clear photo of the whole asset, or its make and model, helps the most.'}
+      </AppText>
+      <AssetFields category={valuation.category} />
+    </AssetForm>
+  );
+}
+
+export function ValuationRerunScreen({ navigation, route }: AppScreenProps<'ValuationRerun'>) {
+  const { query, valuation } = useValuation(route.params.valuationId);
+
+  return valuation ? (
+    <RerunForm valuation={valuation} onSent={navigation.goBack} />
+  ) : (
+    <RecordFallback title={SCREEN_TITLE} noun="valuation" query={query} />
+  );
+}

@@ -1,0 +1,81 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { AppText } from '../../components/common/AppText';
+import { Button } from '../../components/common/Button';
+import { IconCircle } from '../../components/common/IconCircle';
+import { Pill } from '../../components/common/Pill';
+import { ListRow } from '../../components/lists/ListRow';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import type { Valuation } from '../../services/generated/schema';
+import { formatRelativeDay } from '../../utils/dates';
+import { formatMoney } from '../../utils/money';
+import { categoryStyles, getValuationTitle } from './valuationText';
+
+interface ValuationRowProps {
+  valuation: Valuation;
+  onRetry: (valuation: Valuation) => Promise<unknown>;
+  onLongPress: (valuation: Valuation) => void;
+}
+
+function getSubtitle({ status, failureReason, category, history, createdAt }: Valuation): string {
+  const [estimate] = history;
+  switch (status) {
+    case 'pending':
+      return estimate ? 'Updating…' : 'Estimating…';
+    case 'failed':
+      if (failureReason === 'unidentified_asset') return 'Needs more detail';
+      return estimate ? 'Couldn’t update' : 'Couldn’t finish';
+    case 'ready':
+      return `${categoryStyles[category].label} · ${formatRelativeDay(estimate?.estimatedAt ?? createdAt)}`;
+  }
+}
+
+const statusIcons = {
+  pending: { icon: 'sparkles', tone: 'highlight' },
+  failed: { icon: 'alert-circle', tone: 'danger' },
+} as const;
+
+export function ValuationRow({ valuation, onRetry, onLongPress }: ValuationRowProps) {
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
+  const { id, status, mid, currency } = valuation;
+  const title = getValuationTitle(valuation);
+  const { icon, tone } =
+    status === 'ready' ? categoryStyles[valuation.category] : statusIcons[status];
+  const isUnidentified = valuation.failureReason === 'unidentified_asset';
+
+  return (
+    <ListRow
+      title={title}
+      subtitle={getSubtitle(valuation)}
+      leading={<IconCircle icon={icon} tone={tone} />}
+      trailing={
+        mid ? (
+          <AppText weight="semibold" isTabular numberOfLines={1} adjustsFontSizeToFit>
+            {formatMoney(mid, currency)}
+          </AppText>
+        ) : (
+          status === 'pending' && <Pill label="In progress" tone="highlight" />
+        )
+      }
+      hasChevron={!mid && isUnidentified}
+      action={
+        status === 'failed' &&
+        !mid &&
+        !isUnidentified && (
+          <Button
+            key={id}
+            label="Retry"
+            aria-label={`Retry ${title}`}
+            variant="secondary"
+            size="compact"
+            disabled={!isOnline}
+            onPress={() => onRetry(valuation)}
+          />
+        )
+      }
+      onPress={() => navigation.navigate('ValuationDetail', { valuationId: id })}
+      onLongPress={() => onLongPress(valuation)}
+    />
+  );
+}

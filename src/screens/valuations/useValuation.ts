@@ -1,0 +1,17 @@
+import { isRecordUnavailable } from '../../components/layout/RecordFallback';
+import { getPageItems } from '../../services/pagination';
+import { useGetValuationQuery, valuationApi } from '../../services/valuationApi';
+
+/** The list holds whole valuations, so a listed one is available at once, and offline too. */
+export function useValuation(valuationId: string) {
+  const query = useGetValuationQuery(valuationId);
+  const listQuery = valuationApi.endpoints.listValuations.useInfiniteQueryState();
+  const valuation =
+    query.currentData ?? getPageItems(listQuery.data).find(({ id }) => id === valuationId);
+
+  return {
+    query,
+    valuation: isRecordUnavailable(query.error) ? undefined : valuation,
+    lastUpdatedAt: query.fulfilledTimeStamp ?? listQuery.fulfilledTimeStamp,
+  };
+}

@@ -1,0 +1,96 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+
+import { TextPromptSheet } from '../../components/modals/TextPromptSheet';
+import { useActionSheet, useConfirmation } from '../../contexts/DialogContext';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useMutationFeedback } from '../../hooks/useMutationFeedback';
+import type { Valuation } from '../../services/generated/schema';
+import {
+  useDeleteValuationMutation,
+  useRenameValuationMutation,
+  useRetryValuationMutation,
+} from '../../services/valuationApi';
+import { renameSchema } from './valuationForm';
+import { getValuationTitle } from './valuationText';
+
+/** The actions that the list and the detail screen share. Render `renameSheet` in the screen. */
+export function useValuationActions() {
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
+  const showActionSheet = useActionSheet();
+  const requestConfirmation = useConfirmation();
+  const reportMutation = useMutationFeedback();
+  const [sendRetry] = useRetryValuationMutation();
+  const [renameValuation] = useRenameValuationMutation();
+  const [deleteValuation] = useDeleteValuationMutation();
+  const [renamedValuation, setRenamedValuation] = useState<Valuation>();
+
+  function retryValuation({ id }: Valuation) {
+    return reportMutation(sendRetry(id));
+  }
+
+  function openRerunForm({ id }: Valuation) {
+    navigation.navigate('ValuationRerun', { valuationId: id });
+  }
+
+  async function confirmDeletion(valuation: Valuation, onDeleted?: () => void) {
+    const isConfirmed = await requestConfirmation({
+      title: `Delete “${getValuationTitle(valuation)}”?`,
+      message: 'Its estimates and photos will be deleted for good.',
+      confirmLabel: 'Delete valuation',
+      isDestructive: true,
+    });
+    if (isConfirmed && (await reportMutation(deleteValuation(valuation.id), 'Valuation deleted'))) {
+      onDeleted?.();
+    }
+  }
+
+  function showValuationMenu(valuation: Valuation, onDeleted?: () => void) {
+    const availability = {
+      disabled: !isOnline,
+      description: isOnline ? undefined : 'Available when you’re online',
+    };
+    showActionSheet({
+      title: getValuationTitle(valuation),
+      actions: [
+        {
+          ...availability,
+          label: 'Rename',
+          icon: 'pencil',
+          onPress: () => setRenamedValuation(valuation),
+        },
+        {
+          ...availability,
+          ...(valuation.status === 'pending' && {
+            disabled: true,
+            description: 'An estimate is on its way',
+          }),
+          label: 'Re-run',
+          icon: 'sparkles',
+          onPress: () => openRerunForm(valuation),
+        },
+        {
+          ...availability,
+          label: 'Delete',
+          icon: 'trash',
+          isDestructive: true,
+          onPress: () => confirmDeletion(valuation, onDeleted),
+        },
+      ],
+    });
+  }
+
+  const renameSheet = renamedValuation && (
+    <TextPromptSheet
+      title="Rename valuation"
+      label="Name"
+      initialValue={renamedValuation.title}
+      schema={renameSchema}
+      onSubmit={(title) => renameValuation({ id: renamedValuation.id, title }).unwrap()}
+      onClose={() => setRenamedValuation(undefined)}
+    />
+  );
+
+  return { retryValuation, openRerunForm, showValuationMenu, renameSheet };
+}
