@@ -20,11 +20,16 @@ export function chainLists<First, Second>(first: PagedQuery<First>, second: Page
   const isFirstLoading = first.data === undefined && first.error === undefined;
   const isFirstComplete = !isFirstLoading && !first.hasNextPage;
   const { hasNextPage, isFetchingNextPage, fetchNextPage } = isFirstComplete ? second : first;
+  const items = [
+    ...getPageItems(first.data),
+    ...(isFirstComplete ? getPageItems(second.data) : []),
+  ];
 
   return {
-    items: [...getPageItems(first.data), ...(isFirstComplete ? getPageItems(second.data) : [])],
+    items,
     query: {
-      data: first.data && second.data,
+      // The list is empty, rather than loading or failed, only when both queries have data.
+      data: items.length > 0 ? items : first.data && second.data,
       error: first.error ?? second.error,
       refetch: () => Promise.all([first.refetch(), second.refetch()]),
       hasNextPage,
