@@ -27,7 +27,7 @@ export function OverlayProvider({ children }: PropsWithChildren) {
 
   return (
     <OverlayContext value={setOverlays}>
-      <View collapsable={false} aria-hidden={overlays.size > 0} style={styles.content}>
+      <View role="main" collapsable={false} aria-hidden={overlays.size > 0} style={styles.content}>
         {children}
       </View>
       {Array.from(overlays, ([id, overlay], index) => (

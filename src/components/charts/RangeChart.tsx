@@ -65,6 +65,10 @@ export function RangeChart({
     fontSize: LABEL_FONT_SIZE,
     fill: palette.secondaryText,
   };
+  // The target's label goes at the end where the median line is farther from it.
+  const getTargetDistance = (index: number) =>
+    Math.abs((points[index]?.median ?? 0) - (target?.value ?? 0));
+  const isTargetNearStart = getTargetDistance(0) < getTargetDistance(lastIndex);
   const selectedX = getX(selectedIndex);
 
   return (
@@ -106,7 +110,8 @@ export function RangeChart({
               <SvgText
                 {...labelProps}
                 fill={palette.success}
-                x={plotLeft + 4}
+                x={isTargetNearStart ? plotRight : plotLeft + 4}
+                textAnchor={isTargetNearStart ? 'end' : 'start'}
                 // The label goes under a line at the top edge, where it would be clipped.
                 y={getY(target.value) + (target.value > maximum * 0.85 ? 15 : -6)}
               >

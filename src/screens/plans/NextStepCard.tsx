@@ -30,7 +30,9 @@ export function NextStepCard({ plan, step }: { plan: Plan; step: PlanStep }) {
         <AppText role="heading" variant="small" color="secondaryText">
           Your next step
         </AppText>
-        <Pill label={plan.title} />
+        <View style={styles.planName}>
+          <Pill label={plan.title} />
+        </View>
       </View>
       <StepRow step={step} detailLineCount={2} onToggle={completeStep} />
     </Card>
@@ -42,7 +44,7 @@ const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'space-between',
     gap: spacing.lg,
   },
+  planName: { flex: 1, alignItems: 'flex-end' },
 });
