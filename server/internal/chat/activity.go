@@ -43,11 +43,8 @@ func (s *Service) MarkRead(userID, conversationID string, sequenceNumber int64) 
 // FindTypingAudience returns the typist and the members who see the typing indicator. It returns
 // ErrNotFound or ErrConnectionRequired when userID may not post.
 func (s *Service) FindTypingAudience(ctx context.Context, userID, conversationID string) (user.Summary, []string, error) {
-	state, err := findPostingState(s.db.Read(ctx), conversationID, userID, "")
+	state, err := findPostingState(s.db.Read(ctx), conversationID, userID)
 	if err != nil {
-		return user.Summary{}, nil, err
-	}
-	if err := state.checkCanPost(); err != nil {
 		return user.Summary{}, nil, err
 	}
 	return state.sender, state.listListenerIDs(), nil

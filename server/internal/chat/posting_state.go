@@ -17,29 +17,24 @@ import (
 const canPostExpression = `(conversation.kind = 'group' OR EXISTS (
 	SELECT 1 FROM connection_edges WHERE user_id = participant.user_id AND peer_id = participant.peer_id))`
 
-// postingStateQuery reads all that a send needs in one statement and one row. The id lists are
-// aggregated because the driver's cost for each row would dominate in a group of 250.
+// postingStateQuery reads what a send needs in one row. The id lists are aggregated because the
+// driver's cost for each row would dominate in a group of 250. Its joins must stay inner joins: with
+// a parameter in the condition of a LEFT JOIN, SQLite compiles the statement again on every run.
 const postingStateQuery = `
-SELECT sender.display_name, sender.handle, sender.photo_key,
-	(SELECT id FROM messages WHERE sender_id = sender.id AND client_id = ?),
-	conversation.revision, ` + canPostExpression + `,
+SELECT sender.display_name, sender.handle, sender.photo_key, conversation.revision, ` + canPostExpression + `,
 	(SELECT name FROM groups WHERE id = conversation.group_id),
 	(SELECT string_agg(user_id, ' ') FROM participants WHERE conversation_id = conversation.id),
 	(SELECT string_agg(user_id, ' ') FROM participants WHERE conversation_id = conversation.id AND is_muted),
 	(SELECT string_agg(blocker_id, ' ') FROM blocks WHERE blocked_id = sender.id)
-FROM users AS sender
-LEFT JOIN participants AS participant ON participant.conversation_id = ? AND participant.user_id = sender.id
-LEFT JOIN conversations AS conversation ON conversation.id = participant.conversation_id
-WHERE sender.id = ?`
+FROM participants AS participant
+JOIN conversations AS conversation ON conversation.id = participant.conversation_id
+JOIN users AS sender ON sender.id = participant.user_id
+WHERE participant.conversation_id = ? AND participant.user_id = ?`
 
 // postingState is a conversation as it concerns one member who is about to post.
 type postingState struct {
-	sender user.Summary
-	// duplicateID is the sender's earlier message with the same client id.
-	duplicateID *string
-	// revision is nil when the sender is not a participant.
-	revision       *int64
-	canPost        sql.NullBool
+	sender         user.Summary
+	revision       int64
 	groupName      *string
 	participantIDs idList
 	mutedUserIDs   idList
@@ -56,30 +51,23 @@ func (l *idList) Scan(value any) error {
 	return err
 }
 
-func findPostingState(query *gorm.DB, conversationID, senderID, clientID string) (postingState, error) {
+// findPostingState returns ErrNotFound or ErrConnectionRequired when senderID may not post.
+func findPostingState(query *gorm.DB, conversationID, senderID string) (postingState, error) {
 	state := postingState{sender: user.Summary{ID: senderID}}
-	err := query.Raw(postingStateQuery, clientID, conversationID, senderID).Row().Scan(
-		&state.sender.DisplayName, &state.sender.Handle, &state.sender.PhotoKey,
-		&state.duplicateID, &state.revision, &state.canPost, &state.groupName,
-		&state.participantIDs, &state.mutedUserIDs, &state.blockerIDs,
+	var canPost bool
+	err := query.Raw(postingStateQuery, conversationID, senderID).Row().Scan(
+		&state.sender.DisplayName, &state.sender.Handle, &state.sender.PhotoKey, &state.revision, &canPost,
+		&state.groupName, &state.participantIDs, &state.mutedUserIDs, &state.blockerIDs,
 	)
-	if errors.Is(err, sql.ErrNoRows) {
-		return postingState{}, apperror.ErrUnauthenticated
-	}
-	if err != nil {
-		return postingState{}, fmt.Errorf("find posting state of conversation %s: %w", conversationID, err)
-	}
-	return state, nil
-}
-
-func (s postingState) checkCanPost() error {
 	switch {
-	case s.revision == nil:
-		return apperror.ErrNotFound
-	case !s.canPost.Bool:
-		return ErrConnectionRequired
+	case errors.Is(err, sql.ErrNoRows):
+		return postingState{}, apperror.ErrNotFound
+	case err != nil:
+		return postingState{}, fmt.Errorf("find posting state of conversation %s: %w", conversationID, err)
+	case !canPost:
+		return postingState{}, ErrConnectionRequired
 	default:
-		return nil
+		return state, nil
 	}
 }
 

@@ -1,6 +1,7 @@
 package chat
 
 import (
+	"database/sql"
 	"errors"
 	"fmt"
 	"time"
@@ -50,15 +51,21 @@ func (s *Service) SendMessage(draft Draft, origin *realtime.Socket) error {
 // the commit. Before writing anything, it returns ErrNotFound to a sender who is no participant,
 // ErrConnectionRequired, a validation error, or the error of file.Attach.
 func InsertMessage(tx *gorm.DB, draft Draft, now time.Time) (Change, error) {
-	state, err := findPostingState(tx, draft.ConversationID, draft.SenderID, draft.ClientID)
+	var originalID string
+	err := tx.Raw("SELECT id FROM messages WHERE sender_id = ? AND client_id = ?", draft.SenderID, draft.ClientID).Row().Scan(&originalID)
+	if errors.Is(err, sql.ErrNoRows) {
+		return insertNewMessage(tx, draft, now)
+	}
 	if err != nil {
-		return Change{}, err
+		return Change{}, fmt.Errorf("find message by clientId: %w", err)
 	}
-	if state.duplicateID != nil {
-		original, err := findMessage(tx.Where("id = ?", *state.duplicateID))
-		return Change{Message: original}, err
-	}
-	if err := state.checkCanPost(); err != nil {
+	original, err := findMessage(tx.Where("id = ?", originalID))
+	return Change{Message: original}, err
+}
+
+func insertNewMessage(tx *gorm.DB, draft Draft, now time.Time) (Change, error) {
+	state, err := findPostingState(tx, draft.ConversationID, draft.SenderID)
+	if err != nil {
 		return Change{}, err
 	}
 	if draft.Text == "" && draft.ImageKey == nil && draft.DealID == nil {
@@ -80,8 +87,8 @@ func InsertMessage(tx *gorm.DB, draft Draft, now time.Time) (Change, error) {
 		SenderID:         &draft.SenderID,
 		Sender:           &state.sender,
 		ClientID:         draft.ClientID,
-		SequenceNumber:   *state.revision + 1,
-		Revision:         *state.revision + 1,
+		SequenceNumber:   state.revision + 1,
+		Revision:         state.revision + 1,
 		Text:             draft.Text,
 		ImageKey:         draft.ImageKey,
 		ReplyToMessageID: draft.ReplyToMessageID,
