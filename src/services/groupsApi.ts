@@ -16,7 +16,7 @@ const SEARCH_RETENTION_SECONDS = 60;
 // A refusal usually means that the screen was stale, so failed mutations refetch too.
 const GROUP_TAGS = ['Group', 'GroupMember', 'Invitation'] as const;
 
-const groupsApi = baseApi.injectEndpoints({
+export const groupsApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
     listGroups: build.infiniteQuery<GroupPage, void, Cursor>({
       infiniteQueryOptions: CURSOR_PAGINATION,

@@ -16,7 +16,7 @@ const SEARCH_RETENTION_SECONDS = 60;
 const CONNECTION_TAGS = ['Connection', 'Invitation', 'User'] as const;
 const BLOCK_TAGS = [...CONNECTION_TAGS, 'Block', 'Group'] as const;
 
-const peopleApi = baseApi.injectEndpoints({
+export const peopleApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
     searchMembers: build.infiniteQuery<MemberPage, { query: string }, Cursor>({
       infiniteQueryOptions: CURSOR_PAGINATION,
