@@ -26,45 +26,65 @@ type normalizedPhoto struct {
 	thumbnail []byte
 }
 
+// decodedPhoto holds sRGB pixels to which the EXIF orientation is not yet applied.
+type decodedPhoto struct {
+	pixels image.Image
+	exif   []byte
+}
+
 // normalizePhoto decodes a JPEG, PNG or WebP image and encodes its pixels again, which drops all metadata.
 func normalizePhoto(source []byte) (normalizedPhoto, error) {
-	if err := checkDecodingCost(source); err != nil {
-		return normalizedPhoto{}, err
-	}
-	decoded, err := imaging.Decode(bytes.NewReader(source), imaging.Backends(imaging.GO_IMAGE), imaging.Background(color.White))
+	config, format, err := image.DecodeConfig(bytes.NewReader(source))
 	if err != nil {
 		return normalizedPhoto{}, newUndecodablePhotoError(err)
 	}
-	fullSizeImage := imaging.Fit(decoded, maxPhotoEdgePixels, maxPhotoEdgePixels, imaging.CatmullRom)
-	fullSize, err := encodeJPEG(fullSizeImage)
+	if config.Width*config.Height > maxSourcePixelCount {
+		return normalizedPhoto{}, ErrImageTooLarge.WithMessage("photo must have at most %d pixels, got %d x %d",
+			maxSourcePixelCount, config.Width, config.Height)
+	}
+	decoded, err := decodePhoto(source, format)
+	if err != nil {
+		return normalizedPhoto{}, newUndecodablePhotoError(err)
+	}
+
+	opaque := imaging.PasteOntoBackground(decoded.pixels, color.White)
+	upright := applyOrientation(imaging.Fit(opaque, maxPhotoEdgePixels, maxPhotoEdgePixels, imaging.CatmullRom), decoded.exif)
+	fullSize, err := encodeJPEG(upright)
 	if err != nil {
 		return normalizedPhoto{}, err
 	}
-	thumbnail, err := encodeJPEG(imaging.Fit(fullSizeImage, maxThumbnailEdgePixels, maxThumbnailEdgePixels, imaging.Linear))
+	thumbnail, err := encodeJPEG(imaging.Fit(upright, maxThumbnailEdgePixels, maxThumbnailEdgePixels, imaging.Linear))
 	if err != nil {
 		return normalizedPhoto{}, err
 	}
 	return normalizedPhoto{fullSize: fullSize, thumbnail: thumbnail}, nil
 }
 
-// checkDecodingCost reads only the headers, and rejects a small file that would decode into a huge one.
-func checkDecodingCost(source []byte) error {
-	config, _, err := image.DecodeConfig(bytes.NewReader(source))
-	if err != nil {
-		return newUndecodablePhotoError(err)
+func decodePhoto(source []byte, format string) (decodedPhoto, error) {
+	if format == "webp" {
+		return decodeWebP(source)
 	}
-	if config.Width*config.Height > maxSourcePixelCount {
-		return ErrImageTooLarge.WithMessage("photo must have at most %d pixels, got %d x %d",
-			maxSourcePixelCount, config.Width, config.Height)
+	if format == "png" {
+		if err := checkPNGChunks(source); err != nil {
+			return decodedPhoto{}, err
+		}
 	}
 	metadata, _, err := autometa.Load(bytes.NewReader(source))
 	if err != nil {
-		return newUndecodablePhotoError(err)
+		return decodedPhoto{}, err
 	}
-	if metadata != nil && metadata.HasFrames {
-		return ErrUnsupportedType.WithMessage("photo must be a still image, got an animation")
+	if metadata == nil {
+		return decodedPhoto{}, fmt.Errorf("%s header is malformed", format)
 	}
-	return nil
+	profile, err := metadata.ICCProfileData()
+	if err != nil {
+		return decodedPhoto{}, err
+	}
+	if err := checkICCProfile(profile); err != nil {
+		return decodedPhoto{}, err
+	}
+	pixels, err := imaging.Decode(bytes.NewReader(source), imaging.Backends(imaging.GO_IMAGE), imaging.AutoOrientation(false))
+	return decodedPhoto{pixels: pixels, exif: metadata.ExifData()}, err
 }
 
 func encodeJPEG(pixels image.Image) ([]byte, error) {

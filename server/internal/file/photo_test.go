@@ -2,6 +2,7 @@ package file
 
 import (
 	"bytes"
+	"encoding/base64"
 	"image"
 	"image/color"
 	"image/jpeg"
@@ -52,6 +53,19 @@ func TestNormalizePhoto_FillsTransparencyWithWhite(t *testing.T) {
 
 	require.NoError(t, err)
 	requireSimilarColor(t, color.White, decodeJPEG(t, photo.fullSize).At(8, 8))
+}
+
+func TestNormalizePhoto_KeepsBlackAndWhiteOfLossyWebP(t *testing.T) {
+	// 32 x 16 pixels: a black half and a white half. Go has no WebP encoder.
+	source, err := base64.StdEncoding.DecodeString("UklGRjIAAABXRUJQVlA4ICYAAABQAgCdASogABAALiUYjEYREREBABIlpAAD2UAA/v7uxb/7P9AAAA==")
+	require.NoError(t, err)
+
+	photo, err := normalizePhoto(source)
+
+	require.NoError(t, err)
+	pixels := decodeJPEG(t, photo.fullSize)
+	requireSimilarColor(t, color.Black, pixels.At(4, 8))
+	requireSimilarColor(t, color.White, pixels.At(28, 8))
 }
 
 func TestNormalizePhoto_LimitsLongEdge(t *testing.T) {

@@ -2,10 +2,8 @@ package httpapi
 
 import (
 	"context"
-	"errors"
 	"mime"
 	"net/http"
-	"time"
 
 	"covestly/internal/document"
 	"covestly/internal/openapi"
@@ -63,14 +61,7 @@ func (s *Server) DownloadTaxPackage(ctx context.Context, request openapi.Downloa
 	return taxPackageResponse(func(writer http.ResponseWriter) error {
 		writer.Header().Set("Content-Type", "application/zip")
 		writer.Header().Set("Content-Disposition", mime.FormatMediaType("attachment", map[string]string{"filename": taxPackage.GetFileName()}))
-		err := s.Documents.WriteTaxPackage(ctx, taxPackage, writer)
-		if err == nil || ctx.Err() != nil {
-			return err
-		}
-		s.logger.ErrorContext(ctx, "tax package failed", "error", err)
-		// The status is already sent. An expired deadline breaks the connection, so the client cannot
-		// take the truncated archive for a complete one.
-		return errors.Join(err, http.NewResponseController(writer).SetWriteDeadline(time.Now()))
+		return s.Documents.WriteTaxPackage(ctx, taxPackage, writer)
 	}), nil
 }
 
