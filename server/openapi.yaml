@@ -1388,6 +1388,193 @@ paths:
         default: { $ref: '#/components/responses/Problem' }
 
   # --- Paths: deals ---
+  /deals:
+    get:
+      operationId: listDeals
+      tags: [deals]
+      summary: List the deals that the member can see, newest first
+      parameters:
+        - $ref: '#/components/parameters/Query'
+        - name: category
+          in: query
+          schema: { $ref: '#/components/schemas/DealCategory' }
+        - name: filter
+          in: query
+          schema: { $ref: '#/components/schemas/DealFilter' }
+        - name: today
+          in: query
+          description: The member's local date, for `closing_soon`; the UTC date when absent.
+          schema: { $ref: '#/components/schemas/CalendarDate' }
+        - name: groupId
+          in: query
+          description: Keeps the deals of one group.
+          schema: { $ref: '#/components/schemas/Id' }
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: A page of deals
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/DealPage' }
+        default: { $ref: '#/components/responses/Problem' }
+    post:
+      operationId: createDeal
+      tags: [deals]
+      summary: Post a deal to the member's connections or to one of their groups
+      description: 'A deal for a group also posts a message in its chat. Errors: `file_unavailable` (422).'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/DealRequest' }
+      responses:
+        '201':
+          description: The new deal, or the member's existing deal with this `id`
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Deal' }
+        default: { $ref: '#/components/responses/Problem' }
+  /deals/{id}:
+    parameters:
+      - $ref: '#/components/parameters/PathId'
+    get:
+      operationId: getDeal
+      tags: [deals]
+      summary: Get a deal (its poster and its audience only)
+      responses:
+        '200':
+          description: The deal
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Deal' }
+        default: { $ref: '#/components/responses/Problem' }
+    put:
+      operationId: updateDeal
+      tags: [deals]
+      summary: Replace a deal's terms (poster only)
+      description: |
+        An absent optional field is cleared. A poster who is no longer in the deal's group gets 403.
+        Errors: `deal_closed` (409), `file_unavailable` (422).
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/DealRequest' }
+      responses:
+        '200':
+          description: The deal
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Deal' }
+        default: { $ref: '#/components/responses/Problem' }
+    delete:
+      operationId: deleteDeal
+      tags: [deals]
+      summary: Delete a deal with its PDF and its message (poster only)
+      responses:
+        '204': { description: The deal is deleted }
+        default: { $ref: '#/components/responses/Problem' }
+  /deals/{id}/close:
+    parameters:
+      - $ref: '#/components/parameters/PathId'
+    post:
+      operationId: closeDeal
+      tags: [deals]
+      summary: Close a deal to edits and to new interest (poster only)
+      responses:
+        '200':
+          description: The deal
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Deal' }
+        default: { $ref: '#/components/responses/Problem' }
+  /deals/{id}/interest:
+    parameters:
+      - $ref: '#/components/parameters/PathId'
+    put:
+      operationId: addDealInterest
+      tags: [deals]
+      summary: Mark the member as interested
+      description: 'The poster gets 403. Errors: `deal_closed` (409).'
+      responses:
+        '200':
+          description: The deal
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Deal' }
+        default: { $ref: '#/components/responses/Problem' }
+    delete:
+      operationId: removeDealInterest
+      tags: [deals]
+      summary: Withdraw the member's interest
+      responses:
+        '200':
+          description: The deal
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Deal' }
+        default: { $ref: '#/components/responses/Problem' }
+  /deals/{id}/interests:
+    parameters:
+      - $ref: '#/components/parameters/PathId'
+    get:
+      operationId: listDealInterests
+      tags: [deals]
+      summary: List the interested members, newest first (poster only)
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: A page of interested members
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/DealInterestPage' }
+        default: { $ref: '#/components/responses/Problem' }
+  /deals/{id}/attachment-url:
+    parameters:
+      - $ref: '#/components/parameters/PathId'
+    get:
+      operationId: getDealAttachmentUrl
+      tags: [deals]
+      summary: Sign a URL for a deal's PDF
+      responses:
+        '200':
+          description: A URL that is valid for 10 minutes, while the member can see the deal.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/SignedUrl' }
+        default: { $ref: '#/components/responses/Problem' }
+  /deals/{id}/attachment/{viewerId}:
+    get:
+      operationId: downloadDealAttachment
+      tags: [deals]
+      summary: Read a deal's PDF through a signed URL
+      description: |
+        The answer is 404 once `viewerId` cannot see the deal.
+        Errors: `invalid_signature` (403), `url_expired` (403).
+      security: []
+      x-streaming: true
+      parameters:
+        - $ref: '#/components/parameters/PathId'
+        - name: viewerId
+          in: path
+          required: true
+          schema: { $ref: '#/components/schemas/Id' }
+        - $ref: '#/components/parameters/UrlExpires'
+        - $ref: '#/components/parameters/UrlSignature'
+      responses:
+        '200':
+          description: The PDF, as it was uploaded.
+          headers:
+            Content-Disposition:
+              required: true
+              description: Always `attachment`, so that a browser does not render it on the API's origin.
+              schema: { type: string }
+          content:
+            application/pdf: {}
+        default: { $ref: '#/components/responses/Problem' }
 
   # --- Paths: safety ---
 
@@ -2675,6 +2862,128 @@ components:
           description: The total size of the documents; the archive is slightly larger.
 
     # --- Schemas: deals ---
+    CalendarDate:
+      description: A date without a time zone, as YYYY-MM-DD
+      type: string
+      pattern: '^[0-9]{4}-[0-9]{2}-[0-9]{2}$'
+    DealCategory:
+      type: string
+      enum:
+        [real_estate, private_credit, private_equity, startup, fund, energy, collectibles, other]
+    DealRelation:
+      description: The poster's relation to the deal
+      type: string
+      enum: [sponsor, investor, no_stake]
+    DealFilter:
+      description: |
+        `closing_soon` keeps open deals that close from today to 14 days later. `posted` keeps the
+        member's own deals, also those in a group that they left.
+      type: string
+      enum: [closing_soon, interested, posted]
+    DealRequest:
+      description: |
+        `id` and `groupId` are read only on creation, because a deal's audience never changes.
+        Without `groupId` the audience is the poster's connections.
+      type: object
+      required: [title, sponsor, category, summary, relation]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        groupId: { $ref: '#/components/schemas/Id' }
+        title: { type: string, minLength: 1, maxLength: 80, x-normalize: line }
+        sponsor: { type: string, minLength: 1, maxLength: 80, x-normalize: line }
+        category: { $ref: '#/components/schemas/DealCategory' }
+        summary: { type: string, minLength: 1, maxLength: 2000 }
+        relation: { $ref: '#/components/schemas/DealRelation' }
+        minimumAmount: { $ref: '#/components/schemas/AmountInput' }
+        currency: { $ref: '#/components/schemas/CurrencyCode' }
+        targetReturnPercent: { type: number, minimum: 0.01, maximum: 100, description: A year. }
+        closingDate: { $ref: '#/components/schemas/CalendarDate' }
+        link: { type: string, minLength: 1, maxLength: 2000, description: An https URL. }
+        attachmentKey:
+          description: A PDF uploaded as `deal_attachment`, or the deal's current key.
+          type: string
+          minLength: 1
+          maxLength: 64
+        attachmentName:
+          description: Required with `attachmentKey`.
+          type: string
+          minLength: 1
+          maxLength: 255
+          x-normalize: line
+    Deal:
+      description: |
+        `group` is absent when the audience is the poster's connections. `currency` is present
+        exactly when `minimumAmount` is. `isInterested` and `canEdit` are the caller's.
+      type: object
+      required:
+        - id
+        - poster
+        - title
+        - sponsor
+        - category
+        - summary
+        - relation
+        - interestCount
+        - isInterested
+        - canEdit
+        - createdAt
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        poster: { $ref: '#/components/schemas/UserSummary' }
+        group: { $ref: '#/components/schemas/DealGroup' }
+        title: { type: string }
+        sponsor: { type: string }
+        category: { $ref: '#/components/schemas/DealCategory' }
+        summary: { type: string }
+        relation: { $ref: '#/components/schemas/DealRelation' }
+        minimumAmount: { $ref: '#/components/schemas/Amount' }
+        currency: { $ref: '#/components/schemas/CurrencyCode' }
+        targetReturnPercent: { type: number }
+        closingDate: { $ref: '#/components/schemas/CalendarDate' }
+        link: { type: string }
+        attachment: { $ref: '#/components/schemas/DealAttachment' }
+        interestCount: { type: integer }
+        isInterested: { type: boolean }
+        canEdit: { type: boolean }
+        createdAt: { type: string, format: date-time }
+        editedAt: { type: string, format: date-time }
+        closedAt: { type: string, format: date-time }
+    DealGroup:
+      description: '`name` is absent for a poster who is no longer a member.'
+      type: object
+      required: [id]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        name: { type: string }
+    DealAttachment:
+      type: object
+      required: [key, name, sizeBytes]
+      properties:
+        key: { type: string }
+        name: { type: string }
+        sizeBytes: { type: integer, format: int64 }
+    DealPage:
+      type: object
+      required: [items]
+      properties:
+        items:
+          type: array
+          items: { $ref: '#/components/schemas/Deal' }
+        nextCursor: { type: string }
+    DealInterest:
+      type: object
+      required: [user, createdAt]
+      properties:
+        user: { $ref: '#/components/schemas/UserSummary' }
+        createdAt: { type: string, format: date-time }
+    DealInterestPage:
+      type: object
+      required: [items]
+      properties:
+        items:
+          type: array
+          items: { $ref: '#/components/schemas/DealInterest' }
+        nextCursor: { type: string }
 
     # --- Schemas: safety ---
 

@@ -16,6 +16,7 @@ var seedSteps = []func(ctx context.Context, s *seeder) error{
 	seedPeople,
 	seedGroups,
 	seedChats,
+	seedDeals,
 	seedPlans,
 	seedValuations,
 	seedDocuments,

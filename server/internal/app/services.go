@@ -10,6 +10,7 @@ import (
 	"covestly/internal/chat"
 	"covestly/internal/config"
 	"covestly/internal/connection"
+	"covestly/internal/deal"
 	"covestly/internal/document"
 	"covestly/internal/file"
 	"covestly/internal/group"
@@ -59,6 +60,16 @@ func (a *App) buildServices(cfg config.Config, dependencies Dependencies, limite
 		Invites: limiters.New(cfg.RateLimits.GroupInvitesPerMember),
 	})
 	a.Services.Chat = chat.NewService(a.DB, hub, notifications, limiters.New(cfg.RateLimits.MessagesPerMember), a.clock)
+	a.Services.Deals = deal.NewService(deal.Dependencies{
+		DB:            a.DB,
+		Clock:         a.clock,
+		Hub:           hub,
+		Chat:          a.Services.Chat,
+		Files:         files,
+		Signer:        signer,
+		CreateLimiter: limiters.New(cfg.RateLimits.DealsPerMember),
+		EditLimiter:   limiters.New(cfg.RateLimits.DealEditsPerMember),
+	})
 
 	if err := a.buildAIServices(cfg.RedisURL, dependencies.Model); err != nil {
 		return err

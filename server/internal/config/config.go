@@ -49,6 +49,8 @@ type RateLimits struct {
 	ConnectionRequestsPerMember ratelimit.Rule `env:"CONNECTION_REQUESTS_PER_MEMBER" envDefault:"200/24h"`
 	GroupsPerMember             ratelimit.Rule `env:"GROUPS_PER_MEMBER" envDefault:"30/24h"`
 	GroupInvitesPerMember       ratelimit.Rule `env:"GROUP_INVITES_PER_MEMBER" envDefault:"600/24h"`
+	DealsPerMember              ratelimit.Rule `env:"DEALS_PER_MEMBER" envDefault:"30/24h"`
+	DealEditsPerMember          ratelimit.Rule `env:"DEAL_EDITS_PER_MEMBER" envDefault:"60/1h"`
 	RequestsPerMember           ratelimit.Rule `env:"REQUESTS_PER_MEMBER" envDefault:"1200/1m"`
 	MessagesPerMember           ratelimit.Rule `env:"MESSAGES_PER_MEMBER" envDefault:"120/1m"`
 	// SocketFramesPerMember covers every frame but message.send.

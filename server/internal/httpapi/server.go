@@ -11,6 +11,7 @@ import (
 	"covestly/internal/chat"
 	"covestly/internal/connection"
 	"covestly/internal/database"
+	"covestly/internal/deal"
 	"covestly/internal/document"
 	"covestly/internal/file"
 	"covestly/internal/group"
@@ -29,6 +30,7 @@ type Services struct {
 	Auth          *auth.Service
 	Chat          *chat.Service
 	Connections   *connection.Service
+	Deals         *deal.Service
 	Groups        *group.Service
 	Users         *user.Service
 	Files         *file.Service

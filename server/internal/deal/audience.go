@@ -1,0 +1,52 @@
+package deal
+
+import (
+	"database/sql"
+	"fmt"
+
+	"gorm.io/gorm"
+)
+
+// isInAudienceExpression is true while @viewer belongs to the audience of the row "deals". A block
+// ends a connection, so it needs no condition of its own.
+const isInAudienceExpression = `(
+	EXISTS (SELECT 1 FROM connection_edges WHERE user_id = @viewer AND peer_id = deals.audience_id)
+	OR EXISTS (SELECT 1 FROM group_members WHERE group_id = deals.audience_id AND user_id = @viewer))`
+
+// audienceIDsQuery selects the audience_id of each audience that includes @viewer.
+const audienceIDsQuery = `
+	SELECT @viewer
+	UNION ALL SELECT peer_id FROM connection_edges WHERE user_id = @viewer
+	UNION ALL SELECT group_id FROM group_members WHERE user_id = @viewer`
+
+const suspendedIDsQuery = "SELECT id FROM users WHERE suspended_at IS NOT NULL"
+
+// keepVisible returns a GORM scope that keeps the deals that viewerID may read.
+func keepVisible(viewerID string) func(*gorm.DB) *gorm.DB {
+	return func(query *gorm.DB) *gorm.DB {
+		return query.Where("(deals.poster_id = @viewer OR "+isInAudienceExpression+")", sql.Named("viewer", viewerID)).
+			Where("deals.poster_id NOT IN (" + suspendedIDsQuery + ")")
+	}
+}
+
+// excludeHiddenMembers returns a GORM scope that drops the rows whose column names a member who is
+// suspended or whom viewerID blocked. column is trusted SQL.
+func excludeHiddenMembers(column, viewerID string) func(*gorm.DB) *gorm.DB {
+	return func(query *gorm.DB) *gorm.DB {
+		return query.Where(column+" NOT IN ("+suspendedIDsQuery+" UNION ALL SELECT blocked_id FROM blocks WHERE blocker_id = ?)", viewerID)
+	}
+}
+
+// listViewerIDs returns the poster and the current audience of a deal.
+func listViewerIDs(tx *gorm.DB, deal Deal) ([]string, error) {
+	var viewerIDs []string
+	err := tx.Raw(`
+		SELECT @poster
+		UNION SELECT peer_id FROM connection_edges WHERE user_id = @audience
+		UNION SELECT user_id FROM group_members WHERE group_id = @audience`,
+		sql.Named("poster", deal.PosterID), sql.Named("audience", deal.AudienceID)).Scan(&viewerIDs).Error
+	if err != nil {
+		return nil, fmt.Errorf("list viewers of deal %s: %w", deal.ID, err)
+	}
+	return viewerIDs, nil
+}
