@@ -31,6 +31,16 @@ func TestBlockMember_IsShownOnlyToTheBlocker(t *testing.T) {
 	assert.Empty(t, listAllPages[openapi.Block](dana, "/blocks?"))
 }
 
+func TestBlockMember_SendsNoEventToABlockedStranger(t *testing.T) {
+	server := startServer(t)
+	alex, dana := server.signUp("Alex Rivera"), server.signUp("Dana Kim")
+	socket := dana.connectSocket()
+
+	alex.blockMember(dana)
+
+	assert.Empty(t, socket.drainEventTypes())
+}
+
 func TestBlockMember_HidesBothFromSearchAndSuggestions(t *testing.T) {
 	server := startServer(t)
 	alex, dana := server.signUp("Alex Rivera"), server.signUp("Dana Kim")

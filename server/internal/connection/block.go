@@ -2,6 +2,7 @@ package connection
 
 import (
 	"context"
+	"errors"
 	"slices"
 	"time"
 
@@ -28,21 +29,29 @@ func (s *Service) Block(ctx context.Context, blockerID, blockedID string) error 
 	if blockerID == blockedID {
 		return apperror.NewFieldError("id", apperror.FieldInvalid, "id must not be the caller's id")
 	}
+	var isVisibleToBlocked bool
 	err := s.db.Write(ctx, func(tx *gorm.DB) error {
 		if _, err := database.FindOne[user.Summary](tx.Where("id = ?", blockedID)); err != nil {
 			return err
 		}
 		// A declined request stays, or a block and an unblock would reset its cooldown.
-		err := selectBetween(tx, blockerID, blockedID).Where("status <> ?", StatusDeclined).Delete(&Connection{}).Error
-		if err != nil {
+		deletion := selectBetween(tx, blockerID, blockedID).Where("status <> ?", StatusDeclined).Delete(&Connection{})
+		pair := []string{blockerID, blockedID}
+		hasInvite, err := database.Exists(tx.Table("group_invites").Where("inviter_id IN ? AND invitee_id IN ? AND status = 'pending'", pair, pair))
+		if err := errors.Join(deletion.Error, err); err != nil {
 			return err
 		}
+		isVisibleToBlocked = deletion.RowsAffected > 0 || hasInvite
 		return tx.Clauses(clause.OnConflict{DoNothing: true}).Create(&Block{BlockerID: blockerID, BlockedID: blockedID}).Error
 	})
 	if err != nil {
 		return err
 	}
-	s.publishChange(blockerID, blockedID)
+	s.hub.PublishResourceChanged(realtime.ResourceConnection, blockedID, blockerID)
+	// An event without a visible change would disclose the block.
+	if isVisibleToBlocked {
+		s.hub.PublishResourceChanged(realtime.ResourceConnection, blockerID, blockedID)
+	}
 	return nil
 }
 

@@ -98,9 +98,10 @@ func (s *Service) List(ctx context.Context, userID string, request database.Page
 // empty query it returns the largest ones that viewerID can join.
 func (s *Service) SearchPublic(ctx context.Context, viewerID string, query search.Query, request database.PageRequest) (database.Page[View], error) {
 	db := s.db.Read(ctx)
-	publicViews := selectViews(db, viewerID).Where("groups.visibility = ?", VisibilityPublic)
 	if query.IsEmpty() {
-		joinable := publicViews.Where("groups.member_count < ? AND membership IN ('none', 'invited')", MaxMemberCount)
+		joinable := selectViews(db, viewerID).
+			Where("groups.visibility = ? AND groups.member_count < ?", VisibilityPublic, MaxMemberCount).
+			Where("membership IN ('none', 'invited')")
 		return database.Paginate(joinable, request, database.Keyset[View]{
 			Columns:    []string{"groups.member_count", "groups.id"},
 			Descending: true,
@@ -117,7 +118,8 @@ func (s *Service) SearchPublic(ctx context.Context, viewerID string, query searc
 		return database.Page[View]{}, err
 	}
 	page := database.Page[View]{NextCursor: idPage.NextCursor}
-	err = publicViews.Where("groups.id IN ?", idPage.Items).Find(&page.Items).Error
+	// The unary plus makes SQLite look the ids up instead of scanning every public group.
+	err = selectViews(db, viewerID).Where("groups.id IN ? AND +groups.visibility = ?", idPage.Items, VisibilityPublic).Find(&page.Items).Error
 	slices.SortFunc(page.Items, func(left, right View) int {
 		return slices.Index(idPage.Items, left.ID) - slices.Index(idPage.Items, right.ID)
 	})

@@ -10,7 +10,7 @@ import { NoticeLine } from '../../components/common/NoticeLine';
 import { spacing } from '../../constants/tokens';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import type { Group } from '../../services/generated/schema';
-import { formatGroupSummary, getJoinObstacle } from './groupText';
+import { formatGroupSummary, getJoinRestriction } from './groupText';
 import { useGroupActions } from './useGroupActions';
 
 /** A group's photo and description, with the main actions that the viewer's membership allows. */
@@ -67,7 +67,7 @@ function JoinButtons({ group }: { group: Group }) {
   const isOnline = useIsOnline();
   const { joinPublicGroup, acceptInvite, declineInvite } = useGroupActions(group);
   const { inviteId } = group;
-  const obstacle = getJoinObstacle(group);
+  const restriction = getJoinRestriction(group);
 
   async function handleDecline(id: string) {
     if (await declineInvite(id)) navigation.goBack();
@@ -79,7 +79,7 @@ function JoinButtons({ group }: { group: Group }) {
         <Button
           label={inviteId ? 'Accept' : 'Join'}
           size="compact"
-          disabled={!isOnline || obstacle !== undefined}
+          disabled={!isOnline || restriction !== undefined}
           onPress={() => (inviteId ? acceptInvite(inviteId) : joinPublicGroup())}
         />
         {inviteId && (
@@ -92,7 +92,7 @@ function JoinButtons({ group }: { group: Group }) {
           />
         )}
       </ButtonRow>
-      {obstacle && <NoticeLine text={obstacle.message} />}
+      {restriction && <NoticeLine text={restriction.message} />}
     </>
   );
 }

@@ -7,7 +7,7 @@ import { Pill } from '../../components/common/Pill';
 import { ListRow } from '../../components/lists/ListRow';
 import { RowButton } from '../../components/lists/RowButton';
 import type { Group } from '../../services/generated/schema';
-import { formatGroupSummary, getJoinObstacle } from './groupText';
+import { formatGroupSummary, getJoinRestriction } from './groupText';
 import { useGroupActions } from './useGroupActions';
 
 interface GroupRowProps {
@@ -37,7 +37,7 @@ export function JoinableGroupRow({ group }: { group: Group }) {
   const navigation = useNavigation();
   const { joinPublicGroup } = useGroupActions(group);
   const { conversationId } = group;
-  const obstacle = getJoinObstacle(group);
+  const restriction = getJoinRestriction(group);
 
   if (conversationId) {
     return (
@@ -54,8 +54,8 @@ export function JoinableGroupRow({ group }: { group: Group }) {
       />
     );
   }
-  if (obstacle) {
-    return <GroupRow group={group} trailing={<Pill label={obstacle.label} tone="neutral" />} />;
+  if (restriction) {
+    return <GroupRow group={group} trailing={<Pill label={restriction.label} tone="neutral" />} />;
   }
   return (
     <GroupRow

@@ -7,7 +7,7 @@ export function formatGroupSummary({ memberCount, visibility }: Group): string {
 }
 
 /** Returns why a non-member cannot join `group`, or undefined when they can. */
-export function getJoinObstacle(group: Group): { label: string; message: string } | undefined {
+export function getJoinRestriction(group: Group): { label: string; message: string } | undefined {
   if (group.membership === 'removed') {
     return { label: 'Invite only', message: 'You need an invite from the owner to rejoin.' };
   }

@@ -6,7 +6,7 @@ import { useOpenDirectChat } from '../../hooks/useOpenDirectChat';
 import type { Member } from '../../services/generated/schema';
 import { formatCount } from '../../utils/formatting';
 
-/** Returns what places a member: the mutual connections, or else the first interest. */
+/** Returns the mutual connection count, or else the first interest. */
 export function getMemberDetail({ mutualConnectionCount, interests }: Member): string | undefined {
   return mutualConnectionCount > 0
     ? formatCount(mutualConnectionCount, 'mutual connection')
@@ -19,6 +19,7 @@ export function MemberRow({ member }: { member: Member }) {
     <UserRow
       user={member.user}
       detail={getMemberDetail(member)}
+      isStacked={member.connectionState !== 'connected'}
       action={<MemberAction key={member.user.id} member={member} />}
     />
   );
