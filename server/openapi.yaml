@@ -1955,6 +1955,7 @@ components:
     # --- Schemas: groups ---
     GroupName:
       type: string
+      x-normalize: line
       minLength: 3
       maxLength: 60
     GroupDescription:

@@ -94,29 +94,15 @@ func (s *Service) Update(ctx context.Context, ownerID, groupID string, changes C
 				return ErrHistoryPrivate
 			}
 		}
-		if changes.PhotoKey != nil {
-			if err := replacePhoto(tx, &group, *changes.PhotoKey); err != nil {
-				return err
-			}
+		group.PhotoKey, err = file.ReplaceAttachment(tx, ownerID, group.PhotoKey, changes.PhotoKey, file.PurposeGroupPhoto)
+		if err != nil {
+			return err
 		}
 		if err := tx.Model(&group).Select("name", "description", "visibility", "photo_key").Updates(group).Error; err != nil {
 			return err
 		}
 		return updateSearchIndex(tx, group)
 	})
-}
-
-func replacePhoto(tx *gorm.DB, group *Group, photoKey string) error {
-	if photoKey == "" {
-		group.PhotoKey = nil
-		return nil
-	}
-	if group.PhotoKey != nil && *group.PhotoKey == photoKey {
-		return nil
-	}
-	group.PhotoKey = &photoKey
-	_, err := file.Attach(tx, group.OwnerID, photoKey, file.PurposeGroupPhoto)
-	return err
 }
 
 func updateSearchIndex(tx *gorm.DB, group Group) error {

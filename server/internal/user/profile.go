@@ -51,7 +51,8 @@ func (s *Service) UpdateProfile(ctx context.Context, userID string, changes Prof
 			return err
 		}
 		applyTextChanges(&member, changes)
-		if err := applyPhotoChange(tx, &member, changes.PhotoKey); err != nil {
+		member.PhotoKey, err = file.ReplaceAttachment(tx, member.ID, member.PhotoKey, changes.PhotoKey, file.PurposeProfilePhoto)
+		if err != nil {
 			return err
 		}
 
@@ -79,21 +80,6 @@ func applyTextChanges(member *User, changes ProfileChanges) {
 	}
 	if changes.Interests != nil {
 		member.Interests = removeDuplicateTags(*changes.Interests)
-	}
-}
-
-// applyPhotoChange attaches the new photo. A trigger releases the previous one.
-func applyPhotoChange(tx *gorm.DB, member *User, photoKey *string) error {
-	switch {
-	case photoKey == nil || (member.PhotoKey != nil && *member.PhotoKey == *photoKey):
-		return nil
-	case *photoKey == "":
-		member.PhotoKey = nil
-		return nil
-	default:
-		member.PhotoKey = photoKey
-		_, err := file.Attach(tx, member.ID, *photoKey, file.PurposeProfilePhoto)
-		return err
 	}
 }
 
