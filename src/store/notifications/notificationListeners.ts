@@ -1,6 +1,9 @@
 import { isAnyOf, type UnknownAction } from '@reduxjs/toolkit';
 
+import { groupsApi } from '../../services/groupsApi';
+import { peopleApi } from '../../services/peopleApi';
 import { planApi } from '../../services/planApi';
+import { valuationApi } from '../../services/valuationApi';
 import { messageReceived } from '../chat/chatEvents';
 import { selectIsOnline } from '../connectivitySlice';
 import { appForegrounded } from '../refetchListeners';
@@ -9,14 +12,22 @@ import type { StartAppListening } from '../types';
 import { permissionChecked, selectShouldRequestPermission } from './notificationsSlice';
 import { registerDeviceToken, requestNotificationPermission } from './notificationThunks';
 
-const isRequestWithLaterResult = isAnyOf(planApi.endpoints.createPlan.matchFulfilled);
+const isRequestWithLaterAnswer = isAnyOf(
+  groupsApi.endpoints.acceptGroupInvite.matchFulfilled,
+  groupsApi.endpoints.createGroup.matchFulfilled,
+  groupsApi.endpoints.joinGroup.matchFulfilled,
+  peopleApi.endpoints.acceptConnection.matchFulfilled,
+  peopleApi.endpoints.requestConnection.matchFulfilled,
+  planApi.endpoints.createPlan.matchFulfilled,
+  valuationApi.endpoints.createValuation.matchFulfilled,
+);
 
 /**
  * Returns whether the member now waits for an answer, which makes the use of notifications evident.
  * A message counts once it is stored, because the prompt closes the socket on Android.
  */
 function isAwaitingAnswer(action: UnknownAction): boolean {
-  if (!messageReceived.match(action)) return isRequestWithLaterResult(action);
+  if (!messageReceived.match(action)) return isRequestWithLaterAnswer(action);
   return action.payload.message.senderId === action.payload.currentUserId;
 }
 
