@@ -5,7 +5,6 @@ import (
 
 	"gorm.io/gorm"
 
-	"covestly/internal/database"
 	"covestly/internal/user"
 )
 
@@ -22,14 +21,13 @@ type ReadMarker struct {
 func (s *Service) MarkRead(userID, conversationID string, sequenceNumber int64) (ReadMarker, error) {
 	var marker ReadMarker
 	err := s.batchWriter.write(func(tx *gorm.DB) error {
-		revision, err := findRevision(tx, userID, conversationID)
+		reader, err := findParticipant(tx, userID, conversationID)
 		if err != nil {
 			return err
 		}
-		reader, err := database.FindOne[participant](tx.Where("conversation_id = ? AND user_id = ?", conversationID, userID))
-		marker.SequenceNumber = min(sequenceNumber, revision)
-		if err != nil || marker.SequenceNumber <= reader.ReadSequenceNumber {
-			return err
+		marker.SequenceNumber = min(sequenceNumber, reader.ConversationRevision)
+		if marker.SequenceNumber <= reader.ReadSequenceNumber {
+			return nil
 		}
 		marker.RecipientIDs = []string{userID}
 		if reader.PeerID != nil {

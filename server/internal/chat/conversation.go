@@ -86,11 +86,11 @@ func (s *Service) createDirectConversation(tx *gorm.DB, userID, peerID string) (
 	}).Error
 }
 
-// selectConversationsOf selects the conversations of userID, with their row as "participant".
-func selectConversationsOf(query *gorm.DB, userID string) *gorm.DB {
-	return query.Model(&conversation{}).
-		Joins("JOIN participants AS participant ON participant.conversation_id = conversations.id").
-		Where("participant.user_id = ?", userID)
+// findParticipant returns ErrNotFound unless userID takes part in the conversation.
+func findParticipant(query *gorm.DB, userID, conversationID string) (participant, error) {
+	return database.FindOne[participant](query.
+		Select("*, (SELECT revision FROM conversations WHERE id = conversation_id) AS conversation_revision").
+		Where("conversation_id = ? AND user_id = ?", conversationID, userID))
 }
 
 func listParticipantIDs(query *gorm.DB, conversationID string) ([]string, error) {

@@ -21,8 +21,9 @@ var conversationKeyset = database.Keyset[conversation]{
 func (s *Service) ListConversations(ctx context.Context, userID string, request database.PageRequest) (database.Page[ConversationView], error) {
 	var page database.Page[ConversationView]
 	err := s.db.ReadSnapshot(ctx, func(tx *gorm.DB) error {
-		query := selectConversationsOf(tx, userID).
+		query := tx.Model(&conversation{}).
 			Select("id", "last_message_at").
+			Where("id IN (SELECT conversation_id FROM participants WHERE user_id = ?)", userID).
 			Where("kind = ? OR last_message_id IS NOT NULL", KindGroup)
 		rows, err := database.Paginate(query, request, conversationKeyset)
 		if err != nil {

@@ -34,10 +34,12 @@ type ChangeSet struct {
 // unless userID is a participant.
 func (s *Service) ListMessages(ctx context.Context, userID, conversationID string, beforeSequenceNumber int64, limit int) (HistoryPage, error) {
 	var page HistoryPage
-	err := s.db.ReadSnapshot(ctx, func(tx *gorm.DB) (err error) {
-		if page.Revision, err = findRevision(tx, userID, conversationID); err != nil {
+	err := s.db.ReadSnapshot(ctx, func(tx *gorm.DB) error {
+		reader, err := findParticipant(tx, userID, conversationID)
+		if err != nil {
 			return err
 		}
+		page.Revision = reader.ConversationRevision
 		page.Messages, err = findMessages(tx.
 			Where("conversation_id = ? AND sequence_number < ?", conversationID, beforeSequenceNumber).
 			Order("sequence_number DESC").Limit(limit + 1))
@@ -53,10 +55,12 @@ func (s *Service) ListMessages(ctx context.Context, userID, conversationID strin
 // participant.
 func (s *Service) ListChanges(ctx context.Context, userID, conversationID string, afterRevision int64) (ChangeSet, error) {
 	var changes ChangeSet
-	err := s.db.ReadSnapshot(ctx, func(tx *gorm.DB) (err error) {
-		if changes.Revision, err = findRevision(tx, userID, conversationID); err != nil {
+	err := s.db.ReadSnapshot(ctx, func(tx *gorm.DB) error {
+		reader, err := findParticipant(tx, userID, conversationID)
+		if err != nil {
 			return err
 		}
+		changes.Revision = reader.ConversationRevision
 		if afterRevision > changes.Revision || changes.Revision-afterRevision > MaxChangeCount {
 			changes.RequiresReload = true
 			return nil
@@ -82,12 +86,6 @@ func (s *Service) ListChanges(ctx context.Context, userID, conversationID string
 // GetMessage returns one message. It returns ErrNotFound unless userID is a participant.
 func (s *Service) GetMessage(ctx context.Context, userID, conversationID, messageID string) (Message, error) {
 	return findReadableMessage(s.db.Read(ctx), userID, conversationID, messageID)
-}
-
-// findRevision returns a conversation's revision, or ErrNotFound unless userID is a participant.
-func findRevision(query *gorm.DB, userID, conversationID string) (int64, error) {
-	row, err := database.FindOne[conversation](selectConversationsOf(query, userID).Where("conversations.id = ?", conversationID))
-	return row.Revision, err
 }
 
 func findReadableMessage(query *gorm.DB, userID, conversationID, messageID string) (Message, error) {

@@ -51,4 +51,6 @@ type participant struct {
 	PeerID             *string
 	ReadSequenceNumber int64
 	IsMuted            bool
+	// ConversationRevision is not a column; findParticipant fills it.
+	ConversationRevision int64 `gorm:"->"`
 }

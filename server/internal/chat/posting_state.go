@@ -18,8 +18,10 @@ const canPostExpression = `(conversation.kind = 'group' OR EXISTS (
 	SELECT 1 FROM connection_edges WHERE user_id = participant.user_id AND peer_id = participant.peer_id))`
 
 // postingStateQuery reads what a send needs in one row. The id lists are aggregated because the
-// driver's cost for each row would dominate in a group of 250. Its joins must stay inner joins: with
-// a parameter in the condition of a LEFT JOIN, SQLite compiles the statement again on every run.
+// driver's cost for each row would dominate in a group of 250.
+//
+// The casts keep the statement compiled. SQLite plans a join with the value of a bare parameter,
+// and therefore compiles it again on every run, which takes ten times as long as running it.
 const postingStateQuery = `
 SELECT sender.display_name, sender.handle, sender.photo_key, conversation.revision, ` + canPostExpression + `,
 	(SELECT name FROM groups WHERE id = conversation.group_id),
@@ -29,7 +31,7 @@ SELECT sender.display_name, sender.handle, sender.photo_key, conversation.revisi
 FROM participants AS participant
 JOIN conversations AS conversation ON conversation.id = participant.conversation_id
 JOIN users AS sender ON sender.id = participant.user_id
-WHERE participant.conversation_id = ? AND participant.user_id = ?`
+WHERE participant.conversation_id = CAST(? AS TEXT) AND participant.user_id = CAST(? AS TEXT)`
 
 // postingState is a conversation as it concerns one member who is about to post.
 type postingState struct {

@@ -17,6 +17,9 @@ import (
 // HeartbeatInterval is the period of protocol pings and of the check for expired access tokens.
 const HeartbeatInterval = 25 * time.Second
 
+// MaxSocketsPerUser bounds one user's sockets; a further one closes the oldest with code 1008.
+const MaxSocketsPerUser = 32
+
 // Identity is the authenticated owner of a socket.
 type Identity struct {
 	UserID    string
@@ -54,7 +57,12 @@ func (h *Hub) Subscribe(socket *Socket, identity Identity) {
 	h.mutex.Lock()
 	defer h.mutex.Unlock()
 	if h.identities[socket].UserID == "" {
-		h.socketsByUser[identity.UserID] = append(h.socketsByUser[identity.UserID], socket)
+		sockets := h.socketsByUser[identity.UserID]
+		if len(sockets) >= MaxSocketsPerUser {
+			sockets[0].Close(websocket.ClosePolicyViolation, "too many sockets for one user")
+			sockets = slices.Delete(sockets, 0, 1)
+		}
+		h.socketsByUser[identity.UserID] = append(sockets, socket)
 	}
 	h.identities[socket] = identity
 }

@@ -154,6 +154,31 @@ func TestCloseSessionSockets_KeepsOtherSessionsOpen(t *testing.T) {
 	f.requireEvent(tablet, "later")
 }
 
+func TestCloseUserSockets_ClosesEverySessionOfThatUser(t *testing.T) {
+	f := startHub(t)
+	phone, tablet, other := f.connect("alex", "phone"), f.connect("alex", "tablet"), f.connect("tom", "phone")
+
+	f.hub.CloseUserSockets("alex")
+	f.hub.Publish([]string{"tom"}, realtime.Event{Type: "later"})
+
+	f.requireClose(phone, realtime.CloseUnauthorized)
+	f.requireClose(tablet, realtime.CloseUnauthorized)
+	f.requireEvent(other, "later")
+}
+
+func TestSubscribe_ClosesTheOldestSocketPastTheLimit(t *testing.T) {
+	f := startHub(t)
+	oldest, second := f.connect("alex", "phone"), f.connect("alex", "phone")
+
+	for range realtime.MaxSocketsPerUser - 1 {
+		f.connect("alex", "phone")
+	}
+	f.hub.Publish([]string{"alex"}, realtime.Event{Type: "later"})
+
+	f.requireClose(oldest, websocket.ClosePolicyViolation)
+	f.requireEvent(second, "later")
+}
+
 func TestRunHeartbeat_PingsSubscribedSockets(t *testing.T) {
 	f := startHub(t)
 	connection := f.connect("alex", "phone")
