@@ -186,8 +186,108 @@ paths:
             application/json:
               schema: { $ref: '#/components/schemas/CurrentUser' }
         default: { $ref: '#/components/responses/Problem' }
+    delete:
+      operationId: deleteAccount
+      tags: [account]
+      summary: Delete the caller's account, with its records, files and owned groups
+      description: 'Errors: `incorrect_password` (400).'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/DeleteAccountRequest' }
+      responses:
+        '204':
+          description: The account is deleted and its sessions have ended.
+        default: { $ref: '#/components/responses/Problem' }
 
   # --- Paths: account ---
+  /users/me/deletion-preview:
+    get:
+      operationId: getDeletionPreview
+      tags: [account]
+      summary: List what other members would lose with the caller's account
+      responses:
+        '200':
+          description: The groups that the caller owns.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/DeletionPreview' }
+        default: { $ref: '#/components/responses/Problem' }
+  /users/me/password:
+    put:
+      operationId: changePassword
+      tags: [account]
+      summary: Change the caller's password and end their other sessions
+      description: 'Errors: `incorrect_password` (400).'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/ChangePasswordRequest' }
+      responses:
+        '204':
+          description: The password is changed.
+        default: { $ref: '#/components/responses/Problem' }
+  /users/me/export-url:
+    get:
+      operationId: getAccountExportUrl
+      tags: [account]
+      summary: Sign a URL for the archive of the caller's data
+      responses:
+        '200':
+          description: A URL that is valid for 10 minutes, while this session lasts.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/AccountExportUrl' }
+        default: { $ref: '#/components/responses/Problem' }
+  /account-exports/{sessionId}:
+    get:
+      operationId: downloadAccountExport
+      tags: [account]
+      summary: Stream the ZIP archive of a member's data through a signed URL
+      description: 'Errors: `invalid_signature` (403), `url_expired` (403).'
+      security: []
+      x-streaming: true
+      parameters:
+        - name: sessionId
+          in: path
+          required: true
+          schema: { $ref: '#/components/schemas/Id' }
+        - $ref: '#/components/parameters/UrlExpires'
+        - $ref: '#/components/parameters/UrlSignature'
+      responses:
+        '200':
+          description: The member's records as JSON, and their files.
+          content:
+            application/zip: {}
+        default: { $ref: '#/components/responses/Problem' }
+  /sessions:
+    get:
+      operationId: listSessions
+      tags: [account]
+      summary: List the caller's signed-in devices, most recently used first
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: The sessions.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/DeviceSessionPage' }
+        default: { $ref: '#/components/responses/Problem' }
+  /sessions/{id}:
+    delete:
+      operationId: endSession
+      tags: [account]
+      summary: Sign one of the caller's devices out
+      parameters:
+        - $ref: '#/components/parameters/PathId'
+      responses:
+        '204':
+          description: The session has ended.
+        default: { $ref: '#/components/responses/Problem' }
 
   # --- Paths: files ---
   /files:
@@ -1579,6 +1679,48 @@ paths:
   # --- Paths: safety ---
 
   # --- Paths: help ---
+  /help/articles:
+    get:
+      operationId: listHelpArticles
+      tags: [help]
+      summary: List every help article with its text, for reading and searching offline
+      responses:
+        '200':
+          description: The articles in reading order.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/HelpArticleList' }
+        default: { $ref: '#/components/responses/Problem' }
+  /help/legal-links:
+    get:
+      operationId: getLegalLinks
+      tags: [help]
+      summary: Read the addresses of the operator's terms and privacy policy
+      security: []
+      responses:
+        '200':
+          description: The addresses.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/LegalLinks' }
+        default: { $ref: '#/components/responses/Problem' }
+  /support/tickets:
+    post:
+      operationId: createSupportTicket
+      tags: [help]
+      summary: Save a support ticket, which is then mailed to the operator
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/CreateSupportTicketRequest' }
+      responses:
+        '201':
+          description: The saved ticket.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/SupportTicket' }
+        default: { $ref: '#/components/responses/Problem' }
 
 components:
   securitySchemes:
@@ -1823,6 +1965,66 @@ components:
           items: { type: string, minLength: 1, maxLength: 30, x-normalize: line }
 
     # --- Schemas: account ---
+    ChangePasswordRequest:
+      type: object
+      required: [currentPassword, newPassword]
+      properties:
+        currentPassword: { $ref: '#/components/schemas/Password' }
+        newPassword: { $ref: '#/components/schemas/Password' }
+    DeleteAccountRequest:
+      type: object
+      required: [password]
+      properties:
+        password: { $ref: '#/components/schemas/Password' }
+    DeletionPreview:
+      type: object
+      required: [ownedGroups]
+      properties:
+        ownedGroups:
+          type: array
+          description: Largest first.
+          items: { $ref: '#/components/schemas/OwnedGroup' }
+    OwnedGroup:
+      type: object
+      required: [id, name, memberCount]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        name: { type: string }
+        memberCount: { type: integer }
+    AccountExportUrl:
+      type: object
+      required: [url, expiresAt, fileName, sizeBytes]
+      properties:
+        url: { type: string }
+        expiresAt: { type: string, format: date-time }
+        fileName: { type: string }
+        sizeBytes:
+          type: integer
+          format: int64
+          minimum: 1
+          description: An estimate of the archive's size, for a progress bar.
+    DeviceSession:
+      type: object
+      required: [id, deviceName, isCurrent, createdAt, lastUsedAt]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        deviceName:
+          type: string
+          description: Empty when the client gave none.
+        isCurrent: { type: boolean }
+        createdAt: { type: string, format: date-time }
+        lastUsedAt:
+          type: string
+          format: date-time
+          description: Trails the last request by up to 15 minutes.
+    DeviceSessionPage:
+      type: object
+      required: [items]
+      properties:
+        items:
+          type: array
+          items: { $ref: '#/components/schemas/DeviceSession' }
+        nextCursor: { type: string }
 
     # --- Schemas: files ---
     FilePurpose:
@@ -2989,3 +3191,48 @@ components:
     # --- Schemas: safety ---
 
     # --- Schemas: help ---
+    HelpArticle:
+      type: object
+      required: [id, title, topic, bodyMarkdown, order]
+      properties:
+        id:
+          type: string
+          description: A stable name, such as `investment-scams`. A link to `/help/{id}` in an article opens that article.
+        title: { type: string }
+        topic: { $ref: '#/components/schemas/HelpTopic' }
+        bodyMarkdown: { type: string }
+        order: { type: integer }
+    HelpTopic:
+      type: string
+      enum: [community, planning, vault, privacy, account]
+    HelpArticleList:
+      type: object
+      required: [items]
+      properties:
+        items:
+          type: array
+          items: { $ref: '#/components/schemas/HelpArticle' }
+    LegalLinks:
+      type: object
+      required: [termsUrl, privacyPolicyUrl]
+      properties:
+        termsUrl: { type: string }
+        privacyPolicyUrl: { type: string }
+    CreateSupportTicketRequest:
+      type: object
+      required: [subject, body]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        subject: { type: string, minLength: 1, maxLength: 120, x-normalize: line }
+        body: { type: string, minLength: 1, maxLength: 4000 }
+    SupportTicket:
+      type: object
+      required: [id, reference, subject, body, createdAt]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        reference:
+          type: string
+          description: A short form of the id, which the mail's subject also carries.
+        subject: { type: string }
+        body: { type: string }
+        createdAt: { type: string, format: date-time }

@@ -44,6 +44,9 @@ func loadSettings() (settings, error) {
 	variables := map[string]string{
 		"REDIS_URL":          "redis://127.0.0.1:6379",
 		"PASSWORD_HASH_COST": "8",
+		"SUPPORT_EMAIL":      "support@example.com",
+		"TERMS_URL":          "https://example.com/terms",
+		"PRIVACY_POLICY_URL": "https://example.com/privacy",
 	}
 	maps.Copy(variables, keys)
 	maps.Copy(variables, environment)

@@ -65,6 +65,9 @@ func startServer(t testing.TB, options ...serverOption) *testServer {
 			"SECRET_KEY":          "a-secret-key-that-only-tests-use",
 			"FILE_ENCRYPTION_KEY": fileIdentity.String(),
 			"PASSWORD_HASH_COST":  "4",
+			"SUPPORT_EMAIL":       "support@example.com",
+			"TERMS_URL":           "https://example.com/terms",
+			"PRIVACY_POLICY_URL":  "https://example.com/privacy",
 			// The fake clock stands still, so a limit regains nothing during a test.
 			"RATE_LIMIT_AUTH_PER_ADDRESS":    "1000000/1m",
 			"RATE_LIMIT_REQUESTS_PER_MEMBER": "1000000/1m",

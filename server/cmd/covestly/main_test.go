@@ -11,7 +11,7 @@ import (
 )
 
 func TestServe_NamesEveryMissingVariable(t *testing.T) {
-	names := []string{"SECRET_KEY", "FILE_ENCRYPTION_KEY", "REDIS_URL", "SMTP_HOST", "MAIL_FROM"}
+	names := []string{"SECRET_KEY", "FILE_ENCRYPTION_KEY", "REDIS_URL", "SMTP_HOST", "MAIL_FROM", "SUPPORT_EMAIL", "TERMS_URL", "PRIVACY_POLICY_URL"}
 	for _, name := range names {
 		t.Setenv(name, "")
 	}

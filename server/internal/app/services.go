@@ -19,6 +19,7 @@ import (
 	"covestly/internal/ratelimit"
 	"covestly/internal/realtime"
 	"covestly/internal/signedurl"
+	"covestly/internal/support"
 	"covestly/internal/user"
 )
 
@@ -84,6 +85,18 @@ func (a *App) buildServices(cfg config.Config, dependencies Dependencies, limite
 		OnSessionEnd: hub.CloseSessionSockets,
 	})
 	a.addPeriodicJob("session expiry", time.Hour, a.Services.Auth.DeleteExpired)
+
+	a.Services.Support, err = support.NewService(cfg.Operator, support.Dependencies{
+		DB:            a.DB,
+		Clock:         a.clock,
+		Logger:        a.logger,
+		Mailer:        dependencies.Mailer,
+		TicketLimiter: limiters.New(cfg.RateLimits.TicketsPerMember),
+	})
+	if err != nil {
+		return err
+	}
+	a.addWorker("support mail", a.Services.Support.RunMailDelivery)
 
 	return nil
 }

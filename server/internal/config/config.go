@@ -26,6 +26,7 @@ type Storage struct {
 // Config holds the settings that every entry point shares.
 type Config struct {
 	Storage
+	Operator
 	HTTPAddress string `env:"HTTP_ADDRESS" envDefault:":8080"`
 	RedisURL    string `env:"REDIS_URL,notEmpty"`
 	// SecretKey is the source of every signing key. Changing it ends all sessions.
@@ -53,6 +54,8 @@ type RateLimits struct {
 	DealEditsPerMember          ratelimit.Rule `env:"DEAL_EDITS_PER_MEMBER" envDefault:"60/1h"`
 	RequestsPerMember           ratelimit.Rule `env:"REQUESTS_PER_MEMBER" envDefault:"1200/1m"`
 	MessagesPerMember           ratelimit.Rule `env:"MESSAGES_PER_MEMBER" envDefault:"120/1m"`
+	TicketsPerMember            ratelimit.Rule `env:"TICKETS_PER_MEMBER" envDefault:"10/1h"`
+	ExportsPerMember            ratelimit.Rule `env:"EXPORTS_PER_MEMBER" envDefault:"10/1h"`
 	// SocketFramesPerMember covers every frame but message.send.
 	SocketFramesPerMember ratelimit.Rule `env:"SOCKET_FRAMES_PER_MEMBER" envDefault:"1200/1m"`
 }
@@ -64,7 +67,7 @@ func Load[T any](environment map[string]string) (T, error) {
 
 // Validate checks the ranges that parsing does not.
 func (c Config) Validate() error {
-	var errs []error
+	errs := []error{c.validateAddresses()}
 	if len(c.SecretKey) < minSecretKeyLength {
 		errs = append(errs, fmt.Errorf("SECRET_KEY must have at least %d characters, got %d",
 			minSecretKeyLength, len(c.SecretKey)))

@@ -15,7 +15,7 @@ type Operator struct {
 	PrivacyPolicyURL string `env:"PRIVACY_POLICY_URL,notEmpty"`
 }
 
-func (o Operator) validate() error {
+func (o Operator) validateAddresses() error {
 	return errors.Join(
 		validateEmailAddress("SUPPORT_EMAIL", o.SupportEmail),
 		validateHTTPSURL("TERMS_URL", o.TermsURL),

@@ -20,6 +20,7 @@ import (
 	"covestly/internal/plan"
 	"covestly/internal/ratelimit"
 	"covestly/internal/realtime"
+	"covestly/internal/support"
 	"covestly/internal/user"
 	"covestly/internal/validation"
 	"covestly/internal/valuation"
@@ -38,6 +39,7 @@ type Services struct {
 	Hub           *realtime.Hub
 	Notifications *notification.Service
 	Plans         *plan.Service
+	Support       *support.Service
 	Valuations    *valuation.Service
 }
 
