@@ -10,7 +10,7 @@ func ReplaceAttachment(tx *gorm.DB, uploaderID string, currentKey, requestedKey 
 	case requestedKey == nil || (currentKey != nil && *currentKey == *requestedKey):
 		return currentKey, nil
 	case *requestedKey == "":
-		return nil, nil //nolint:nilnil // A nil key is the stored form of no file.
+		return nil, nil
 	default:
 		_, err := Attach(tx, uploaderID, *requestedKey, purpose)
 		return requestedKey, err
