@@ -1,7 +1,9 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
+import { buildCurrentUser } from '../../test/builders';
 import { FakeServer } from '../../test/fakeServer';
+import { TEST_PASSWORD } from '../../test/inMemoryAuth';
 import { buildPlan } from '../../test/planBuilders';
 import { renderApp } from '../../test/render';
 import { parseDeepLink } from './deepLinks';
@@ -52,5 +54,19 @@ describe('useDeepLinks', () => {
     await openLink('covestly://plans/plan-1');
 
     expect(getRouteNames()).toEqual(['Welcome']);
+  });
+
+  it('opens a visitor’s link after sign-in', async () => {
+    const { server } = await renderApp({ user: null, route: { name: 'SignIn' } });
+    const user = buildCurrentUser();
+    server.auth.addAccount(user);
+    server.on('GET /plans/plan-1', () => buildPlan());
+    await openLink('covestly://plans/plan-1');
+
+    fireEvent.changeText(screen.getByLabelText('Email'), user.email);
+    fireEvent.changeText(screen.getByLabelText('Password'), TEST_PASSWORD);
+    await userEvent.press(screen.getByRole('button', { name: 'Sign in' }));
+
+    expect(await screen.findByText('Steady saving matters most.')).toBeOnTheScreen();
   });
 });

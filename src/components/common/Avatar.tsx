@@ -45,7 +45,7 @@ export function Avatar({ name, photo, icon, size = 48 }: AvatarProps) {
           // A signed URL changes with each fetch, and the file key does not.
           source={{ uri: photo.thumbnailUrl, cacheKey: `${photo.key}:thumbnail` }}
           recyclingKey={photo.key}
-          alt=""
+          accessibilityLabel=""
           onError={renewSignedUrl}
           style={StyleSheet.absoluteFill}
         />

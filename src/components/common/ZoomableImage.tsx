@@ -5,7 +5,9 @@ import { fitContainer, ResumableZoom } from 'react-native-zoom-toolkit';
 
 import { usePalette } from '../../contexts/PaletteContext';
 
-export interface ZoomableImageProps extends Pick<ImageProps, 'cachePolicy' | 'onError'> {
+const MAX_ZOOM_SCALE = 4;
+
+interface ZoomableImageProps extends Pick<ImageProps, 'cachePolicy' | 'onError'> {
   source: ImageSource;
   /** The description that screen readers announce. */
   label: string;
@@ -27,11 +29,11 @@ export function ZoomableImage({ label, ...imageProps }: ZoomableImageProps) {
           style={StyleSheet.absoluteFill}
         />
       )}
-      <ResumableZoom extendGestures>
+      <ResumableZoom extendGestures maxScale={MAX_ZOOM_SCALE}>
         <Image
           {...imageProps}
           accessible
-          alt={label}
+          accessibilityLabel={label}
           contentFit="contain"
           // Zooming needs the pixels that downscaling to the view's size would discard.
           allowDownscaling={false}
