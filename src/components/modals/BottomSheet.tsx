@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import Animated, { FadeInDown, FadeOutDown } from 'react-native-reanimated';
+import Animated, { FadeOutDown, useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radii, spacing, TRANSITION_DURATION_MS } from '../../constants/tokens';
@@ -9,6 +9,16 @@ import { usePalette } from '../../contexts/PaletteContext';
 import { AppText } from '../common/AppText';
 import { IconButton } from '../common/IconButton';
 import { Overlay } from './Overlay';
+
+// An `entering` animation can mount the view hidden, and a hidden input cannot take the focus.
+const openingAnimation = {
+  animationName: {
+    from: { opacity: 0, transform: [{ translateY: spacing.xxl }] },
+    to: { opacity: 1, transform: [{ translateY: 0 }] },
+  },
+  animationDuration: TRANSITION_DURATION_MS,
+  animationTimingFunction: 'ease-out',
+} as const;
 
 interface BottomSheetProps extends PropsWithChildren {
   title: string;
@@ -29,6 +39,7 @@ export function BottomSheet({
 }: BottomSheetProps) {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
+  const prefersReducedMotion = useReducedMotion();
 
   return (
     <Overlay label={title} onClose={onClose}>
@@ -38,10 +49,10 @@ export function BottomSheet({
         style={[styles.container, { paddingTop: insets.top + spacing.xl }]}
       >
         <Animated.View
-          entering={FadeInDown.duration(TRANSITION_DURATION_MS)}
           exiting={FadeOutDown.duration(TRANSITION_DURATION_MS)}
           style={[
             styles.sheet,
+            !prefersReducedMotion && openingAnimation,
             isFullHeight && styles.fill,
             { backgroundColor: palette.surface, paddingBottom: insets.bottom + spacing.lg },
           ]}
