@@ -16,7 +16,12 @@ import { renderChat } from '../../../test/renderChat';
 const TITLE_PATTERN = /^(Marcus Bell|Multifamily Club|Zoë Adler)$/;
 
 const CONVERSATIONS = [
-  buildGroupConversation({ id: 'club', unreadCount: 4, lastMessageAt: '2026-01-05T09:03:00Z' }),
+  buildGroupConversation({
+    id: 'club',
+    lastMessage: buildMessage(4),
+    unreadCount: 4,
+    lastMessageAt: '2026-01-05T09:03:00Z',
+  }),
   buildConversation({
     revision: 1,
     lastMessage: buildMessage(1),

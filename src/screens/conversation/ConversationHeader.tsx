@@ -9,6 +9,8 @@ import { formatCount } from '../../utils/formatting';
 import { getConversationTitle } from '../chats/chatText';
 import { useConversationActions } from '../chats/useConversationActions';
 
+const CONNECTING_DELAY_MS = 1000;
+
 function getSubtitle({ group, peer }: Conversation): string | undefined {
   if (!group) return peer && `@${peer.handle}`;
   return `${formatCount(group.memberCount, 'member')} · ${group.isPrivate ? 'Private' : 'Public'}`;
@@ -18,13 +20,14 @@ export function ConversationHeader({ conversation }: { conversation: Conversatio
   const { muteAction, detailsAction } = useConversationActions(conversation);
   const isOnline = useIsOnline();
   const isSocketReady = useAppSelector(selectIsSocketReady);
+  const isConnecting = isOnline && !isSocketReady;
   // The delay hides the usual quick reconnect after a return to the foreground.
-  const isConnecting = useDebouncedValue(isOnline && !isSocketReady);
+  const isConnectingSlowly = useDebouncedValue(isConnecting, CONNECTING_DELAY_MS) && isConnecting;
 
   return (
     <StackHeader
       title={getConversationTitle(conversation)}
-      subtitle={isConnecting ? 'Connecting…' : getSubtitle(conversation)}
+      subtitle={isConnectingSlowly ? 'Connecting…' : getSubtitle(conversation)}
       onTitlePress={detailsAction?.onPress}
       actions={[muteAction, detailsAction].map(
         (action) =>

@@ -55,5 +55,5 @@ export function ConversationPlaceholder({ isEmpty, error, onRetry }: Conversatio
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, justifyContent: 'flex-end', paddingHorizontal: spacing.lg },
+  content: { flexGrow: 1, justifyContent: 'flex-end', padding: spacing.lg },
 });

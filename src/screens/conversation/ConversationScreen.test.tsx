@@ -40,7 +40,8 @@ function openMessageActions(text: string) {
 
 describe('sending', () => {
   it('shows a message in the render that follows the press', async () => {
-    await openConversation();
+    await openConversation([{ sender: ALEX }]);
+    await advanceTime(1000);
     typeText(' hello ');
 
     fireEvent.press(screen.getByRole('button', { name: 'Send' }));

@@ -15,7 +15,6 @@ import { Composer } from './Composer';
 import { ConversationHeader } from './ConversationHeader';
 import { ConversationPlaceholder } from './ConversationPlaceholder';
 import { MessageList, type MessageListHandle } from './MessageList';
-import { TypingLine } from './TypingLine';
 import { useTimeline } from './useTimeline';
 
 interface ConversationViewProps {
@@ -62,7 +61,6 @@ export function ConversationView(props: ConversationViewProps) {
             onRetry={onRetry}
           />
         )}
-        <TypingLine conversation={conversation} />
         {conversation.canPost ? (
           <Composer
             conversationId={conversation.id}

@@ -13,6 +13,7 @@ import { MessageRow } from './MessageRow';
 import { OlderMessagesStatus } from './OlderMessagesStatus';
 import { isStored, type TimelineItem } from './timeline';
 import { DaySeparator, UnreadDivider } from './TimelineDividers';
+import { TypingLine } from './TypingLine';
 import { useMessageSeek } from './useMessageSeek';
 import { useOlderMessages } from './useOlderMessages';
 import { useReadMarker } from './useReadMarker';
@@ -48,6 +49,7 @@ export function MessageList({ ref, conversation, history, items, unreadStart }: 
   const [isListReady, setIsListReady] = useState(false);
   const [isAtEnd, setIsAtEnd] = useState(true);
   const [viewedItemKey, setViewedItemKey] = useState<string>();
+  const [initialIndex] = useState(() => items.findIndex(({ type }) => type === 'unread'));
 
   const startSequenceNumber = history?.startSequenceNumber ?? 0;
   const hasOlderMessages = startSequenceNumber > 0;
@@ -105,6 +107,7 @@ export function MessageList({ ref, conversation, history, items, unreadStart }: 
         renderItem={renderItem}
         keyExtractor={getItemKey}
         getItemType={getItemType}
+        initialScrollIndex={initialIndex < 0 ? undefined : initialIndex}
         maintainVisibleContentPosition={SCROLL_ANCHORING}
         onLoad={() => setIsListReady(true)}
         onScroll={handleScroll}
@@ -112,6 +115,7 @@ export function MessageList({ ref, conversation, history, items, unreadStart }: 
         onStartReachedThreshold={1}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
+        ListFooterComponent={<TypingLine conversation={conversation} />}
         ListHeaderComponent={
           <OlderMessagesStatus
             hasOlderMessages={hasOlderMessages}

@@ -17,7 +17,7 @@ function buildEntry(text: string, overrides: Partial<OutboxEntry> = {}): OutboxE
 
 function buildItems(input: Partial<TimelineInput>) {
   const defaults = { messages: [], outboxEntries: [], peerReadSequenceNumber: 0 };
-  return buildTimeline({ ...defaults, currentUserId: ALEX.id, ...input });
+  return buildTimeline({ ...defaults, hasOlderMessages: false, currentUserId: ALEX.id, ...input });
 }
 
 /** Names each item by its text, its status or its type. */
@@ -43,6 +43,12 @@ it('separates days at the device’s midnight', () => {
   ];
 
   expect(describeItems({ messages })).toEqual(['day', 'a', 'footer', 'day', 'b', 'footer']);
+});
+
+it('starts with a message while older pages remain', () => {
+  const messages = [buildMessage(51, { text: 'a' })];
+
+  expect(describeItems({ messages, hasOlderMessages: true })).toEqual(['a', 'footer']);
 });
 
 it('shows a status only under the member’s latest message', () => {

@@ -39,6 +39,7 @@ export type TimelineItem =
 interface TimelineInput {
   messages: Message[];
   outboxEntries: OutboxEntry[];
+  hasOlderMessages: boolean;
   currentUserId: string;
   /** The message above which the unread divider goes. */
   firstUnreadId?: string;
@@ -86,7 +87,11 @@ export function buildTimeline(input: TimelineInput): TimelineItem[] {
       ? Date.parse(message.sentAt)
       : Math.max(message.queuedAt, previous?.time ?? 0);
 
-    const isNewDay = !previous || countCalendarDays(previous.time, time) !== 0;
+    // The list keeps its position by its first visible item, so that item must outlive the next
+    // older page, which a day separator above the first loaded message would not.
+    const isNewDay = previous
+      ? countCalendarDays(previous.time, time) !== 0
+      : !input.hasOlderMessages;
     const isFirstUnread = key === firstUnreadId;
     const isGroupStart =
       !previous ||

@@ -7,6 +7,8 @@ import { isStored, type TimelineItem } from './timeline';
 const MAX_SEEK_DISTANCE = 500;
 /** The fraction of the list's height above the message, which leaves room for its divider. */
 const VIEW_POSITION = 0.2;
+/** FlashList scrolls by itself for about 100 ms after it loads or its data changes. */
+const SETTLE_DELAY_MS = 150;
 
 interface MessageSeekOptions {
   listRef: RefObject<FlashListRef<TimelineItem> | null>;
@@ -18,6 +20,15 @@ interface MessageSeekOptions {
   loadOlderMessages: () => unknown;
 }
 
+function findMessageIndex(items: TimelineItem[], sequenceNumber: number): number {
+  return items.findIndex(
+    (item) =>
+      item.type === 'message' &&
+      isStored(item.message) &&
+      item.message.sequenceNumber >= sequenceNumber,
+  );
+}
+
 /** Returns a function that scrolls to a sequence number, loading older pages up to it. */
 export function useMessageSeek(options: MessageSeekOptions) {
   const { listRef, isListReady, items, startSequenceNumber, initialSequenceNumber } = options;
@@ -27,23 +38,25 @@ export function useMessageSeek(options: MessageSeekOptions) {
   const finishedRequestRef = useRef<typeof request>(undefined);
 
   useEffect(() => {
-    if (!isListReady || !request || request === finishedRequestRef.current) return;
+    if (!isListReady || !request || request === finishedRequestRef.current) return undefined;
     const distance = startSequenceNumber - request.sequenceNumber;
-    if (distance > 0 && distance <= MAX_SEEK_DISTANCE) {
+    if (distance > MAX_SEEK_DISTANCE) {
+      finishedRequestRef.current = request;
+      return undefined;
+    }
+    if (distance > 0) {
       loadOlderMessages();
-      return;
+      return undefined;
     }
 
-    finishedRequestRef.current = request;
-    const index = items.findIndex(
-      (item) =>
-        item.type === 'message' &&
-        isStored(item.message) &&
-        item.message.sequenceNumber >= request.sequenceNumber,
-    );
-    if (distance <= 0 && index >= 0) {
-      void listRef.current?.scrollToIndex({ index, viewPosition: VIEW_POSITION, animated: false });
-    }
+    const timer = setTimeout(() => {
+      finishedRequestRef.current = request;
+      const index = findMessageIndex(items, request.sequenceNumber);
+      const { startIndex = 0, endIndex = 0 } = listRef.current?.computeVisibleIndices() ?? {};
+      if (index > startIndex && index <= endIndex) return;
+      void listRef.current?.scrollToIndex({ index, viewPosition: VIEW_POSITION });
+    }, SETTLE_DELAY_MS);
+    return () => clearTimeout(timer);
   }, [isListReady, items, listRef, loadOlderMessages, request, startSequenceNumber]);
 
   return setRequest;

@@ -35,7 +35,8 @@ export function useTimeline(
       !isSenderBlocked(conversation, message),
   );
   const unreadStart = firstUnreadMessage && openingReadMarker + 1;
-  const isUnreadStartLoaded = (history?.startSequenceNumber ?? 0) <= openingReadMarker + 1;
+  const startSequenceNumber = history?.startSequenceNumber ?? 0;
+  const isUnreadStartLoaded = startSequenceNumber <= openingReadMarker + 1;
   const firstUnreadId = isUnreadStartLoaded ? firstUnreadMessage?.id : undefined;
 
   const { peerReadSequenceNumber } = conversation;
@@ -44,11 +45,19 @@ export function useTimeline(
       buildTimeline({
         messages,
         outboxEntries,
+        hasOlderMessages: startSequenceNumber > 0,
         currentUserId,
         firstUnreadId,
         peerReadSequenceNumber,
       }),
-    [messages, outboxEntries, currentUserId, firstUnreadId, peerReadSequenceNumber],
+    [
+      messages,
+      outboxEntries,
+      startSequenceNumber,
+      currentUserId,
+      firstUnreadId,
+      peerReadSequenceNumber,
+    ],
   );
   return { items, unreadStart };
 }
