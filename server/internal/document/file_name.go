@@ -43,10 +43,11 @@ func sanitizeBaseName(name string) string {
 	return cmp.Or(name, fallbackBaseName)
 }
 
-// pathAllocator hands out archive paths that stay distinct on file systems that ignore letter case.
-type pathAllocator map[string]bool
+// PathAllocator hands out archive paths that stay distinct on file systems that ignore letter case.
+type PathAllocator map[string]bool
 
-func (allocated pathAllocator) allocatePath(directory string, document Document) string {
+// AllocatePath returns an unused path for document inside directory.
+func (allocated PathAllocator) AllocatePath(directory string, document Document) string {
 	basePath := directory + "/" + sanitizeBaseName(document.Name)
 	extension := file.GetExtension(document.MimeType)
 	path := basePath + extension

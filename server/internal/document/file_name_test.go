@@ -33,11 +33,11 @@ func TestGetFileName(t *testing.T) {
 }
 
 func TestAllocatePath_NumbersNamesThatDifferOnlyInCase(t *testing.T) {
-	paths := pathAllocator{}
+	paths := PathAllocator{}
 
 	var allocated []string
 	for _, name := range []string{"Deed", "deed (2)", "DEED"} {
-		allocated = append(allocated, paths.allocatePath("Other", createPDFDocument(name)))
+		allocated = append(allocated, paths.AllocatePath("Other", createPDFDocument(name)))
 	}
 
 	require.Equal(t, []string{"Other/Deed.pdf", "Other/deed (2).pdf", "Other/DEED (3).pdf"}, allocated)

@@ -5,12 +5,12 @@ import (
 	"context"
 	"fmt"
 	"io"
-	"time"
 
 	"gorm.io/gorm"
 
 	"covestly/internal/database"
 	"covestly/internal/signedurl"
+	"covestly/internal/user"
 )
 
 // typeLabels name the archive's directories and fill the index's Type column.
@@ -63,9 +63,13 @@ func (s *Service) SignTaxPackage(ownerID string, taxYear int) signedurl.URL {
 	return s.signer.Sign(getTaxPackagePath(ownerID, taxYear))
 }
 
-// GetSignedTaxPackage is GetTaxPackage for the holder of a signed URL. It returns the errors of signedurl.Signer.Verify.
+// GetSignedTaxPackage is GetTaxPackage for the holder of a signed URL. It returns the errors of
+// signedurl.Signer.Verify, and apperror.ErrNotFound once the account is deleted.
 func (s *Service) GetSignedTaxPackage(ctx context.Context, ownerID string, taxYear int, grant signedurl.Grant) (TaxPackage, error) {
 	if err := s.signer.Verify(getTaxPackagePath(ownerID, taxYear), grant); err != nil {
+		return TaxPackage{}, err
+	}
+	if _, err := database.FindOne[user.Summary](s.db.Read(ctx).Where("id = ?", ownerID)); err != nil {
 		return TaxPackage{}, err
 	}
 	return s.GetTaxPackage(database.WithOwner(ctx, ownerID), taxYear)
@@ -74,11 +78,11 @@ func (s *Service) GetSignedTaxPackage(ctx context.Context, ownerID string, taxYe
 // WriteTaxPackage streams the ZIP archive to output, one file at a time.
 func (s *Service) WriteTaxPackage(ctx context.Context, taxPackage TaxPackage, output io.Writer) error {
 	archive := zip.NewWriter(output)
-	paths := pathAllocator{}
+	paths := PathAllocator{}
 	indexRows := [][]string{indexHeader}
 	for _, document := range taxPackage.Documents {
-		path := paths.allocatePath(typeLabels[document.DocType], document)
-		if err := s.writeDocumentEntry(ctx, archive, path, document); err != nil {
+		path := paths.AllocatePath(typeLabels[document.DocType], document)
+		if err := s.files.WriteArchiveEntry(ctx, archive, path, document.FileKey, document.UploadedAt); err != nil {
 			return fmt.Errorf("archive document %s: %w", document.ID, err)
 		}
 		indexRows = append(indexRows, buildIndexRow(path, document, taxPackage.TaxYear))
@@ -92,32 +96,12 @@ func (s *Service) WriteTaxPackage(ctx context.Context, taxPackage TaxPackage, ou
 	return archive.Close()
 }
 
-func (s *Service) writeDocumentEntry(ctx context.Context, archive *zip.Writer, path string, document Document) error {
-	content, err := s.files.OpenContent(ctx, document.FileKey)
-	if err != nil {
-		return err
-	}
-	defer content.Close()
-
-	entry, err := createEntry(archive, path, document.UploadedAt)
-	if err != nil {
-		return err
-	}
-	_, err = io.Copy(entry, content)
-	return err
-}
-
 func (s *Service) writeCSVEntry(archive *zip.Writer, path string, rows [][]string) error {
-	entry, err := createEntry(archive, path, s.clock.Now())
+	entry, err := archive.CreateHeader(&zip.FileHeader{Name: path, Modified: s.clock.Now().UTC()})
 	if err != nil {
 		return err
 	}
 	return writeSpreadsheetCSV(entry, rows)
-}
-
-// createEntry skips compression, because PDF and image files are compressed already.
-func createEntry(archive *zip.Writer, path string, modifiedAt time.Time) (io.Writer, error) {
-	return archive.CreateHeader(&zip.FileHeader{Name: path, Method: zip.Store, Modified: modifiedAt.UTC()})
 }
 
 func getTaxPackagePath(ownerID string, taxYear int) string {

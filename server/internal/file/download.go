@@ -1,6 +1,7 @@
 package file
 
 import (
+	"archive/zip"
 	"context"
 	"io"
 	"strings"
@@ -71,6 +72,23 @@ func (s *Service) OpenSigned(ctx context.Context, key string, variant Variant, g
 func (s *Service) OpenContent(ctx context.Context, key string) (io.ReadCloser, error) {
 	download, err := s.openVariant(ctx, key, VariantContent)
 	return download.Content, err
+}
+
+// WriteArchiveEntry streams a file into a ZIP archive, without an access check.
+func (s *Service) WriteArchiveEntry(ctx context.Context, archive *zip.Writer, path, key string, modifiedAt time.Time) error {
+	content, err := s.OpenContent(ctx, key)
+	if err != nil {
+		return err
+	}
+	defer content.Close()
+
+	// PDF and image files are compressed already.
+	entry, err := archive.CreateHeader(&zip.FileHeader{Name: path, Method: zip.Store, Modified: modifiedAt.UTC()})
+	if err != nil {
+		return err
+	}
+	_, err = io.Copy(entry, content)
+	return err
 }
 
 // ReadContent returns a whole file for the server's own use, without an access check.

@@ -2,7 +2,7 @@ package httpapi
 
 import (
 	"context"
-	"mime"
+	"io"
 	"net/http"
 
 	"covestly/internal/document"
@@ -58,18 +58,14 @@ func (s *Server) DownloadTaxPackage(ctx context.Context, request openapi.Downloa
 	if err != nil {
 		return nil, err
 	}
-	return taxPackageResponse(func(writer http.ResponseWriter) error {
-		writer.Header().Set("Content-Type", "application/zip")
-		writer.Header().Set("Content-Disposition", mime.FormatMediaType("attachment", map[string]string{"filename": taxPackage.GetFileName()}))
-		return s.Documents.WriteTaxPackage(ctx, taxPackage, writer)
-	}), nil
+	return archiveResponse{
+		fileName: taxPackage.GetFileName(),
+		write:    func(output io.Writer) error { return s.Documents.WriteTaxPackage(ctx, taxPackage, output) },
+	}, nil
 }
 
-// taxPackageResponse streams the archive as it is built.
-type taxPackageResponse func(http.ResponseWriter) error
-
-func (writeResponse taxPackageResponse) VisitDownloadTaxPackageResponse(writer http.ResponseWriter) error {
-	return writeResponse(writer)
+func (r archiveResponse) VisitDownloadTaxPackageResponse(writer http.ResponseWriter) error {
+	return r.writeResponse(writer)
 }
 
 func toK1ChecklistItem(item document.ChecklistItem) openapi.K1ChecklistItem {
