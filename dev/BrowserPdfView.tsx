@@ -3,7 +3,8 @@ import { useEffect, useEffectEvent, useRef, useState, type UIEvent } from 'react
 
 import type { PdfViewProps } from '../src/platform/pdfView';
 
-const RENDER_SCALE = 2;
+/** Twice the displayed size keeps small print legible. */
+const OVERSAMPLING = 2;
 
 async function loadPdf(uri: string, password: string | undefined) {
   // The worker module registers itself on the page, so pdf.js needs no separate script.
@@ -22,7 +23,9 @@ function PdfPage({ pdf, pageNumber }: { pdf: PDFDocumentProxy; pageNumber: numbe
     void pdf.getPage(pageNumber).then((page) => {
       const canvasContext = canvasRef.current?.getContext('2d');
       if (!canvasContext) return;
-      const viewport = page.getViewport({ scale: RENDER_SCALE });
+      const pixelWidth = canvasContext.canvas.clientWidth * OVERSAMPLING;
+      const scale = pixelWidth / page.getViewport({ scale: 1 }).width;
+      const viewport = page.getViewport({ scale });
       Object.assign(canvasContext.canvas, { width: viewport.width, height: viewport.height });
       page.render({ canvasContext, viewport });
     });

@@ -1,17 +1,16 @@
-import { useController, useWatch, type UseFormReturn } from 'react-hook-form';
+import { useWatch, type UseFormReturn } from 'react-hook-form';
 
 import { DOCUMENT_TYPE_STYLES, DOCUMENT_TYPES } from './documentLabels';
 import type { DocumentValues } from './documentSchemas';
 import { K1Fields } from './K1Fields';
 import { getTaxYearOptions } from './taxYears';
 import { Callout } from '../../components/common/Callout';
-import { Chip } from '../../components/common/Chip';
-import { ChipRow } from '../../components/common/ChipRow';
-import { FieldFrame } from '../../components/forms/FieldFrame';
 import { SelectField } from '../../components/forms/SelectField';
 import { TextField } from '../../components/forms/TextField';
 import { apiLimits } from '../../services/generated/apiLimits';
 import type { VaultDocument } from '../../services/generated/schema';
+
+const TYPE_OPTIONS = DOCUMENT_TYPES.map((value) => ({ value, ...DOCUMENT_TYPE_STYLES[value] }));
 
 interface DocumentFieldsProps {
   form: UseFormReturn<DocumentValues>;
@@ -21,8 +20,7 @@ interface DocumentFieldsProps {
 
 export function DocumentFields({ form, document }: DocumentFieldsProps) {
   const { control } = form;
-  const { field: typeField } = useController({ control, name: 'docType' });
-  const taxYear = useWatch({ control, name: 'taxYear' });
+  const [docType, taxYear] = useWatch({ control, name: ['docType', 'taxYear'] });
 
   return (
     <>
@@ -34,25 +32,14 @@ export function DocumentFields({ form, document }: DocumentFieldsProps) {
         />
       ) : (
         <>
-          <FieldFrame label="Type">
-            <ChipRow wraps>
-              {DOCUMENT_TYPES.map((docType) => (
-                <Chip
-                  key={docType}
-                  label={DOCUMENT_TYPE_STYLES[docType].label}
-                  isSelected={typeField.value === docType}
-                  onPress={() => typeField.onChange(docType)}
-                />
-              ))}
-            </ChipRow>
-          </FieldFrame>
+          <SelectField control={control} name="docType" label="Type" options={TYPE_OPTIONS} />
           <SelectField
             control={control}
             name="taxYear"
             label="Tax year"
             options={[{ value: null, label: 'No tax year' }, ...getTaxYearOptions(taxYear)]}
           />
-          {typeField.value === 'k1' && <K1Fields form={form} documentId={document?.id} />}
+          {docType === 'k1' && <K1Fields form={form} documentId={document?.id} />}
         </>
       )}
       <TextField

@@ -1,0 +1,79 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
+import { buildIssuer, createVaultServer, FILING_TAX_YEAR } from '../../../test/documentBuilders';
+import { pressButton } from '../../../test/interactions';
+import { mockPickedPhoto } from '../../../test/photoMocks';
+import { renderApp } from '../../../test/render';
+
+function renderChecklist(issuers = [buildIssuer()]) {
+  return renderApp({
+    server: createVaultServer({ issuers }),
+    route: { name: 'K1Checklist', params: { taxYear: FILING_TAX_YEAR } },
+  });
+}
+
+async function openIssuerForm() {
+  await pressButton('Edit issuers');
+  await pressButton('Since 2020');
+}
+
+it('starts a prefilled upload from a missing row', async () => {
+  const { server } = await renderChecklist();
+  mockPickedPhoto();
+
+  await pressButton('Upload K-1 from Maple Court LP');
+  await pressButton('Take photo');
+  await pressButton('Upload');
+
+  expect(server.getRequests('POST /documents')[0]?.body).toMatchObject({
+    name: 'Maple Court LP',
+    docType: 'k1',
+    taxYear: FILING_TAX_YEAR,
+    issuerId: 'issuer-1',
+  });
+});
+
+it('loads the checklist of another year', async () => {
+  const { server } = await renderChecklist();
+
+  await pressButton(`Tax year: ${FILING_TAX_YEAR}`);
+  await userEvent.press(screen.getByRole('radio', { name: '2019' }));
+
+  expect(server.getRequests('GET /tax-years/2019/k1-checklist')).toHaveLength(1);
+});
+
+it('adds an issuer that starts in the shown year', async () => {
+  const { server } = await renderChecklist([]);
+  server.on('POST /issuers', () => buildIssuer());
+
+  await pressButton('Add issuer');
+  await userEvent.paste(screen.getByLabelText('Partnership name'), 'Harbor');
+  await pressButton('Save issuer');
+
+  expect(server.getRequests('POST /issuers')[0]?.body).toMatchObject({
+    name: 'Harbor',
+    firstTaxYear: FILING_TAX_YEAR,
+  });
+});
+
+it('refuses a last tax year before the first', async () => {
+  await renderChecklist();
+  await openIssuerForm();
+
+  await pressButton(/Last tax year/);
+  await userEvent.press(screen.getByRole('radio', { name: '2019' }));
+  await pressButton('Save issuer');
+
+  expect(await screen.findByText('The last year can’t be before the first.')).toBeOnTheScreen();
+});
+
+it('deletes an issuer after a confirmation', async () => {
+  const { server } = await renderChecklist();
+  server.on('DELETE /issuers/issuer-1', () => null);
+  await openIssuerForm();
+
+  await pressButton('Delete issuer');
+  await pressButton('Delete');
+
+  expect(await screen.findByText('Issuer deleted')).toBeOnTheScreen();
+});
