@@ -7,7 +7,6 @@ import (
 	"testing"
 	"time"
 
-	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/google/uuid"
 	"github.com/gorilla/websocket"
 	"github.com/stretchr/testify/require"
@@ -15,7 +14,7 @@ import (
 	"covestly/internal/openapi"
 )
 
-var getSpecification = sync.OnceValues(func() (*openapi3.T, error) { return openapi.GetSpec() })
+var getSpecification = sync.OnceValues(openapi.GetSpec)
 
 // socketClient is one WebSocket. It checks each frame that it reads against openapi.yaml.
 type socketClient struct {

@@ -44,14 +44,14 @@ const PREFERENCE_ROWS: PreferenceRow[] = [
   {
     name: 'requests',
     title: 'Connection requests',
-    description: 'When someone asks or accepts',
+    description: 'New and accepted requests',
     icon: 'person-add',
     tone: 'success',
   },
   {
     name: 'aiReady',
     title: 'AI results',
-    description: 'When a plan or valuation is ready',
+    description: 'Finished plans and valuations',
     icon: 'sparkles',
     tone: 'highlight',
   },
