@@ -1677,6 +1677,26 @@ paths:
         default: { $ref: '#/components/responses/Problem' }
 
   # --- Paths: safety ---
+  /reports:
+    post:
+      operationId: createReport
+      tags: [safety]
+      summary: Report something to the operator, with a copy of it as it is now
+      description: |
+        A target that the caller cannot see is 404. Errors: `own_content` (422) for the caller's own
+        profile, message, group or deal.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/CreateReportRequest' }
+      responses:
+        '201':
+          description: The saved report.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Report' }
+        default: { $ref: '#/components/responses/Problem' }
 
   # --- Paths: help ---
   /help/articles:
@@ -3189,6 +3209,27 @@ components:
         nextCursor: { type: string }
 
     # --- Schemas: safety ---
+    ReportTargetType:
+      type: string
+      enum: [member, message, group, deal, plan, valuation]
+    ReportReason:
+      type: string
+      enum: [scam, spam, harassment, impersonation, offensive, misleading, other]
+    CreateReportRequest:
+      type: object
+      required: [targetType, targetId, reason]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        targetType: { $ref: '#/components/schemas/ReportTargetType' }
+        targetId: { $ref: '#/components/schemas/Id' }
+        reason: { $ref: '#/components/schemas/ReportReason' }
+        details: { type: string, maxLength: 1000 }
+    Report:
+      type: object
+      required: [id, createdAt]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        createdAt: { type: string, format: date-time }
 
     # --- Schemas: help ---
     HelpArticle:
