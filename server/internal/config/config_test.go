@@ -5,10 +5,29 @@ import (
 	"testing"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 )
 
+func buildOperator() Operator {
+	return Operator{
+		SupportEmail:     "support@example.com",
+		TermsURL:         "https://example.com/terms",
+		PrivacyPolicyURL: "https://example.com/privacy",
+	}
+}
+
+func TestValidate_NamesEachMalformedOperatorAddress(t *testing.T) {
+	operator := Operator{SupportEmail: "support", TermsURL: "http://example.com", PrivacyPolicyURL: "/privacy"}
+
+	err := Config{Operator: operator}.Validate()
+
+	require.ErrorContains(t, err, `SUPPORT_EMAIL must be an email address, got "support"`)
+	require.ErrorContains(t, err, `TERMS_URL must be an https URL, got "http://example.com"`)
+	require.ErrorContains(t, err, `PRIVACY_POLICY_URL must be an https URL, got "/privacy"`)
+}
+
 func TestValidate_RefusesShortSecretKey(t *testing.T) {
-	err := Config{SecretKey: "short", PasswordHashCost: 12}.Validate()
+	err := Config{Operator: buildOperator(), SecretKey: "short", PasswordHashCost: 12}.Validate()
 
 	assert.EqualError(t, err, "SECRET_KEY must have at least 32 characters, got 5")
 }
