@@ -42,10 +42,9 @@ var datasets = []dataset{
 		columns: "category",
 	},
 	{
-		// A member is not told that their request was declined.
 		fileName: "connections.json", table: "connections",
-		condition: "(requester_id = @userID OR addressee_id = @userID) AND status <> 'declined'", keyColumn: "id", order: "created_at",
-		columns: "requester_id, addressee_id, status, created_at, " +
+		condition: "(requester_id = @userID OR addressee_id = @userID)", keyColumn: "id", order: "created_at",
+		columns: "id, requester_id, addressee_id, status, created_at, " +
 			selectHandle("requester_id", "requester_handle") + ", " + selectHandle("addressee_id", "addressee_handle"),
 	},
 	{
