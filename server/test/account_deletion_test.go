@@ -8,6 +8,7 @@ import (
 	"slices"
 	"testing"
 
+	"github.com/hibiken/asynq"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -36,6 +37,23 @@ func (c *socketClient) readChangedResources(count int) []string {
 		resources[index] = change.Resource + " " + change.ID
 	}
 	return resources
+}
+
+// waitForIdleQueue returns once no worker is running a task.
+func (s *testServer) waitForIdleQueue() {
+	s.t.Helper()
+	redisOptions, err := asynq.ParseRedisURI(s.environment["REDIS_URL"])
+	require.NoError(s.t, err)
+	inspector := asynq.NewInspector(redisOptions)
+	defer inspector.Close()
+	queueNames, err := inspector.Queues()
+	require.NoError(s.t, err)
+	require.Len(s.t, queueNames, 1)
+
+	waitUntil(s.t, func() bool {
+		tasks, err := inspector.ListActiveTasks(queueNames[0])
+		return err == nil && len(tasks) == 0
+	})
 }
 
 func TestPopulatedAccount_HasRowInEveryTable(t *testing.T) {

@@ -49,7 +49,7 @@ func (a *populatedAccount) addProfileRecords() {
 		"aboutMe": markerText, "interests": []string{markerText}, "photoKey": a.alex.uploadPhoto("profile_photo"),
 	}).requireStatus(http.StatusOK)
 	a.alex.registerDevice()
-	a.alex.patch("/notifications/preferences", object{"invites": false}).requireStatus(http.StatusOK)
+	a.alex.patch("/notification-preferences", object{"invites": false}).requireStatus(http.StatusOK)
 	a.server.requestPasswordReset(a.alex.email).requireStatus(http.StatusAccepted)
 	a.alex.createTicket(object{"subject": markerText, "body": markerText})
 }
@@ -93,8 +93,8 @@ func (a *populatedAccount) addPrivateRecords() {
 func (a *populatedAccount) addDeals() {
 	a.deal = a.alex.createDealWithPDF(object{"title": markerText})
 	a.alex.createDeal(object{"title": markerText, "groupId": a.joinedGroup.ID})
-	a.marcus.put("/deals/"+a.deal.ID+"/interest", nil).requireStatus(http.StatusOK)
-	a.alex.put("/deals/"+a.marcus.createDeal().ID+"/interest", nil).requireStatus(http.StatusOK)
+	a.marcus.addDealInterest(a.deal.ID)
+	a.alex.addDealInterest(a.marcus.createDeal().ID)
 }
 
 // listTraces returns the values by which a row is recognized as alex's. Call it before the deletion.

@@ -67,13 +67,13 @@ func (s *Server) DownloadAccountExport(ctx context.Context, request openapi.Down
 	if err != nil {
 		return nil, err
 	}
-	return s.streamArchive(ctx, export.FileName, func(output io.Writer) error {
+	return archiveResponse{fileName: export.FileName, write: func(output io.Writer) error {
 		return s.Accounts.WriteExport(ctx, export, output)
-	}), nil
+	}}, nil
 }
 
-func (writeResponse archiveResponse) VisitDownloadAccountExportResponse(writer http.ResponseWriter) error {
-	return writeResponse(writer)
+func (r archiveResponse) VisitDownloadAccountExportResponse(writer http.ResponseWriter) error {
+	return r.writeResponse(writer)
 }
 
 // GetDeletionPreview implements GET /users/me/deletion-preview.
