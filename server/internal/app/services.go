@@ -5,6 +5,7 @@ import (
 	"path/filepath"
 	"time"
 
+	"covestly/internal/account"
 	"covestly/internal/auth"
 	"covestly/internal/blob"
 	"covestly/internal/chat"
@@ -85,6 +86,15 @@ func (a *App) buildServices(cfg config.Config, dependencies Dependencies, limite
 		OnSessionEnd: hub.CloseSessionSockets,
 	})
 	a.addPeriodicJob("session expiry", time.Hour, a.Services.Auth.DeleteExpired)
+	a.Services.Accounts = account.NewService(account.Dependencies{
+		DB:            a.DB,
+		Clock:         a.clock,
+		Auth:          a.Services.Auth,
+		Files:         files,
+		Hub:           hub,
+		Signer:        signer,
+		ExportLimiter: limiters.New(cfg.RateLimits.ExportsPerMember),
+	})
 
 	a.Services.Support, err = support.NewService(cfg.Operator, support.Dependencies{
 		DB:            a.DB,

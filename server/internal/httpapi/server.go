@@ -7,6 +7,7 @@ import (
 
 	"github.com/jonboulle/clockwork"
 
+	"covestly/internal/account"
 	"covestly/internal/auth"
 	"covestly/internal/chat"
 	"covestly/internal/connection"
@@ -28,6 +29,7 @@ import (
 
 // Services are the features that the handlers call.
 type Services struct {
+	Accounts      *account.Service
 	Auth          *auth.Service
 	Chat          *chat.Service
 	Connections   *connection.Service

@@ -11,6 +11,7 @@ import (
 	"slices"
 	"strings"
 	"sync"
+	"sync/atomic"
 	"testing"
 
 	"github.com/emersion/go-smtp"
@@ -23,6 +24,8 @@ import (
 type Server struct {
 	// Config points a mail.SMTPSender at the server.
 	Config mail.SMTPConfig
+
+	isUnavailable atomic.Bool
 
 	mutex    sync.Mutex
 	messages []mail.Message
@@ -43,11 +46,19 @@ func Start(t testing.TB) *Server {
 		From:     "Covestly <no-reply@example.com>",
 	}}
 	smtpServer := smtp.NewServer(smtp.BackendFunc(func(*smtp.Conn) (smtp.Session, error) {
+		if server.isUnavailable.Load() {
+			return nil, errors.New("service unavailable")
+		}
 		return &session{server: server}, nil
 	}))
 	go func() { _ = smtpServer.Serve(listener) }()
 	t.Cleanup(func() { _ = errors.Join(smtpServer.Close(), listener.Close()) })
 	return server
+}
+
+// SetUnavailable makes the server refuse, or accept again, every new session.
+func (s *Server) SetUnavailable(isUnavailable bool) {
+	s.isUnavailable.Store(isUnavailable)
 }
 
 // ListMessages returns the mail received so far, decoded, with one entry an envelope recipient.
