@@ -1,4 +1,4 @@
-import type { FieldError } from './generated/schema';
+import type { FieldError, StorageUsage } from './generated/schema';
 
 /** A failed request. It is a plain object because RTK Query keeps it in the store. */
 export interface ApiError {
@@ -11,6 +11,8 @@ export interface ApiError {
   status: number;
   fieldErrors?: FieldError[];
   retryAt?: string;
+  /** With `storage_quota_exceeded`, the amount used. */
+  storageUsage?: StorageUsage;
   /** The server's technical explanation. Members never see it. */
   detail?: string;
 }

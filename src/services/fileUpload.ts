@@ -1,16 +1,27 @@
 import type { LocalFile } from '../platform/uploadPart';
-import type { ErrorMessages } from './apiError';
-import type { FilePurpose, UploadedFile } from './generated/schema';
+import { formatFileSize } from '../utils/formatting';
+import type { ApiError, ErrorMessages } from './apiError';
+import type { FilePurpose, StorageUsage, UploadedFile } from './generated/schema';
 import { createRequestThunk } from './thunkServices';
 
 /** An upload may take any time, but fails once it makes no progress for this long. */
 const STALL_TIMEOUT_MS = 30_000;
 
+/** `1.2 GB of 5 GB used` */
+export function describeStorageUsage({ usedBytes, quotaBytes }: StorageUsage): string {
+  return `${formatFileSize(usedBytes)} of ${formatFileSize(quotaBytes)} used`;
+}
+
+function getQuotaMessage({ storageUsage }: ApiError): string {
+  const amount = storageUsage ? `: ${describeStorageUsage(storageUsage)}` : '';
+  return `Your storage is full${amount}. Delete some documents to make room.`;
+}
+
 export const UPLOAD_ERROR_MESSAGES: ErrorMessages = {
   file_too_large: 'File exceeds 25 MB.',
   file_unavailable: 'The upload has expired. Please choose the file again.',
   image_too_large: 'This image has too many pixels. Choose a smaller one.',
-  storage_quota_exceeded: 'Your storage is full. Delete some documents to make room.',
+  storage_quota_exceeded: getQuotaMessage,
   unsupported_file_type: 'This type of file isn’t supported.',
 };
 
@@ -50,6 +61,10 @@ export const uploadFile = createRequestThunk<UploadedFile, UploadRequest>(
     clearTimeout(stallTimer);
 
     if (!result.error) return result.data;
+    if (result.error.code === 'storage_quota_exceeded') {
+      const { data: storageUsage } = await extra.apiClient.send<StorageUsage>({ url: '/storage' });
+      return rejectWithValue({ ...result.error, storageUsage });
+    }
     const hasStalled = controller.signal.aborted && !signal.aborted;
     return rejectWithValue(hasStalled ? { code: 'timeout', status: 0 } : result.error);
   },

@@ -1,9 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/tokens';
-import { AppText } from './AppText';
 import { Button } from './Button';
-import { ProgressBar } from './ProgressBar';
+import { TransferProgress } from './TransferProgress';
 
 interface UploadProgressProps {
   /** The name that screen readers announce. */
@@ -17,10 +16,7 @@ export function UploadProgress({ label, progress, onCancel }: UploadProgressProp
   return (
     <View style={styles.row}>
       <View style={styles.progress}>
-        <AppText variant="small" color="secondaryText" isTabular>
-          Uploading {Math.round(progress * 100)}%
-        </AppText>
-        <ProgressBar label={label} progress={progress} />
+        <TransferProgress activity="Uploading" label={label} progress={progress} />
       </View>
       <Button variant="plain" size="compact" label="Cancel" onPress={onCancel} />
     </View>
@@ -29,5 +25,5 @@ export function UploadProgress({ label, progress, onCancel }: UploadProgressProp
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  progress: { flex: 1, gap: spacing.xs },
+  progress: { flex: 1 },
 });

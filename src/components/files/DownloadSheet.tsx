@@ -1,6 +1,6 @@
-import { TransferProgress } from './TransferProgress';
 import type { useFileSharing } from '../../hooks/useFileSharing';
 import { Button } from '../common/Button';
+import { TransferProgress } from '../common/TransferProgress';
 import { BottomSheet } from '../modals/BottomSheet';
 
 interface DownloadSheetProps {
@@ -19,7 +19,7 @@ export function DownloadSheet({ title, sharing }: DownloadSheetProps) {
       onClose={cancelDownload}
       footer={<Button label="Cancel" variant="secondary" onPress={cancelDownload} />}
     >
-      <TransferProgress label="Downloading" progress={progress} />
+      <TransferProgress activity="Downloading" progress={progress} />
     </BottomSheet>
   );
 }

@@ -1,16 +1,16 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { PdfPreview } from './PdfPreview';
-import { PreviewMessage } from './PreviewMessage';
-import { TransferProgress } from './TransferProgress';
 import { spacing } from '../../constants/tokens';
 import { usePalette } from '../../contexts/PaletteContext';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useTemporaryDownload } from '../../hooks/useTemporaryDownload';
 import { EmptyPlaceholder } from '../common/EmptyPlaceholder';
 import { ErrorPlaceholder } from '../common/ErrorPlaceholder';
+import { TransferProgress } from '../common/TransferProgress';
 import { ZoomableImage } from '../common/ZoomableImage';
+import { PdfPreview } from './PdfPreview';
+import { PreviewMessage } from './PreviewMessage';
 
 interface FilePreviewProps {
   label: string;
@@ -30,7 +30,7 @@ export function FilePreview({ label, mimeType, sizeBytes, requestUrl }: FilePrev
   if (download.status === 'downloading') {
     return (
       <View style={styles.progress}>
-        <TransferProgress label="Opening" progress={download.downloadedBytes / sizeBytes} />
+        <TransferProgress activity="Opening" progress={download.downloadedBytes / sizeBytes} />
       </View>
     );
   }

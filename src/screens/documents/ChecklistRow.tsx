@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { DocumentMarks, getDocumentMarks } from './DocumentMarks';
 import { IconButton } from '../../components/common/IconButton';
 import { IconCircle } from '../../components/common/IconCircle';
 import { ListRow } from '../../components/lists/ListRow';
 import type { K1ChecklistItem } from '../../services/generated/schema';
 import { formatShortDate } from '../../utils/dates';
+import { DocumentMarks, getDocumentMarks } from './DocumentMarks';
 
 interface ChecklistRowProps {
   item: K1ChecklistItem;

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
-import { DocumentMarks } from './DocumentMarks';
 import { AppText } from '../../components/common/AppText';
 import { Touchable } from '../../components/common/Touchable';
 import { sizes, spacing } from '../../constants/tokens';
 import { usePalette } from '../../contexts/PaletteContext';
 import type { VaultDocument } from '../../services/generated/schema';
 import { formatFullDate } from '../../utils/dates';
+import { DocumentMarks } from './DocumentMarks';
 
 /** The issuer, upload date and notes above a preview. Pressing it opens them in full. */
 export function DocumentDetailsBar({ document }: { document: VaultDocument }) {

@@ -1,13 +1,6 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm } from 'react-hook-form';
 
-import { DocumentFields } from './DocumentFields';
-import {
-  documentSchema,
-  omitHiddenValues,
-  VAULT_ERROR_MESSAGES,
-  type DocumentValues,
-} from './documentSchemas';
 import { SubmitButton } from '../../components/forms/SubmitButton';
 import { FormScreen } from '../../components/layout/FormScreen';
 import { StackHeader } from '../../components/layout/StackHeader';
@@ -16,6 +9,13 @@ import { useFormSubmission } from '../../hooks/useFormSubmission';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import { useUpdateDocumentMutation } from '../../services/documentsApi';
 import type { AppScreenProps } from '../../types/routes/appRoutes';
+import { DocumentFields } from './DocumentFields';
+import {
+  documentSchema,
+  omitHiddenValues,
+  VAULT_ERROR_MESSAGES,
+  type DocumentValues,
+} from './documentSchemas';
 
 export function DocumentEditScreen({ navigation, route }: AppScreenProps<'DocumentEdit'>) {
   const { document } = route.params;

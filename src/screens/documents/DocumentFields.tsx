@@ -1,14 +1,14 @@
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 
-import { DOCUMENT_TYPE_STYLES, DOCUMENT_TYPES } from './documentLabels';
-import type { DocumentValues } from './documentSchemas';
-import { K1Fields } from './K1Fields';
-import { getTaxYearOptions } from './taxYears';
 import { Callout } from '../../components/common/Callout';
 import { SelectField } from '../../components/forms/SelectField';
 import { TextField } from '../../components/forms/TextField';
 import { apiLimits } from '../../services/generated/apiLimits';
 import type { VaultDocument } from '../../services/generated/schema';
+import { DOCUMENT_TYPE_STYLES, DOCUMENT_TYPES } from './documentLabels';
+import type { DocumentValues } from './documentSchemas';
+import { K1Fields } from './K1Fields';
+import { getTaxYearOptions } from './taxYears';
 
 const TYPE_OPTIONS = DOCUMENT_TYPES.map((value) => ({ value, ...DOCUMENT_TYPE_STYLES[value] }));
 

@@ -1,9 +1,9 @@
-import { DOCUMENT_TYPE_STYLES, DOCUMENT_TYPES } from './documentLabels';
-import { TaxYearChip } from './TaxYearChip';
-import { getFilingTaxYear, toTaxYearOptions } from './taxYears';
 import { Chip } from '../../components/common/Chip';
 import { ChipRow } from '../../components/common/ChipRow';
 import { useListTaxYearsQuery, type DocumentFilter } from '../../services/documentsApi';
+import { DOCUMENT_TYPE_STYLES, DOCUMENT_TYPES } from './documentLabels';
+import { TaxYearChip } from './TaxYearChip';
+import { getFilingTaxYear, toTaxYearOptions } from './taxYears';
 
 interface DocumentFilterChipsProps {
   filter: DocumentFilter;

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { describeDocument, DOCUMENT_TYPE_STYLES } from './documentLabels';
-import { DocumentMarks, getDocumentMarks } from './DocumentMarks';
 import { IconCircle } from '../../components/common/IconCircle';
 import { ListRow } from '../../components/lists/ListRow';
 import type { VaultDocument } from '../../services/generated/schema';
+import { describeDocument, DOCUMENT_TYPE_STYLES } from './documentLabels';
+import { DocumentMarks, getDocumentMarks } from './DocumentMarks';
 
 interface DocumentRowProps {
   document: VaultDocument;

@@ -1,5 +1,3 @@
-import { DocumentFields } from './DocumentFields';
-import { useDocumentUpload } from './useDocumentUpload';
 import { Callout } from '../../components/common/Callout';
 import { IconCircle } from '../../components/common/IconCircle';
 import { UploadProgress } from '../../components/common/UploadProgress';
@@ -14,6 +12,8 @@ import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import type { VaultDocument } from '../../services/generated/schema';
 import type { AppScreenProps } from '../../types/routes/appRoutes';
 import { formatFileSize } from '../../utils/formatting';
+import { DocumentFields } from './DocumentFields';
+import { useDocumentUpload } from './useDocumentUpload';
 
 export function DocumentUploadScreen({ navigation, route }: AppScreenProps<'DocumentUpload'>) {
   const { file } = route.params;

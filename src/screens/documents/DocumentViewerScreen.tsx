@@ -1,6 +1,3 @@
-import { DocumentDetailsBar } from './DocumentDetailsBar';
-import { describeDocument } from './documentLabels';
-import { useDocumentActions } from './useDocumentActions';
 import { Button } from '../../components/common/Button';
 import { ButtonRow } from '../../components/common/ButtonRow';
 import { IconButton } from '../../components/common/IconButton';
@@ -13,6 +10,9 @@ import { useGetDocumentQuery } from '../../services/documentsApi';
 import { signFileUrl } from '../../services/filesApi';
 import { useAppDispatch } from '../../store/hooks';
 import type { AppScreenProps } from '../../types/routes/appRoutes';
+import { DocumentDetailsBar } from './DocumentDetailsBar';
+import { describeDocument } from './documentLabels';
+import { useDocumentActions } from './useDocumentActions';
 
 export function DocumentViewerScreen({ navigation, route }: AppScreenProps<'DocumentViewer'>) {
   const dispatch = useAppDispatch();

@@ -1,14 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
-import { ChecklistSummaryCard } from './ChecklistSummaryCard';
-import { DocumentFilterChips } from './DocumentFilterChips';
-import { DocumentRow } from './DocumentRow';
-import { StorageUsageLine } from './StorageUsageLine';
-import { TaxPackageButton } from './TaxPackageButton';
-import { getFilingTaxYear } from './taxYears';
-import { useDocumentActions } from './useDocumentActions';
-import { useUploadLauncher } from './useUploadLauncher';
 import { Button } from '../../components/common/Button';
 import { EmptyPlaceholder } from '../../components/common/EmptyPlaceholder';
 import { IconButton } from '../../components/common/IconButton';
@@ -25,6 +17,14 @@ import {
   type DocumentFilter,
 } from '../../services/documentsApi';
 import { getPageItems } from '../../services/pagination';
+import { ChecklistSummaryCard } from './ChecklistSummaryCard';
+import { DocumentFilterChips } from './DocumentFilterChips';
+import { DocumentRow } from './DocumentRow';
+import { StorageUsageLine } from './StorageUsageLine';
+import { TaxPackageButton } from './TaxPackageButton';
+import { getFilingTaxYear } from './taxYears';
+import { useDocumentActions } from './useDocumentActions';
+import { useUploadLauncher } from './useUploadLauncher';
 
 export function DocumentsScreen() {
   const navigation = useNavigation();

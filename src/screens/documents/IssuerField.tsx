@@ -3,13 +3,13 @@ import { useState } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
-import { describeIssuerYears } from './documentLabels';
-import { issuerNameSchema, VAULT_ERROR_MESSAGES, type DocumentValues } from './documentSchemas';
-import { getFilingTaxYear } from './taxYears';
 import { Button } from '../../components/common/Button';
 import { SelectField } from '../../components/forms/SelectField';
 import { TextPromptSheet } from '../../components/modals/TextPromptSheet';
 import { useCreateIssuerMutation, useListIssuersQuery } from '../../services/issuersApi';
+import { describeIssuerYears } from './documentLabels';
+import { issuerNameSchema, VAULT_ERROR_MESSAGES, type DocumentValues } from './documentSchemas';
+import { getFilingTaxYear } from './taxYears';
 
 const MAX_UNSEARCHED_ISSUER_COUNT = 8;
 

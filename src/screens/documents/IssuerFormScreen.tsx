@@ -4,8 +4,6 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import type { InferType } from 'yup';
 
-import { issuerSchema, VAULT_ERROR_MESSAGES } from './documentSchemas';
-import { getFilingTaxYear, getTaxYearOptions } from './taxYears';
 import { Button } from '../../components/common/Button';
 import { SelectField } from '../../components/forms/SelectField';
 import { SubmitButton } from '../../components/forms/SubmitButton';
@@ -24,6 +22,8 @@ import {
   useUpdateIssuerMutation,
 } from '../../services/issuersApi';
 import type { AppScreenProps } from '../../types/routes/appRoutes';
+import { issuerSchema, VAULT_ERROR_MESSAGES } from './documentSchemas';
+import { getFilingTaxYear, getTaxYearOptions } from './taxYears';
 
 export function IssuerFormScreen({ navigation, route }: AppScreenProps<'IssuerForm'>) {
   const { issuer, firstTaxYear = issuer?.firstTaxYear ?? getFilingTaxYear() } = route.params;

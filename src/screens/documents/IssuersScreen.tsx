@@ -1,5 +1,3 @@
-import { describeIssuerYears } from './documentLabels';
-import { NoIssuersPlaceholder } from './NoIssuersPlaceholder';
 import { IconButton } from '../../components/common/IconButton';
 import { IconCircle } from '../../components/common/IconCircle';
 import { Screen } from '../../components/layout/Screen';
@@ -8,6 +6,8 @@ import { ListRow } from '../../components/lists/ListRow';
 import { PagedList } from '../../components/lists/PagedList';
 import { useListIssuersQuery } from '../../services/issuersApi';
 import type { AppScreenProps } from '../../types/routes/appRoutes';
+import { describeIssuerYears } from './documentLabels';
+import { NoIssuersPlaceholder } from './NoIssuersPlaceholder';
 
 export function IssuersScreen({ navigation }: AppScreenProps<'Issuers'>) {
   const query = useListIssuersQuery();

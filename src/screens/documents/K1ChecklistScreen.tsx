@@ -1,10 +1,3 @@
-import { ChecklistRow } from './ChecklistRow';
-import { ChecklistSummaryCard } from './ChecklistSummaryCard';
-import { NoIssuersPlaceholder } from './NoIssuersPlaceholder';
-import { TaxPackageButton } from './TaxPackageButton';
-import { TaxYearChip } from './TaxYearChip';
-import { getTaxYearOptions } from './taxYears';
-import { useUploadLauncher } from './useUploadLauncher';
 import { Button } from '../../components/common/Button';
 import { IconButton } from '../../components/common/IconButton';
 import { Screen } from '../../components/layout/Screen';
@@ -13,6 +6,13 @@ import { PagedList } from '../../components/lists/PagedList';
 import { useGetK1ChecklistQuery } from '../../services/documentsApi';
 import type { Issuer } from '../../services/generated/schema';
 import type { AppScreenProps } from '../../types/routes/appRoutes';
+import { ChecklistRow } from './ChecklistRow';
+import { ChecklistSummaryCard } from './ChecklistSummaryCard';
+import { NoIssuersPlaceholder } from './NoIssuersPlaceholder';
+import { TaxPackageButton } from './TaxPackageButton';
+import { TaxYearChip } from './TaxYearChip';
+import { getTaxYearOptions } from './taxYears';
+import { useUploadLauncher } from './useUploadLauncher';
 
 export function K1ChecklistScreen({ navigation, route }: AppScreenProps<'K1Checklist'>) {
   const { taxYear } = route.params;

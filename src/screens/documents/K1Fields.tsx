@@ -1,14 +1,14 @@
 import { useEffect } from 'react';
 import { useController, useWatch, type UseFormReturn } from 'react-hook-form';
 
-import type { DocumentValues } from './documentSchemas';
-import { IssuerField } from './IssuerField';
 import { SelectField } from '../../components/forms/SelectField';
 import { RowGroup } from '../../components/lists/RowGroup';
 import { SwitchRow } from '../../components/lists/SwitchRow';
 import { useListDocumentsInfiniteQuery } from '../../services/documentsApi';
 import { getPageItems } from '../../services/pagination';
 import { formatShortDate } from '../../utils/dates';
+import type { DocumentValues } from './documentSchemas';
+import { IssuerField } from './IssuerField';
 
 /** The API's largest page, so that the choice of a replaced K-1 needs no paging. */
 const CANDIDATE_LIMIT = 100;

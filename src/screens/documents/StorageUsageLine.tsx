@@ -1,6 +1,6 @@
-import { describeStorageUsage } from './documentLabels';
 import { NoticeLine } from '../../components/common/NoticeLine';
 import { useGetStorageUsageQuery } from '../../services/filesApi';
+import { describeStorageUsage } from '../../services/fileUpload';
 
 export function StorageUsageLine() {
   const { data: usage } = useGetStorageUsageQuery();

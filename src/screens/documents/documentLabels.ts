@@ -1,12 +1,7 @@
 import type { IconName } from '../../components/common/Icon';
 import type { Tone } from '../../constants/palettes';
 import { apiLimits } from '../../services/generated/apiLimits';
-import type {
-  DocumentType,
-  Issuer,
-  StorageUsage,
-  VaultDocument,
-} from '../../services/generated/schema';
+import type { DocumentType, Issuer, VaultDocument } from '../../services/generated/schema';
 import { formatFileSize } from '../../utils/formatting';
 
 export const DOCUMENT_TYPES = apiLimits.CreateDocumentRequest.docType.enum;
@@ -33,9 +28,4 @@ export function describeDocument({ docType, taxYear, sizeBytes }: VaultDocument)
 export function describeIssuerYears({ firstTaxYear, lastTaxYear }: Issuer): string {
   if (lastTaxYear === undefined) return `Since ${firstTaxYear}`;
   return firstTaxYear === lastTaxYear ? `${lastTaxYear} only` : `${firstTaxYear} to ${lastTaxYear}`;
-}
-
-/** `1.2 GB of 5 GB used` */
-export function describeStorageUsage({ usedBytes, quotaBytes }: StorageUsage): string {
-  return `${formatFileSize(usedBytes)} of ${formatFileSize(quotaBytes)} used`;
 }

@@ -1,8 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
-import { documentNameSchema } from './documentSchemas';
-import { useUploadLauncher } from './useUploadLauncher';
 import { DownloadSheet } from '../../components/files/DownloadSheet';
 import type { SheetAction } from '../../components/modals/ActionSheet';
 import { TextPromptSheet } from '../../components/modals/TextPromptSheet';
@@ -15,6 +13,8 @@ import { useDeleteDocumentMutation, useUpdateDocumentMutation } from '../../serv
 import { signFileUrl } from '../../services/filesApi';
 import type { VaultDocument } from '../../services/generated/schema';
 import { useAppDispatch } from '../../store/hooks';
+import { documentNameSchema } from './documentSchemas';
+import { useUploadLauncher } from './useUploadLauncher';
 
 /** The actions on a document, for the list and the viewer. The screen renders `sheets`. */
 export function useDocumentActions(onDeleted?: () => void) {

@@ -3,7 +3,15 @@ import { randomUUID } from 'expo-crypto';
 import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { describeStorageUsage } from './documentLabels';
+import { useAdapters } from '../../contexts/AdaptersContext';
+import { useFileUpload } from '../../hooks/useFileUpload';
+import { useFormSubmission } from '../../hooks/useFormSubmission';
+import { hasErrorCode } from '../../services/apiError';
+import { useCreateDocumentMutation } from '../../services/documentsApi';
+import { UPLOAD_ERROR_MESSAGES } from '../../services/fileUpload';
+import type { UploadedFile, VaultDocument } from '../../services/generated/schema';
+import type { DocumentRoutes } from '../../types/routes/documentRoutes';
+import { removeFileExtension } from '../../utils/fileTypes';
 import {
   documentSchema,
   omitHiddenValues,
@@ -11,16 +19,6 @@ import {
   type DocumentValues,
 } from './documentSchemas';
 import { getFilingTaxYear } from './taxYears';
-import { useAdapters } from '../../contexts/AdaptersContext';
-import { useFileUpload } from '../../hooks/useFileUpload';
-import { useFormSubmission } from '../../hooks/useFormSubmission';
-import { hasErrorCode } from '../../services/apiError';
-import { useCreateDocumentMutation } from '../../services/documentsApi';
-import { useGetStorageUsageQuery } from '../../services/filesApi';
-import { UPLOAD_ERROR_MESSAGES } from '../../services/fileUpload';
-import type { UploadedFile, VaultDocument } from '../../services/generated/schema';
-import type { DocumentRoutes } from '../../types/routes/documentRoutes';
-import { removeFileExtension } from '../../utils/fileTypes';
 
 /** The upload form's state: sends the file once, then saves its details. */
 export function useDocumentUpload(
@@ -29,7 +27,6 @@ export function useDocumentUpload(
 ) {
   const { deviceFiles } = useAdapters();
   const { startUpload, cancelUpload, progress } = useFileUpload('document');
-  const { data: usage } = useGetStorageUsageQuery();
   const [createDocument] = useCreateDocumentMutation();
   const [documentId] = useState(randomUUID);
   const [upload, setUpload] = useState<UploadedFile>();
@@ -75,9 +72,6 @@ export function useDocumentUpload(
     ...UPLOAD_ERROR_MESSAGES,
     ...VAULT_ERROR_MESSAGES,
     file_unavailable: 'The upload has expired. Please upload it again.',
-    ...(usage && {
-      storage_quota_exceeded: `This file doesn’t fit: ${describeStorageUsage(usage)}. Delete some documents to make room.`,
-    }),
   });
 
   return { form, submission, progress, cancelUpload, duplicate: upload?.duplicateDocument };
