@@ -16,6 +16,7 @@ import (
 	"covestly/internal/file"
 	"covestly/internal/group"
 	"covestly/internal/mail"
+	"covestly/internal/moderation"
 	"covestly/internal/notification"
 	"covestly/internal/ratelimit"
 	"covestly/internal/realtime"
@@ -95,6 +96,23 @@ func (a *App) buildServices(cfg config.Config, dependencies Dependencies, limite
 		Signer:        signer,
 		ExportLimiter: limiters.New(cfg.RateLimits.ExportsPerMember),
 	})
+
+	a.Services.Moderation = moderation.NewService(moderation.Dependencies{
+		DB:            a.DB,
+		Clock:         a.clock,
+		Hub:           hub,
+		Outbox:        outbox,
+		Users:         a.Services.Users,
+		Connections:   a.Services.Connections,
+		Chat:          a.Services.Chat,
+		Groups:        a.Services.Groups,
+		Deals:         a.Services.Deals,
+		Plans:         a.Services.Plans,
+		Valuations:    a.Services.Valuations,
+		ReportLimiter: limiters.New(cfg.RateLimits.ReportsPerMember),
+		SupportEmail:  cfg.SupportEmail,
+	})
+	a.addPeriodicJob("report expiry", time.Hour, a.Services.Moderation.DeleteExpiredReports)
 
 	a.Services.Support, err = support.NewService(cfg.Operator, support.Dependencies{
 		DB:            a.DB,

@@ -54,6 +54,7 @@ type RateLimits struct {
 	DealEditsPerMember          ratelimit.Rule `env:"DEAL_EDITS_PER_MEMBER" envDefault:"60/1h"`
 	RequestsPerMember           ratelimit.Rule `env:"REQUESTS_PER_MEMBER" envDefault:"1200/1m"`
 	MessagesPerMember           ratelimit.Rule `env:"MESSAGES_PER_MEMBER" envDefault:"120/1m"`
+	ReportsPerMember            ratelimit.Rule `env:"REPORTS_PER_MEMBER" envDefault:"50/24h"`
 	TicketsPerMember            ratelimit.Rule `env:"TICKETS_PER_MEMBER" envDefault:"10/1h"`
 	ExportsPerMember            ratelimit.Rule `env:"EXPORTS_PER_MEMBER" envDefault:"10/1h"`
 	// SocketFramesPerMember covers every frame but message.send.

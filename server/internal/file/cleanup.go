@@ -81,11 +81,11 @@ func (s *Service) removeOrphansAmong(ctx context.Context, blobNames []string) er
 			inactiveKeys = append(inactiveKeys, key)
 		}
 	}
-	var storedKeys []string
-	if err := s.db.Read(ctx).Model(&File{}).Where("key IN ?", inactiveKeys).Pluck("key", &storedKeys).Error; err != nil {
-		return fmt.Errorf("find files of blobs: %w", err)
+	retainedKeys, err := listRetainedKeys(s.db.Read(ctx), inactiveKeys)
+	if err != nil {
+		return err
 	}
-	orphanedKeys := slices.DeleteFunc(inactiveKeys, func(key string) bool { return slices.Contains(storedKeys, key) })
+	orphanedKeys := slices.DeleteFunc(inactiveKeys, func(key string) bool { return slices.Contains(retainedKeys, key) })
 	return s.removeBlobs(orphanedKeys...)
 }
 

@@ -16,6 +16,7 @@ import (
 	"covestly/internal/document"
 	"covestly/internal/file"
 	"covestly/internal/group"
+	"covestly/internal/moderation"
 	"covestly/internal/notification"
 	"covestly/internal/openapi"
 	"covestly/internal/plan"
@@ -39,6 +40,7 @@ type Services struct {
 	Files         *file.Service
 	Documents     *document.Service
 	Hub           *realtime.Hub
+	Moderation    *moderation.Service
 	Notifications *notification.Service
 	Plans         *plan.Service
 	Support       *support.Service
