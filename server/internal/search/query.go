@@ -62,17 +62,6 @@ func BuildText(texts ...string) string {
 	return " " + strings.Join(extractTerms(texts...), " ")
 }
 
-// Matches reports whether the query matches searchText, a result of BuildText.
-// An empty query matches everything.
-func (query Query) Matches(searchText string) bool {
-	for _, term := range query.terms {
-		if !strings.Contains(searchText, " "+term) {
-			return false
-		}
-	}
-	return true
-}
-
 // MatchColumn returns a GORM scope that keeps the rows whose column, filled by
 // BuildText, matches the query. An empty query keeps every row. The scope
 // examines each row, so the statement needs another, indexed condition.
