@@ -1,4 +1,11 @@
-import { createContext, useEffect, useMemo, useState, type PropsWithChildren } from 'react';
+import {
+  createContext,
+  useEffect,
+  useMemo,
+  useState,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
 
 import { ActionSheet, type ActionSheetOptions } from '../components/modals/ActionSheet';
 import {
@@ -9,9 +16,12 @@ import { useRequiredContext } from '../hooks/useRequiredContext';
 import { useSession } from '../hooks/useSession';
 import { OverlayProvider } from './OverlayContext';
 
+type SheetRenderer = (closeSheet: () => void) => ReactNode;
+
 interface Dialogs {
   requestConfirmation: (options: ConfirmationOptions) => Promise<boolean>;
   showActionSheet: (options: ActionSheetOptions) => void;
+  showSheet: (renderSheet: SheetRenderer) => void;
 }
 
 interface PendingConfirmation {
@@ -25,6 +35,7 @@ const DialogContext = createContext<Dialogs | null>(null);
 export function DialogProvider({ children }: PropsWithChildren) {
   const [confirmation, setConfirmation] = useState<PendingConfirmation | null>(null);
   const [actionSheet, setActionSheet] = useState<ActionSheetOptions | null>(null);
+  const [sheet, setSheet] = useState<ReactNode>(null);
 
   const dialogs = useMemo<Dialogs>(
     () => ({
@@ -36,6 +47,7 @@ export function DialogProvider({ children }: PropsWithChildren) {
           }),
         ),
       showActionSheet: setActionSheet,
+      showSheet: (renderSheet) => setSheet(renderSheet(() => setSheet(null))),
     }),
     [],
   );
@@ -44,6 +56,7 @@ export function DialogProvider({ children }: PropsWithChildren) {
   const userId = useSession().user?.id;
   useEffect(
     () => () => {
+      setSheet(null);
       setActionSheet(null);
       setConfirmation(null);
     },
@@ -59,6 +72,7 @@ export function DialogProvider({ children }: PropsWithChildren) {
     <DialogContext value={dialogs}>
       <OverlayProvider>
         {children}
+        {sheet}
         {actionSheet && <ActionSheet {...actionSheet} onClose={() => setActionSheet(null)} />}
         {confirmation && <ConfirmationDialog {...confirmation.options} onResult={handleResult} />}
       </OverlayProvider>
@@ -74,4 +88,9 @@ export function useConfirmation() {
 /** Returns a function that opens a sheet of actions. */
 export function useActionSheet() {
   return useRequiredContext(DialogContext, 'DialogProvider').showActionSheet;
+}
+
+/** Returns a function that opens a sheet which outlives its caller, such as a recycled list row. */
+export function useSheet() {
+  return useRequiredContext(DialogContext, 'DialogProvider').showSheet;
 }

@@ -35,7 +35,8 @@ function getDailyLimitMessage({ retryAt }: ApiError): string {
 }
 
 const COMMON_MESSAGES: ErrorMessages = {
-  account_suspended: 'This account is suspended.',
+  account_suspended:
+    'This account is suspended for breaking the terms of use. We emailed you how to appeal.',
   daily_limit_reached: getDailyLimitMessage,
   forbidden: 'This action is not allowed.',
   not_found: 'This is no longer available.',

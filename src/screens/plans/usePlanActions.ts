@@ -1,6 +1,7 @@
 import { useActionSheet, useConfirmation } from '../../contexts/DialogContext';
 import { useSnackbar } from '../../contexts/SnackbarContext';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { useReportAction } from '../../hooks/useReportAction';
 import { getErrorMessage } from '../../services/apiError';
 import type { Plan, PlanStep } from '../../services/generated/schema';
 import {
@@ -16,6 +17,7 @@ export function usePlanActions() {
   const showSnackbar = useSnackbar();
   const showActionSheet = useActionSheet();
   const requestConfirmation = useConfirmation();
+  const createReportAction = useReportAction();
   const [restartPlan] = useRestartPlanMutation();
   const [updatePlanStep] = useUpdatePlanStepMutation();
   const [deletePlan] = useDeletePlanMutation();
@@ -79,7 +81,11 @@ export function usePlanActions() {
     showActionSheet({
       title: plan.title,
       // A failed plan offers Retry instead, which does not count toward the daily limit.
-      actions: plan.status === 'ready' ? [regenerateAction, deleteAction] : [deleteAction],
+      actions: [
+        ...(plan.status === 'ready' ? [regenerateAction] : []),
+        ...(plan.summary ? [createReportAction('plan', plan.id)] : []),
+        deleteAction,
+      ],
     });
   }
 

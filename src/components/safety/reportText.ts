@@ -1,0 +1,62 @@
+import type { ReportReason, ReportTargetType } from '../../services/generated/schema';
+
+interface ReportText {
+  title: string;
+  reasons: ReportReason[];
+  notice: string;
+}
+
+export const REASON_LABELS: Record<ReportReason, string> = {
+  scam: 'Scam or fraud',
+  spam: 'Spam',
+  harassment: 'Harassment',
+  impersonation: 'Impersonation',
+  offensive: 'Offensive or harmful',
+  misleading: 'Wrong or misleading',
+  other: 'Something else',
+};
+
+const CONDUCT_REASONS: ReportReason[] = [
+  'scam',
+  'spam',
+  'harassment',
+  'impersonation',
+  'offensive',
+  'other',
+];
+const AI_REASONS: ReportReason[] = ['misleading', 'offensive', 'other'];
+
+export const REPORT_TEXTS: Record<ReportTargetType, ReportText> = {
+  member: {
+    title: 'Report member',
+    reasons: CONDUCT_REASONS,
+    notice: 'Our moderators get a copy of this profile. The member isn’t told who reported it.',
+  },
+  message: {
+    title: 'Report message',
+    reasons: CONDUCT_REASONS,
+    notice:
+      'Our moderators get a copy of this message, and none of the others. The sender isn’t told who reported it.',
+  },
+  group: {
+    title: 'Report group',
+    reasons: CONDUCT_REASONS,
+    notice:
+      'Our moderators get the group’s name, description and photo. The owner isn’t told who reported it.',
+  },
+  deal: {
+    title: 'Report deal',
+    reasons: ['scam', 'misleading', 'spam', 'impersonation', 'offensive', 'other'],
+    notice: 'Our moderators get a copy of this deal. The poster isn’t told who reported it.',
+  },
+  plan: {
+    title: 'Report plan',
+    reasons: AI_REASONS,
+    notice: 'Our moderators get a copy of this plan’s text, with the scenario and goals you wrote.',
+  },
+  valuation: {
+    title: 'Report valuation',
+    reasons: AI_REASONS,
+    notice: 'Our moderators get a copy of this valuation, with your description and photos.',
+  },
+};

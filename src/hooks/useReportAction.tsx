@@ -1,0 +1,46 @@
+import { randomUUID } from 'expo-crypto';
+
+import type { SheetAction } from '../components/modals/ActionSheet';
+import { ReportSheet } from '../components/safety/ReportSheet';
+import { useSheet } from '../contexts/DialogContext';
+import { useSnackbar } from '../contexts/SnackbarContext';
+import type { CreateReportRequest, ReportTargetType } from '../services/generated/schema';
+import { reportApi } from '../services/reportApi';
+import { useAppDispatch } from '../store/hooks';
+import { useIsOnline } from './useIsOnline';
+
+/** Returns a function that builds the Report entry of a record's menu. */
+export function useReportAction() {
+  const dispatch = useAppDispatch();
+  const isOnline = useIsOnline();
+  const showSheet = useSheet();
+  const showSnackbar = useSnackbar();
+
+  async function sendReport(request: CreateReportRequest) {
+    await dispatch(reportApi.endpoints.createReport.initiate(request, { track: false })).unwrap();
+    showSnackbar({ kind: 'success', message: 'Report sent. Thank you for telling us.' });
+  }
+
+  function showReportSheet(targetType: ReportTargetType, targetId: string) {
+    // One id for each opening, so a retry after a timeout files no second report.
+    const id = randomUUID();
+    showSheet((closeSheet) => (
+      <ReportSheet
+        key={id}
+        targetType={targetType}
+        onSubmit={(values) => sendReport({ ...values, id, targetType, targetId })}
+        onClose={closeSheet}
+      />
+    ));
+  }
+
+  return function createReportAction(targetType: ReportTargetType, targetId: string): SheetAction {
+    return {
+      label: 'Report',
+      icon: 'flag',
+      disabled: !isOnline,
+      description: isOnline ? undefined : 'Available when you’re online',
+      onPress: () => showReportSheet(targetType, targetId),
+    };
+  };
+}
