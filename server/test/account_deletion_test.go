@@ -167,7 +167,7 @@ func TestDeleteAccount_TellsOtherMembersWhatToRefetch(t *testing.T) {
 
 	account.alex.deleteAccount()
 
-	assert.Subset(t, socket.readChangedResources(5), []string{
+	assert.Subset(t, socket.readChangedResources(6), []string{
 		"connection " + account.alex.id,
 		"group " + account.ownedGroup.ID,
 		"group " + account.joinedGroup.ID,

@@ -1,0 +1,5 @@
+export type HelpRoutes = {
+  HelpCenter: undefined;
+  HelpArticle: { articleId: string };
+  SupportTicketCreate: undefined;
+};
