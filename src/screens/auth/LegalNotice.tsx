@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
-import { useOpenLegalLink } from '../../hooks/useOpenLegalLink';
+import { useOpenLegalLink } from '../help/useOpenLegalLink';
 
 export function LegalNotice() {
   const openLegalLink = useOpenLegalLink();
