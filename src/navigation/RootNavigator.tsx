@@ -10,6 +10,7 @@ import { useDeepLinks } from './deepLinks';
 import { authScreens } from './groups/authScreens';
 import { chatScreens } from './groups/chatScreens';
 import { documentScreens } from './groups/documentScreens';
+import { helpScreens } from './groups/helpScreens';
 import { peopleScreens } from './groups/peopleScreens';
 import { planScreens } from './groups/planScreens';
 import { profileScreens, profileSetupScreens } from './groups/profileScreens';
@@ -22,6 +23,7 @@ const memberScreens = (
     <AppStack.Screen name="Home" component={HomeTabs} />
     {chatScreens}
     {documentScreens}
+    {helpScreens}
     {peopleScreens}
     {planScreens}
     {profileScreens}

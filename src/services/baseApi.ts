@@ -15,13 +15,11 @@ export const TAG_TYPES = [
   'Document',
   'Group',
   'GroupMember',
-  'HelpArticle',
   'Invitation',
   'Issuer',
   'NotificationPreferences',
   'Plan',
   'Session',
-  'SupportTicket',
   'User',
   'Valuation',
 ] as const;

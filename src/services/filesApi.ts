@@ -1,5 +1,5 @@
 import { baseApi } from './baseApi';
-import type { SignedUrl, StorageUsage, TaxPackageUrl } from './generated/schema';
+import type { AccountExportUrl, SignedUrl, StorageUsage, TaxPackageUrl } from './generated/schema';
 import { createRequestThunk } from './thunkServices';
 
 const filesApi = baseApi.injectEndpoints({
@@ -29,4 +29,9 @@ export const signFileUrl = createSigningThunk<SignedUrl, string>(
 export const signTaxPackageUrl = createSigningThunk<TaxPackageUrl, number>(
   'files/signTaxPackageUrl',
   (taxYear) => `/tax-years/${taxYear}/package-url`,
+);
+
+export const signAccountExportUrl = createSigningThunk<AccountExportUrl, void>(
+  'files/signAccountExportUrl',
+  () => '/users/me/export-url',
 );

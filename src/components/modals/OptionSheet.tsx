@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { sizes, spacing } from '../../constants/tokens';
+import { foldText } from '../../utils/textSearch';
 import { AppText } from '../common/AppText';
 import { Icon, type IconName } from '../common/Icon';
 import { IconCircle } from '../common/IconCircle';
@@ -28,13 +29,6 @@ interface OptionSheetProps<Value> {
   onClose: () => void;
   /** Adds a search field with this placeholder, for a long list. */
   searchPlaceholder?: string;
-}
-
-function foldText(text: string): string {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
 }
 
 export function OptionSheet<Value extends string | number | null>({

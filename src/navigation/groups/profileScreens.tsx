@@ -1,4 +1,7 @@
+import { AccountDeleteScreen } from '../../screens/account/AccountDeleteScreen';
 import { AccountScreen } from '../../screens/account/AccountScreen';
+import { DevicesScreen } from '../../screens/account/DevicesScreen';
+import { PasswordChangeScreen } from '../../screens/account/PasswordChangeScreen';
 import { NotificationSettingsScreen } from '../../screens/notifications/NotificationSettingsScreen';
 import { MyProfileScreen } from '../../screens/profile/MyProfileScreen';
 import { ProfileEditScreen } from '../../screens/profile/ProfileEditScreen';
@@ -15,5 +18,8 @@ export const profileScreens = (
     <AppStack.Screen name="ProfileEdit" component={ProfileEditScreen} />
     <AppStack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
     <AppStack.Screen name="Account" component={AccountScreen} />
+    <AppStack.Screen name="PasswordChange" component={PasswordChangeScreen} />
+    <AppStack.Screen name="Devices" component={DevicesScreen} />
+    <AppStack.Screen name="AccountDelete" component={AccountDeleteScreen} />
   </AppStack.Group>
 );

@@ -15,6 +15,7 @@ import type { AppScreenProps } from '../../types/routes/appRoutes';
 import { NEW_PASSWORD_HINT, signUpSchema } from './authSchemas';
 import { EmailField } from './EmailField';
 import { FormIntroduction } from './FormIntroduction';
+import { LegalNotice } from './LegalNotice';
 
 const ERROR_MESSAGES = { email_taken: 'This email already has an account. Sign in instead.' };
 
@@ -43,7 +44,7 @@ export function SignUpScreen({ navigation }: AppScreenProps<'SignUp'>) {
     >
       <FormIntroduction
         title="Join Covestly"
-        message="Your plans, valuations and documents stay private to you."
+        message="Your plans, valuations and documents stay hidden from other members."
       />
       <TextField
         control={form.control}
@@ -70,6 +71,7 @@ export function SignUpScreen({ navigation }: AppScreenProps<'SignUp'>) {
         returnKeyType="go"
         onSubmitEditing={submission.submit}
       />
+      <LegalNotice />
       <Button variant="plain" size="compact" label="I have an account" onPress={openSignIn} />
     </FormScreen>
   );

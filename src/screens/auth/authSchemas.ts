@@ -49,3 +49,10 @@ export const passwordResetSchema = object({
     .length(RESET_CODE_LENGTH, `Enter the ${RESET_CODE_LENGTH} characters from the email.`),
   password: passwordSchema,
 });
+
+export const passwordChangeSchema = object({
+  currentPassword: passwordSchema,
+  newPassword: passwordSchema,
+});
+
+export const accountDeletionSchema = object({ password: passwordSchema });

@@ -53,6 +53,12 @@ export function MyProfileScreen({ navigation }: AppScreenProps<'MyProfile'>) {
         />
       </RowGroup>
       <RowGroup>
+        <SettingsRow
+          icon="help-buoy"
+          tone="warning"
+          title="Help Center"
+          onPress={() => navigation.navigate('HelpCenter')}
+        />
         <SettingsRow icon="person" title="Account" onPress={() => navigation.navigate('Account')} />
       </RowGroup>
     </ScrollScreen>

@@ -4,6 +4,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { AuthRoutes } from './authRoutes';
 import type { ChatRoutes } from './chatRoutes';
 import type { DocumentRoutes } from './documentRoutes';
+import type { HelpRoutes } from './helpRoutes';
 import type { PeopleRoutes } from './peopleRoutes';
 import type { PlanRoutes } from './planRoutes';
 import type { ProfileRoutes } from './profileRoutes';
@@ -21,6 +22,7 @@ export type TabRoutes = {
 export type AppRoutes = { Home: NavigatorScreenParams<TabRoutes> | undefined } & AuthRoutes &
   ChatRoutes &
   DocumentRoutes &
+  HelpRoutes &
   PeopleRoutes &
   PlanRoutes &
   ProfileRoutes &

@@ -4,4 +4,7 @@ export type ProfileRoutes = {
   ProfileEdit: undefined;
   NotificationSettings: undefined;
   Account: undefined;
+  PasswordChange: undefined;
+  Devices: undefined;
+  AccountDelete: undefined;
 };
