@@ -11,7 +11,7 @@ import { MAX_CHROME_FONT_SCALE } from '../../constants/typography';
 import { usePalette } from '../../contexts/PaletteContext';
 import { usePhotoPicker } from '../../hooks/usePhotoPicker';
 import type { ValuationCategory } from '../../services/generated/schema';
-import { PhotoGrid, PhotoThumbnail } from './PhotoGrid';
+import { PhotoGrid, PhotoTile } from './PhotoGrid';
 import { valuationLimits, type AssetValues } from './valuationForm';
 import { categoryStyles } from './valuationText';
 
@@ -24,6 +24,7 @@ export function AssetFields({ category = 'other' }: { category?: ValuationCatego
   const { control, getValues } = useFormContext<AssetValues>();
   const {
     field: { value: photos, onChange: setPhotos },
+    formState: { isSubmitting },
   } = useController({ control, name: 'photos', rules: { deps: 'description' } });
 
   function addPhotos() {
@@ -45,9 +46,10 @@ export function AssetFields({ category = 'other' }: { category?: ValuationCatego
         <PhotoGrid>
           {photos.map((photo, index) => (
             <View key={'key' in photo ? photo.key : photo.uri} style={styles.tile}>
-              <PhotoThumbnail photo={photo} />
+              <PhotoTile photo={photo} />
               <Touchable
                 aria-label={`Remove photo ${index + 1}`}
+                disabled={isSubmitting}
                 onPress={() => setPhotos(photos.filter((other) => other !== photo))}
                 style={styles.removeTarget}
               >
@@ -60,6 +62,7 @@ export function AssetFields({ category = 'other' }: { category?: ValuationCatego
           {photos.length < MAX_PHOTO_COUNT && (
             <Touchable
               aria-label="Add photo"
+              disabled={isSubmitting}
               onPress={addPhotos}
               style={[
                 styles.tile,

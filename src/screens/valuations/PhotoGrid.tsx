@@ -9,14 +9,22 @@ import type { AssetPhoto } from './valuationForm';
 
 const TILE_INSET = spacing.xs;
 
-/** Lays out its children as tiles, three in a row. */
-export function PhotoGrid({ children }: PropsWithChildren) {
+export const MAX_COLUMN_COUNT = 3;
+
+/** Lays out its children as tiles of equal size. */
+export function PhotoGrid({
+  columnCount = MAX_COLUMN_COUNT,
+  children,
+}: PropsWithChildren<{ columnCount?: number }>) {
+  // Rounded down, so that a row never adds up to more than 100%.
+  const width = `${Math.floor(1000 / columnCount) / 10}%` as const;
+
   return (
     <View style={styles.grid}>
       {Children.toArray(children)
         .filter(isValidElement)
         .map((tile) => (
-          <View key={tile.key} style={styles.cell}>
+          <View key={tile.key} style={[styles.cell, { width }]}>
             {tile}
           </View>
         ))}
@@ -24,27 +32,36 @@ export function PhotoGrid({ children }: PropsWithChildren) {
   );
 }
 
-export function PhotoThumbnail({ photo }: { photo: AssetPhoto }) {
+interface PhotoTileProps {
+  photo: AssetPhoto;
+  /** Loads the full image, for a tile that is too large for a thumbnail. */
+  isLarge?: boolean;
+}
+
+function getImageSource({ photo, isLarge }: PhotoTileProps) {
+  if ('uri' in photo) return { uri: photo.uri };
+  // A signed URL changes with each fetch, and the file key does not.
+  return isLarge
+    ? { uri: photo.url, cacheKey: photo.key }
+    : { uri: photo.thumbnailUrl, cacheKey: `${photo.key}:thumbnail` };
+}
+
+export function PhotoTile(props: PhotoTileProps) {
   const palette = usePalette();
   const renewSignedUrl = useSignedUrlRenewal();
-  // A signed URL changes with each fetch, and the file key does not.
-  const source =
-    'key' in photo
-      ? { uri: photo.thumbnailUrl, cacheKey: `${photo.key}:thumbnail` }
-      : { uri: photo.uri };
 
   return (
     <Image
-      source={source}
+      source={getImageSource(props)}
       alt=""
       onError={renewSignedUrl}
-      style={[styles.thumbnail, { backgroundColor: palette.muted }]}
+      style={[styles.image, { backgroundColor: palette.muted }]}
     />
   );
 }
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -TILE_INSET },
-  cell: { width: '33.3%', aspectRatio: 4 / 3, padding: TILE_INSET },
-  thumbnail: { flex: 1, borderRadius: radii.control },
+  cell: { aspectRatio: 4 / 3, padding: TILE_INSET },
+  image: { flex: 1, borderRadius: radii.control },
 });

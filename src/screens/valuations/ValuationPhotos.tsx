@@ -4,16 +4,17 @@ import { StyleSheet } from 'react-native';
 import { Touchable } from '../../components/common/Touchable';
 import { ImageViewer } from '../../components/modals/ImageViewer';
 import type { SignedImage } from '../../services/generated/schema';
-import { PhotoGrid, PhotoThumbnail } from './PhotoGrid';
+import { MAX_COLUMN_COUNT, PhotoGrid, PhotoTile } from './PhotoGrid';
 
 export function ValuationPhotos({ photos, title }: { photos: SignedImage[]; title: string }) {
   // The key is stored, so that the viewer follows a renewed URL.
   const [openKey, setOpenKey] = useState<string>();
   const openPhoto = photos.find(({ key }) => key === openKey);
+  const columnCount = Math.min(photos.length, MAX_COLUMN_COUNT);
 
   return (
     <>
-      <PhotoGrid>
+      <PhotoGrid columnCount={columnCount}>
         {photos.map((photo, index) => (
           <Touchable
             key={photo.key}
@@ -21,7 +22,7 @@ export function ValuationPhotos({ photos, title }: { photos: SignedImage[]; titl
             onPress={() => setOpenKey(photo.key)}
             style={styles.tile}
           >
-            <PhotoThumbnail photo={photo} />
+            <PhotoTile photo={photo} isLarge={columnCount < MAX_COLUMN_COUNT} />
           </Touchable>
         ))}
       </PhotoGrid>

@@ -4,7 +4,7 @@ import { countCharacters } from '../../utils/textLength';
 import { buildPlanScenario, getValuationTitle } from './valuationText';
 
 it('titles an unnamed valuation by its category', () => {
-  expect(getValuationTitle(buildPendingValuation({ title: '' }))).toBe('Vehicle');
+  expect(getValuationTitle(buildPendingValuation({ title: '' }))).toBe('Vehicle valuation');
 });
 
 it('cuts the scenario of the longest description to the limit of a plan', () => {

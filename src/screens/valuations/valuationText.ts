@@ -83,7 +83,10 @@ export const confidenceStyles: Record<ValuationConfidence, { label: string; tone
 
 /** Falls back to the category until the member or the model names the asset. */
 export function getValuationTitle({ title, category }: Valuation): string {
-  return title || (category === 'other' ? 'Untitled asset' : categoryStyles[category].label);
+  return (
+    title ||
+    (category === 'other' ? 'Untitled asset' : `${categoryStyles[category].label} valuation`)
+  );
 }
 
 /** `$41,000 to $58,000` */
