@@ -8,6 +8,7 @@ import (
 	"covestly/internal/projection"
 )
 
+// ListPlans implements GET /plans.
 func (s *Server) ListPlans(ctx context.Context, request openapi.ListPlansRequestObject) (openapi.ListPlansResponseObject, error) {
 	page, err := s.Plans.List(ctx, toPageRequest(request.Params.Cursor, request.Params.Limit))
 	if err != nil {
@@ -16,6 +17,7 @@ func (s *Server) ListPlans(ctx context.Context, request openapi.ListPlansRequest
 	return openapi.ListPlans200JSONResponse{Items: mapSlice(page.Items, toPlan), NextCursor: toOptional(page.NextCursor)}, nil
 }
 
+// CreatePlan implements POST /plans.
 func (s *Server) CreatePlan(ctx context.Context, request openapi.CreatePlanRequestObject) (openapi.CreatePlanResponseObject, error) {
 	body := request.Body
 	record, err := s.Plans.Create(ctx, plan.CreateInput{
@@ -38,6 +40,7 @@ func (s *Server) CreatePlan(ctx context.Context, request openapi.CreatePlanReque
 	return openapi.CreatePlan201JSONResponse(toPlan(record)), nil
 }
 
+// GetPlan implements GET /plans/{id}.
 func (s *Server) GetPlan(ctx context.Context, request openapi.GetPlanRequestObject) (openapi.GetPlanResponseObject, error) {
 	record, err := s.Plans.Get(ctx, request.ID)
 	if err != nil {
@@ -46,10 +49,12 @@ func (s *Server) GetPlan(ctx context.Context, request openapi.GetPlanRequestObje
 	return openapi.GetPlan200JSONResponse(toPlan(record)), nil
 }
 
+// DeletePlan implements DELETE /plans/{id}.
 func (s *Server) DeletePlan(ctx context.Context, request openapi.DeletePlanRequestObject) (openapi.DeletePlanResponseObject, error) {
 	return openapi.DeletePlan204Response{}, s.Plans.Delete(ctx, request.ID)
 }
 
+// RegeneratePlan implements POST /plans/{id}/regenerate.
 func (s *Server) RegeneratePlan(ctx context.Context, request openapi.RegeneratePlanRequestObject) (openapi.RegeneratePlanResponseObject, error) {
 	record, err := s.Plans.Regenerate(ctx, request.ID)
 	if err != nil {
@@ -58,6 +63,7 @@ func (s *Server) RegeneratePlan(ctx context.Context, request openapi.RegenerateP
 	return openapi.RegeneratePlan200JSONResponse(toPlan(record)), nil
 }
 
+// RetryPlan implements POST /plans/{id}/retry.
 func (s *Server) RetryPlan(ctx context.Context, request openapi.RetryPlanRequestObject) (openapi.RetryPlanResponseObject, error) {
 	record, err := s.Plans.Retry(ctx, request.ID)
 	if err != nil {
@@ -66,6 +72,7 @@ func (s *Server) RetryPlan(ctx context.Context, request openapi.RetryPlanRequest
 	return openapi.RetryPlan200JSONResponse(toPlan(record)), nil
 }
 
+// UpdatePlanStep implements PATCH /plans/{id}/steps/{order}.
 func (s *Server) UpdatePlanStep(ctx context.Context, request openapi.UpdatePlanStepRequestObject) (openapi.UpdatePlanStepResponseObject, error) {
 	record, err := s.Plans.SetStepDone(ctx, request.ID, request.Order, request.Body.IsDone)
 	if err != nil {
@@ -74,6 +81,7 @@ func (s *Server) UpdatePlanStep(ctx context.Context, request openapi.UpdatePlanS
 	return openapi.UpdatePlanStep200JSONResponse(toPlan(record)), nil
 }
 
+// CreateProjection implements POST /projections.
 func (s *Server) CreateProjection(_ context.Context, request openapi.CreateProjectionRequestObject) (openapi.CreateProjectionResponseObject, error) {
 	body := request.Body
 	result, err := plan.CalculateProjection(plan.ProjectionInput{

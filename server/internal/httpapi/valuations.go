@@ -7,6 +7,7 @@ import (
 	"covestly/internal/valuation"
 )
 
+// ListValuations implements GET /valuations.
 func (s *Server) ListValuations(ctx context.Context, request openapi.ListValuationsRequestObject) (openapi.ListValuationsResponseObject, error) {
 	page, err := s.Valuations.List(ctx, toPageRequest(request.Params.Cursor, request.Params.Limit))
 	if err != nil {
@@ -15,6 +16,7 @@ func (s *Server) ListValuations(ctx context.Context, request openapi.ListValuati
 	return openapi.ListValuations200JSONResponse{Items: mapSlice(page.Items, s.toValuation), NextCursor: toOptional(page.NextCursor)}, nil
 }
 
+// CreateValuation implements POST /valuations.
 func (s *Server) CreateValuation(ctx context.Context, request openapi.CreateValuationRequestObject) (openapi.CreateValuationResponseObject, error) {
 	body := request.Body
 	record, err := s.Valuations.Create(ctx, getUserID(ctx), valuation.CreateInput{
@@ -31,6 +33,7 @@ func (s *Server) CreateValuation(ctx context.Context, request openapi.CreateValu
 	return openapi.CreateValuation201JSONResponse(s.toValuation(record)), nil
 }
 
+// GetValuationTotals implements GET /valuations/totals.
 func (s *Server) GetValuationTotals(ctx context.Context, _ openapi.GetValuationTotalsRequestObject) (openapi.GetValuationTotalsResponseObject, error) {
 	totals, err := s.Valuations.GetTotals(ctx)
 	if err != nil {
@@ -39,6 +42,7 @@ func (s *Server) GetValuationTotals(ctx context.Context, _ openapi.GetValuationT
 	return openapi.GetValuationTotals200JSONResponse{Totals: mapSlice(totals, toCurrencyTotal)}, nil
 }
 
+// GetValuation implements GET /valuations/{id}.
 func (s *Server) GetValuation(ctx context.Context, request openapi.GetValuationRequestObject) (openapi.GetValuationResponseObject, error) {
 	record, err := s.Valuations.Get(ctx, request.ID)
 	if err != nil {
@@ -47,6 +51,7 @@ func (s *Server) GetValuation(ctx context.Context, request openapi.GetValuationR
 	return openapi.GetValuation200JSONResponse(s.toValuation(record)), nil
 }
 
+// RenameValuation implements PATCH /valuations/{id}.
 func (s *Server) RenameValuation(ctx context.Context, request openapi.RenameValuationRequestObject) (openapi.RenameValuationResponseObject, error) {
 	record, err := s.Valuations.Rename(ctx, request.ID, request.Body.Title)
 	if err != nil {
@@ -55,10 +60,12 @@ func (s *Server) RenameValuation(ctx context.Context, request openapi.RenameValu
 	return openapi.RenameValuation200JSONResponse(s.toValuation(record)), nil
 }
 
+// DeleteValuation implements DELETE /valuations/{id}.
 func (s *Server) DeleteValuation(ctx context.Context, request openapi.DeleteValuationRequestObject) (openapi.DeleteValuationResponseObject, error) {
 	return openapi.DeleteValuation204Response{}, s.Valuations.Delete(ctx, request.ID)
 }
 
+// RerunValuation implements POST /valuations/{id}/rerun.
 func (s *Server) RerunValuation(ctx context.Context, request openapi.RerunValuationRequestObject) (openapi.RerunValuationResponseObject, error) {
 	record, err := s.Valuations.Rerun(ctx, request.ID, valuation.RerunInput{Description: request.Body.Description, PhotoKeys: request.Body.PhotoKeys})
 	if err != nil {
@@ -67,6 +74,7 @@ func (s *Server) RerunValuation(ctx context.Context, request openapi.RerunValuat
 	return openapi.RerunValuation200JSONResponse(s.toValuation(record)), nil
 }
 
+// RetryValuation implements POST /valuations/{id}/retry.
 func (s *Server) RetryValuation(ctx context.Context, request openapi.RetryValuationRequestObject) (openapi.RetryValuationResponseObject, error) {
 	record, err := s.Valuations.Retry(ctx, request.ID)
 	if err != nil {

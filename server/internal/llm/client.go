@@ -32,7 +32,7 @@ type Client struct {
 func NewClient(config ClientConfig) *Client {
 	apiConfig := openai.DefaultConfig(config.APIKey)
 	apiConfig.BaseURL = config.BaseURL
-	apiConfig.HTTPClient = sizeLimitedClient{}
+	apiConfig.HTTPClient = &http.Client{Transport: sizeLimitedTransport{}}
 	return &Client{api: openai.NewClientWithConfig(apiConfig), config: config}
 }
 
@@ -108,11 +108,11 @@ func getContent(response openai.ChatCompletionResponse) (string, error) {
 	return choice.Message.Content, nil
 }
 
-// sizeLimitedClient fails the read of a response body past maxResponseBytes.
-type sizeLimitedClient struct{}
+// sizeLimitedTransport fails the read of a response body past maxResponseBytes.
+type sizeLimitedTransport struct{}
 
-func (sizeLimitedClient) Do(request *http.Request) (*http.Response, error) {
-	response, err := http.DefaultClient.Do(request)
+func (sizeLimitedTransport) RoundTrip(request *http.Request) (*http.Response, error) {
+	response, err := http.DefaultTransport.RoundTrip(request)
 	if err != nil {
 		return nil, err
 	}

@@ -1,5 +1,7 @@
 package projection
 
+import "math"
+
 // selectPercentiles reorders values. Selecting the median partitions them, so each other
 // percentile is searched in one half.
 func selectPercentiles(values []float64) Percentiles {
@@ -15,32 +17,35 @@ func selectPercentiles(values []float64) Percentiles {
 // selectByRank returns the element that would be at index rank if values were sorted. It moves
 // that element there, with no greater element before it and no smaller element after it.
 //
-// It is Hoare's quickselect, which takes linear time. Sorting each year's balances would take
-// longer than the rest of the simulation.
+// It is quickselect, which takes linear time. Sorting each year's balances would take longer than
+// the rest of the simulation.
 func selectByRank(values []float64, rank int) float64 {
-	low, high := 0, len(values)-1
-	for low < high {
+	for {
 		pivot := values[rank]
-		left, right := low, high
-		for left <= right {
-			for values[left] < pivot {
-				left++
-			}
-			for values[right] > pivot {
-				right--
-			}
-			if left <= right {
-				values[left], values[right] = values[right], values[left]
-				left++
-				right--
-			}
+		lessCount := partitionBelow(values, pivot)
+		if rank < lessCount {
+			values = values[:lessCount]
+			continue
 		}
-		if right < rank {
-			low = left
+		lessOrEqualCount := lessCount + partitionBelow(values[lessCount:], math.Nextafter(pivot, math.Inf(1)))
+		if rank < lessOrEqualCount {
+			return pivot
 		}
-		if left > rank {
-			high = right
-		}
+		values, rank = values[lessOrEqualCount:], rank-lessOrEqualCount
 	}
-	return values[rank]
+}
+
+// partitionBelow moves the elements that are less than limit to the front, and returns their count.
+// It swaps unconditionally, because a branch on random values is mispredicted half the time.
+func partitionBelow(values []float64, limit float64) int {
+	count := 0
+	for index, value := range values {
+		values[index], values[count] = values[count], value
+		increment := 0
+		if value < limit {
+			increment = 1
+		}
+		count += increment
+	}
+	return count
 }
