@@ -53,7 +53,7 @@ export function PhotoTile(props: PhotoTileProps) {
   return (
     <Image
       source={getImageSource(props)}
-      alt=""
+      accessibilityLabel="Photo of the asset"
       onError={renewSignedUrl}
       style={[styles.image, { backgroundColor: palette.muted }]}
     />

@@ -1,16 +1,12 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 
 import { FakeServer } from '../../../test/fakeServer';
+import { pressButton } from '../../../test/interactions';
 import { mockDeniedPhotoPermission, mockPickedPhoto } from '../../../test/photoMocks';
-import { advanceTime, renderApp } from '../../../test/render';
+import { renderApp } from '../../../test/render';
 import { createDeferredResponse, createProblem } from '../../../test/responses';
 import { buildPendingValuation } from '../../../test/valuationBuilders';
 import { aiConsentGranted } from '../../store/aiConsentSlice';
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-  await advanceTime(0);
-}
 
 async function renderForm({ hasConsent = true } = {}) {
   const server = new FakeServer();

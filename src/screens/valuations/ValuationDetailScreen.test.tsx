@@ -2,7 +2,8 @@ import { screen, userEvent } from '@testing-library/react-native';
 
 import { buildSignedImage } from '../../../test/builders';
 import { FakeServer } from '../../../test/fakeServer';
-import { advanceTime, renderApp } from '../../../test/render';
+import { pressButton } from '../../../test/interactions';
+import { renderApp } from '../../../test/render';
 import {
   buildEstimate,
   buildPendingValuation,
@@ -11,11 +12,6 @@ import {
 import type { Valuation } from '../../services/generated/schema';
 
 const PATH = '/valuations/valuation-1';
-
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-  await advanceTime(0);
-}
 
 async function renderDetail(valuation?: Valuation) {
   const server = new FakeServer();
