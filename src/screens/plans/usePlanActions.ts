@@ -1,8 +1,7 @@
 import { useActionSheet, useConfirmation } from '../../contexts/DialogContext';
-import { useSnackbar } from '../../contexts/SnackbarContext';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useReportAction } from '../../hooks/useReportAction';
-import { getErrorMessage } from '../../services/apiError';
+import { useMutationFeedback } from '../../hooks/useMutationFeedback';
 import type { Plan, PlanStep } from '../../services/generated/schema';
 import {
   useDeletePlanMutation,
@@ -14,7 +13,7 @@ import { playHaptic } from '../../utils/haptics';
 /** The actions that the list and the detail screen share. Each reports its own failure. */
 export function usePlanActions() {
   const isOnline = useIsOnline();
-  const showSnackbar = useSnackbar();
+  const reportMutation = useMutationFeedback();
   const showActionSheet = useActionSheet();
   const requestConfirmation = useConfirmation();
   const createReportAction = useReportAction();
@@ -22,20 +21,13 @@ export function usePlanActions() {
   const [updatePlanStep] = useUpdatePlanStepMutation();
   const [deletePlan] = useDeletePlanMutation();
 
-  /** Resolves to whether the mutation succeeded. */
-  async function reportFailure(mutation: Promise<{ error?: unknown }>): Promise<boolean> {
-    const { error } = await mutation;
-    if (error) showSnackbar({ kind: 'error', message: getErrorMessage(error) });
-    return !error;
-  }
-
   function retryPlan(plan: Plan) {
-    return reportFailure(restartPlan({ planId: plan.id, action: 'retry' }));
+    return reportMutation(restartPlan({ planId: plan.id, action: 'retry' }));
   }
 
   function setStepDone(plan: Plan, { order }: PlanStep, isDone: boolean) {
     playHaptic('selection');
-    return reportFailure(updatePlanStep({ planId: plan.id, order, isDone }));
+    return reportMutation(updatePlanStep({ planId: plan.id, order, isDone }));
   }
 
   async function confirmRegeneration(plan: Plan) {
@@ -44,7 +36,7 @@ export function usePlanActions() {
       message: 'A new version replaces the summary and the steps, including those you checked off.',
       confirmLabel: 'Regenerate',
     });
-    if (isConfirmed) await reportFailure(restartPlan({ planId: plan.id, action: 'regenerate' }));
+    if (isConfirmed) await reportMutation(restartPlan({ planId: plan.id, action: 'regenerate' }));
   }
 
   async function confirmDeletion(plan: Plan, onDeleted?: () => void) {
@@ -54,8 +46,7 @@ export function usePlanActions() {
       confirmLabel: 'Delete plan',
       isDestructive: true,
     });
-    if (isConfirmed && (await reportFailure(deletePlan(plan.id)))) {
-      showSnackbar({ kind: 'success', message: 'Plan deleted' });
+    if (isConfirmed && (await reportMutation(deletePlan(plan.id), 'Plan deleted'))) {
       onDeleted?.();
     }
   }
