@@ -10,6 +10,7 @@ import (
 )
 
 func TestBlockMember_EndsTheConnection(t *testing.T) {
+	t.Parallel()
 	server := startServer(t)
 	alex, dana := server.signUp("Alex Rivera"), server.signUp("Dana Kim")
 	connectMembers(alex, dana)
@@ -21,6 +22,7 @@ func TestBlockMember_EndsTheConnection(t *testing.T) {
 }
 
 func TestBlockMember_IsShownOnlyToTheBlocker(t *testing.T) {
+	t.Parallel()
 	server := startServer(t)
 	alex, dana := server.signUp("Alex Rivera"), server.signUp("Dana Kim")
 
@@ -32,6 +34,7 @@ func TestBlockMember_IsShownOnlyToTheBlocker(t *testing.T) {
 }
 
 func TestBlockMember_SendsNoEventToABlockedStranger(t *testing.T) {
+	t.Parallel()
 	server := startServer(t)
 	alex, dana := server.signUp("Alex Rivera"), server.signUp("Dana Kim")
 	socket := dana.connectSocket()
@@ -42,6 +45,7 @@ func TestBlockMember_SendsNoEventToABlockedStranger(t *testing.T) {
 }
 
 func TestBlockMember_HidesBothFromSearchAndSuggestions(t *testing.T) {
+	t.Parallel()
 	server := startServer(t)
 	alex, dana := server.signUp("Alex Rivera"), server.signUp("Dana Kim")
 
@@ -54,6 +58,7 @@ func TestBlockMember_HidesBothFromSearchAndSuggestions(t *testing.T) {
 }
 
 func TestBlockMember_RefusesRequestsInBothDirections(t *testing.T) {
+	t.Parallel()
 	server := startServer(t)
 	alex, dana := server.signUp("Alex Rivera"), server.signUp("Dana Kim")
 
@@ -64,6 +69,7 @@ func TestBlockMember_RefusesRequestsInBothDirections(t *testing.T) {
 }
 
 func TestBlockMember_RefusesInvites(t *testing.T) {
+	t.Parallel()
 	server := startServer(t)
 	alex, dana := server.signUp("Alex Rivera"), server.signUp("Dana Kim")
 
@@ -73,6 +79,7 @@ func TestBlockMember_RefusesInvites(t *testing.T) {
 }
 
 func TestBlockMember_WithdrawsOnlyTheirPendingInvitations(t *testing.T) {
+	t.Parallel()
 	server := startServer(t)
 	alex, dana, tom := server.signUp("Alex Rivera"), server.signUp("Dana Kim"), server.signUp("Tom Okafor")
 	for _, sender := range []*member{dana, tom} {
@@ -86,6 +93,7 @@ func TestBlockMember_WithdrawsOnlyTheirPendingInvitations(t *testing.T) {
 }
 
 func TestBlockMember_KeepsSharedGroups(t *testing.T) {
+	t.Parallel()
 	server := startServer(t)
 	alex, dana := server.signUp("Alex Rivera"), server.signUp("Dana Kim")
 	group := createGroup(alex, "Multifamily Club", "private")
@@ -97,12 +105,14 @@ func TestBlockMember_KeepsSharedGroups(t *testing.T) {
 }
 
 func TestBlockMember_RefusesOneself(t *testing.T) {
+	t.Parallel()
 	alex := startServer(t).signUp("Alex Rivera")
 
 	alex.put("/blocks/"+alex.id, nil).requireFieldError("id", "invalid")
 }
 
 func TestUnblockMember_LeavesTheOtherSidesBlock(t *testing.T) {
+	t.Parallel()
 	server := startServer(t)
 	alex, dana := server.signUp("Alex Rivera"), server.signUp("Dana Kim")
 	alex.blockMember(dana)
@@ -114,6 +124,7 @@ func TestUnblockMember_LeavesTheOtherSidesBlock(t *testing.T) {
 }
 
 func TestUnblockMember_AllowsRequestsButRestoresNoConnection(t *testing.T) {
+	t.Parallel()
 	server := startServer(t)
 	alex, dana := server.signUp("Alex Rivera"), server.signUp("Dana Kim")
 	connectMembers(alex, dana)
@@ -125,6 +136,7 @@ func TestUnblockMember_AllowsRequestsButRestoresNoConnection(t *testing.T) {
 }
 
 func TestListBlocks_PagesEachBlockOnceNewestFirst(t *testing.T) {
+	t.Parallel()
 	server := startServer(t)
 	alex, dana, tom := server.signUp("Alex Rivera"), server.signUp("Dana Kim"), server.signUp("Tom Okafor")
 	alex.blockMember(dana)

@@ -25,6 +25,7 @@ func declineRequest(requester, addressee *member) openapi.Connection {
 }
 
 func TestRequestConnection_IsPendingForBothSides(t *testing.T) {
+	t.Parallel()
 	server := startServer(t)
 	alex, dana := server.signUp("Alex Rivera"), server.signUp("Dana Kim")
 
@@ -37,6 +38,7 @@ func TestRequestConnection_IsPendingForBothSides(t *testing.T) {
 }
 
 func TestRequestConnection_RepeatReturnsTheSameRequest(t *testing.T) {
+	t.Parallel()
 	server := startServer(t)
 	alex, dana := server.signUp("Alex Rivera"), server.signUp("Dana Kim")
 	first := alex.requestConnection(dana)
@@ -47,6 +49,7 @@ func TestRequestConnection_RepeatReturnsTheSameRequest(t *testing.T) {
 }
 
 func TestRequestConnection_AcceptsReversePendingRequest(t *testing.T) {
+	t.Parallel()
 	server := startServer(t)
 	alex, dana := server.signUp("Alex Rivera"), server.signUp("Dana Kim")
 	request := alex.requestConnection(dana)
@@ -58,6 +61,7 @@ func TestRequestConnection_AcceptsReversePendingRequest(t *testing.T) {
 }
 
 func TestRequestConnection_SimultaneousRequestsBecomeOneConnection(t *testing.T) {
+	t.Parallel()
 	server := startServer(t)
 	alex, dana := server.signUp("Alex Rivera"), server.signUp("Dana Kim")
 
@@ -73,18 +77,21 @@ func TestRequestConnection_SimultaneousRequestsBecomeOneConnection(t *testing.T)
 }
 
 func TestRequestConnection_RefusesOneself(t *testing.T) {
+	t.Parallel()
 	alex := startServer(t).signUp("Alex Rivera")
 
 	alex.sendConnectionRequest(alex).requireFieldError("addresseeId", "invalid")
 }
 
 func TestRequestConnection_RefusesUnknownMember(t *testing.T) {
+	t.Parallel()
 	alex := startServer(t).signUp("Alex Rivera")
 
 	alex.post("/connections", object{"addresseeId": uuid.NewString()}).requireProblem(http.StatusNotFound, "not_found")
 }
 
 func TestRequestConnection_IsRateLimited(t *testing.T) {
+	t.Parallel()
 	server := startServer(t, withVariable("RATE_LIMIT_CONNECTION_REQUESTS_PER_MEMBER", "1/1h"))
 	alex := server.signUp("Alex Rivera")
 	alex.requestConnection(server.signUp("Dana Kim"))
@@ -93,6 +100,7 @@ func TestRequestConnection_IsRateLimited(t *testing.T) {
 }
 
 func TestRequestConnection_WaitsSevenDaysAfterDecline(t *testing.T) {
+	t.Parallel()
 	server := startServer(t)
 	alex, dana := server.signUp("Alex Rivera"), server.signUp("Dana Kim")
 	alexRequest := alex.requestConnection(dana)
@@ -108,6 +116,7 @@ func TestRequestConnection_WaitsSevenDaysAfterDecline(t *testing.T) {
 }
 
 func TestRequestConnection_DeclinerMayAskAtOnce(t *testing.T) {
+	t.Parallel()
 	server := startServer(t)
 	alex, dana := server.signUp("Alex Rivera"), server.signUp("Dana Kim")
 	declineRequest(alex, dana)
@@ -116,6 +125,7 @@ func TestRequestConnection_DeclinerMayAskAtOnce(t *testing.T) {
 }
 
 func TestRequestConnection_PushesOnceToTheAddressee(t *testing.T) {
+	t.Parallel()
 	server := startServer(t)
 	alex, dana := server.signUp("Alex Rivera"), server.signUp("Dana Kim")
 	alex.registerDevice()
@@ -128,6 +138,7 @@ func TestRequestConnection_PushesOnceToTheAddressee(t *testing.T) {
 }
 
 func TestRequestConnection_TellsTheAddresseesSocket(t *testing.T) {
+	t.Parallel()
 	server := startServer(t)
 	alex, dana := server.signUp("Alex Rivera"), server.signUp("Dana Kim")
 	socket := dana.connectSocket()
@@ -139,6 +150,7 @@ func TestRequestConnection_TellsTheAddresseesSocket(t *testing.T) {
 }
 
 func TestAcceptConnection_ConnectsBothSides(t *testing.T) {
+	t.Parallel()
 	server := startServer(t)
 	alex, dana := server.signUp("Alex Rivera"), server.signUp("Dana Kim")
 
@@ -150,6 +162,7 @@ func TestAcceptConnection_ConnectsBothSides(t *testing.T) {
 }
 
 func TestAcceptConnection_PushOpensTheNewConnectionsProfile(t *testing.T) {
+	t.Parallel()
 	server := startServer(t)
 	alex, dana := server.signUp("Alex Rivera"), server.signUp("Dana Kim")
 	alex.registerDevice()
@@ -162,6 +175,7 @@ func TestAcceptConnection_PushOpensTheNewConnectionsProfile(t *testing.T) {
 }
 
 func TestAcceptConnection_IsOnlyForTheAddressee(t *testing.T) {
+	t.Parallel()
 	server := startServer(t)
 	alex, stranger := server.signUp("Alex Rivera"), server.signUp("Tom Okafor")
 	path := "/connections/" + alex.requestConnection(server.signUp("Dana Kim")).ID + "/accept"
@@ -171,6 +185,7 @@ func TestAcceptConnection_IsOnlyForTheAddressee(t *testing.T) {
 }
 
 func TestAcceptConnection_RefusesDeclinedRequest(t *testing.T) {
+	t.Parallel()
 	server := startServer(t)
 	alex, dana := server.signUp("Alex Rivera"), server.signUp("Dana Kim")
 	declined := declineRequest(alex, dana)
@@ -179,6 +194,7 @@ func TestAcceptConnection_RefusesDeclinedRequest(t *testing.T) {
 }
 
 func TestRemoveConnection_EndsItForBothSides(t *testing.T) {
+	t.Parallel()
 	server := startServer(t)
 	alex, dana := server.signUp("Alex Rivera"), server.signUp("Dana Kim")
 	connection := connectMembers(alex, dana)
@@ -190,6 +206,7 @@ func TestRemoveConnection_EndsItForBothSides(t *testing.T) {
 }
 
 func TestRemoveConnection_WithdrawsOwnRequest(t *testing.T) {
+	t.Parallel()
 	server := startServer(t)
 	alex, dana := server.signUp("Alex Rivera"), server.signUp("Dana Kim")
 
@@ -199,6 +216,7 @@ func TestRemoveConnection_WithdrawsOwnRequest(t *testing.T) {
 }
 
 func TestRemoveConnection_CannotEraseTheCooldown(t *testing.T) {
+	t.Parallel()
 	server := startServer(t)
 	alex, dana := server.signUp("Alex Rivera"), server.signUp("Dana Kim")
 	declined := declineRequest(alex, dana)
@@ -207,6 +225,7 @@ func TestRemoveConnection_CannotEraseTheCooldown(t *testing.T) {
 }
 
 func TestListConnections_PagesByNameIgnoringCaseAndAccents(t *testing.T) {
+	t.Parallel()
 	server := startServer(t)
 	alex := server.signUp("Alex Rivera")
 	for _, name := range []string{"Zoe Martin", "Élodie Roux", "ben Carter", "Fiona Walsh", "Dana Kim"} {
@@ -217,6 +236,7 @@ func TestListConnections_PagesByNameIgnoringCaseAndAccents(t *testing.T) {
 }
 
 func TestListConnections_FiltersByQuery(t *testing.T) {
+	t.Parallel()
 	server := startServer(t)
 	alex := server.signUp("Alex Rivera")
 	connectMembers(alex, server.signUp("Dana Kim"))
@@ -227,6 +247,7 @@ func TestListConnections_FiltersByQuery(t *testing.T) {
 }
 
 func TestListConnectionRequests_PagesNewestFirst(t *testing.T) {
+	t.Parallel()
 	server := startServer(t)
 	alex := server.signUp("Alex Rivera")
 	for _, name := range []string{"First Sender", "Second Sender", "Third Sender"} {
@@ -237,6 +258,7 @@ func TestListConnectionRequests_PagesNewestFirst(t *testing.T) {
 }
 
 func TestGetMemberProfile_NamesMutualConnections(t *testing.T) {
+	t.Parallel()
 	server := startServer(t)
 	alex, dana, tom := server.signUp("Alex Rivera"), server.signUp("Dana Kim"), server.signUp("Tom Okafor")
 	connectMembers(alex, tom)
@@ -251,6 +273,7 @@ func TestGetMemberProfile_NamesMutualConnections(t *testing.T) {
 }
 
 func TestGetMemberProfile_OmitsTheEmailAddress(t *testing.T) {
+	t.Parallel()
 	server := startServer(t)
 	alex, dana := server.signUp("Alex Rivera"), server.signUp("Dana Kim")
 

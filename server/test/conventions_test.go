@@ -21,16 +21,19 @@ func (s *testServer) attemptSignInVia(forwardedFor string) *response {
 }
 
 func TestHealth_AnswersVisitor(t *testing.T) {
+	t.Parallel()
 	health := decodeBody[openapi.Health](startServer(t).visitor().get("/healthz"), http.StatusOK)
 
 	assert.Equal(t, openapi.HealthStatusOk, health.Status)
 }
 
 func TestUnknownPath_IsProblem(t *testing.T) {
+	t.Parallel()
 	startServer(t).visitor().get("/unknown").requireProblem(http.StatusNotFound, "not_found")
 }
 
 func TestProblem_CarriesRequestIDOfLogEntry(t *testing.T) {
+	t.Parallel()
 	server := startServer(t)
 
 	response := server.visitor().get("/users/me")
@@ -41,6 +44,7 @@ func TestProblem_CarriesRequestIDOfLogEntry(t *testing.T) {
 }
 
 func TestInternalError_HidesCauseFromClient(t *testing.T) {
+	t.Parallel()
 	server := startServer(t)
 	require.NoError(t, server.app.DB.Close())
 
@@ -51,6 +55,7 @@ func TestInternalError_HidesCauseFromClient(t *testing.T) {
 }
 
 func TestBody_IsRefusedPastSizeLimit(t *testing.T) {
+	t.Parallel()
 	alex := startServer(t).signUp("Alex Rivera")
 
 	response := alex.patch("/users/me", object{"aboutMe": strings.Repeat(" ", 256<<10)})
@@ -59,6 +64,7 @@ func TestBody_IsRefusedPastSizeLimit(t *testing.T) {
 }
 
 func TestBody_MustBeOneJSONObject(t *testing.T) {
+	t.Parallel()
 	alex := startServer(t).signUp("Alex Rivera")
 
 	for _, body := range []string{"", "{", "null", "[]", "{} {}", strings.Repeat("[", 100_000)} {
@@ -68,6 +74,7 @@ func TestBody_MustBeOneJSONObject(t *testing.T) {
 }
 
 func TestBody_MayStartWithByteOrderMark(t *testing.T) {
+	t.Parallel()
 	alex := startServer(t).signUp("Alex Rivera")
 
 	response := alex.send(http.MethodPatch, "/users/me", "application/json", strings.NewReader("\uFEFF{\"aboutMe\": \"Hi\"}\r\n"))
@@ -76,6 +83,7 @@ func TestBody_MayStartWithByteOrderMark(t *testing.T) {
 }
 
 func TestQueryParameter_IsValidated(t *testing.T) {
+	t.Parallel()
 	alex := startServer(t).signUp("Alex Rivera")
 
 	alex.get("/plans?limit=101").requireFieldError("limit", "out_of_range")
@@ -84,14 +92,17 @@ func TestQueryParameter_IsValidated(t *testing.T) {
 }
 
 func TestQueryParameter_CountsAsAbsentWhenEmpty(t *testing.T) {
+	t.Parallel()
 	startServer(t).signUp("Alex Rivera").get("/plans?limit=&cursor=").requireStatus(http.StatusOK)
 }
 
 func TestPathParameter_IsNotFoundWhenMalformed(t *testing.T) {
+	t.Parallel()
 	startServer(t).signUp("Alex Rivera").get("/plans/42").requireProblem(http.StatusNotFound, "not_found")
 }
 
 func TestAddressLimit_IgnoresHeaderOfUntrustedProxy(t *testing.T) {
+	t.Parallel()
 	server := startServer(t, withVariable("RATE_LIMIT_AUTH_PER_ADDRESS", "1/1m"))
 	server.attemptSignInVia("192.0.2.1").requireStatus(http.StatusBadRequest)
 
@@ -99,6 +110,7 @@ func TestAddressLimit_IgnoresHeaderOfUntrustedProxy(t *testing.T) {
 }
 
 func TestAddressLimit_CountsEachClientOfTrustedProxy(t *testing.T) {
+	t.Parallel()
 	server := startServer(t, withVariable("RATE_LIMIT_AUTH_PER_ADDRESS", "1/1m"), withVariable("TRUSTED_PROXIES", "127.0.0.1"))
 	server.attemptSignInVia("192.0.2.1").requireStatus(http.StatusBadRequest)
 
@@ -107,6 +119,7 @@ func TestAddressLimit_CountsEachClientOfTrustedProxy(t *testing.T) {
 }
 
 func TestAddressLimit_CountsIPv6SubnetAsOneClient(t *testing.T) {
+	t.Parallel()
 	server := startServer(t, withVariable("RATE_LIMIT_AUTH_PER_ADDRESS", "1/1m"), withVariable("TRUSTED_PROXIES", "127.0.0.1"))
 	server.attemptSignInVia("2001:db8::1").requireStatus(http.StatusBadRequest)
 
@@ -114,6 +127,7 @@ func TestAddressLimit_CountsIPv6SubnetAsOneClient(t *testing.T) {
 }
 
 func TestMemberLimit_AffectsOnlyThatMember(t *testing.T) {
+	t.Parallel()
 	server := startServer(t, withVariable("RATE_LIMIT_REQUESTS_PER_MEMBER", "1/1m"))
 	alex, elena := server.signUp("Alex Rivera"), server.signUp("Elena Soto")
 	alex.get("/users/me").requireStatus(http.StatusOK)
@@ -123,6 +137,7 @@ func TestMemberLimit_AffectsOnlyThatMember(t *testing.T) {
 }
 
 func TestShutdown_FinishesRequestInFlight(t *testing.T) {
+	t.Parallel()
 	server := startServer(t)
 	alex := server.signUp("Alex Rivera")
 	bodyReader, bodyWriter := io.Pipe()

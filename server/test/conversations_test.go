@@ -12,6 +12,7 @@ import (
 )
 
 func TestOpenDirectConversation_ReturnsOneConversationToBothMembers(t *testing.T) {
+	t.Parallel()
 	direct := startDirectChat(t)
 
 	conversation := decodeBody[openapi.Conversation](direct.marcus.post("/conversations", object{"userId": direct.alex.id}), http.StatusOK)
@@ -23,6 +24,7 @@ func TestOpenDirectConversation_ReturnsOneConversationToBothMembers(t *testing.T
 }
 
 func TestOpenDirectConversation_RequiresAnAcceptedConnection(t *testing.T) {
+	t.Parallel()
 	server := startServer(t)
 	alex, tom := server.signUp("Alex Rivera"), server.signUp("Tom Okafor")
 
@@ -32,6 +34,7 @@ func TestOpenDirectConversation_RequiresAnAcceptedConnection(t *testing.T) {
 }
 
 func TestGetConversation_StaysReadableAfterTheConnectionEnds(t *testing.T) {
+	t.Parallel()
 	direct := startDirectChat(t)
 	direct.alex.socket.sendText(direct.id, "hello")
 
@@ -42,6 +45,7 @@ func TestGetConversation_StaysReadableAfterTheConnectionEnds(t *testing.T) {
 }
 
 func TestGetConversation_DescribesItsGroup(t *testing.T) {
+	t.Parallel()
 	group := startGroupChat(t)
 
 	conversation := group.priya.getConversation(group.id)
@@ -52,6 +56,7 @@ func TestGetConversation_DescribesItsGroup(t *testing.T) {
 }
 
 func TestGetConversation_NamesBlockedMembersToTheBlockerOnly(t *testing.T) {
+	t.Parallel()
 	group := startGroupChat(t)
 
 	group.priya.blockMember(group.marcus.member)
@@ -61,6 +66,7 @@ func TestGetConversation_NamesBlockedMembersToTheBlockerOnly(t *testing.T) {
 }
 
 func TestListConversations_PagesByLatestMessage(t *testing.T) {
+	t.Parallel()
 	group := startGroupChat(t)
 	directID := createDirectConversation(group.alex.member, group.marcus.member)
 	group.marcus.socket.sendText(directID, "older")
@@ -76,12 +82,14 @@ func TestListConversations_PagesByLatestMessage(t *testing.T) {
 }
 
 func TestListConversations_OmitsADirectConversationWithoutMessages(t *testing.T) {
+	t.Parallel()
 	direct := startDirectChat(t)
 
 	assert.Empty(t, direct.marcus.listConversations("").Items)
 }
 
 func TestListConversations_OmitsADeletedGroup(t *testing.T) {
+	t.Parallel()
 	group := startGroupChat(t)
 	group.priya.socket.sendText(group.id, "hello")
 	require.Len(t, group.priya.listConversations("").Items, 1)
@@ -92,6 +100,7 @@ func TestListConversations_OmitsADeletedGroup(t *testing.T) {
 }
 
 func TestUpdateConversation_MutesForTheCallerOnly(t *testing.T) {
+	t.Parallel()
 	direct := startDirectChat(t)
 
 	muted := decodeBody[openapi.Conversation](direct.alex.patch("/conversations/"+direct.id, object{"isMuted": true}), http.StatusOK)
@@ -102,6 +111,7 @@ func TestUpdateConversation_MutesForTheCallerOnly(t *testing.T) {
 }
 
 func TestUnreadCount_ExcludesOwnMessages(t *testing.T) {
+	t.Parallel()
 	direct := startDirectChat(t)
 
 	direct.alex.socket.sendText(direct.id, "one")
@@ -112,6 +122,7 @@ func TestUnreadCount_ExcludesOwnMessages(t *testing.T) {
 }
 
 func TestUnreadCount_ExcludesDeletedMessages(t *testing.T) {
+	t.Parallel()
 	direct := startDirectChat(t)
 
 	direct.alex.deleteMessage(direct.alex.socket.sendText(direct.id, "hello")).requireStatus(http.StatusOK)
@@ -120,6 +131,7 @@ func TestUnreadCount_ExcludesDeletedMessages(t *testing.T) {
 }
 
 func TestUnreadCount_ExcludesBlockedMembersInAGroup(t *testing.T) {
+	t.Parallel()
 	group := startGroupChat(t)
 	group.priya.blockMember(group.marcus.member)
 
@@ -130,6 +142,7 @@ func TestUnreadCount_ExcludesBlockedMembersInAGroup(t *testing.T) {
 }
 
 func TestUnreadCount_StopsAt100(t *testing.T) {
+	t.Parallel()
 	direct := startDirectChat(t)
 
 	direct.alex.insertMessages(direct.id, 101)
@@ -138,6 +151,7 @@ func TestUnreadCount_StopsAt100(t *testing.T) {
 }
 
 func TestRead_IgnoresADelayedLowerMarker(t *testing.T) {
+	t.Parallel()
 	direct := startDirectChat(t)
 	direct.alex.insertMessages(direct.id, 5)
 	direct.marcus.markRead(direct.id, 5)
@@ -149,6 +163,7 @@ func TestRead_IgnoresADelayedLowerMarker(t *testing.T) {
 }
 
 func TestRead_DoesNotCoverFutureMessages(t *testing.T) {
+	t.Parallel()
 	direct := startDirectChat(t)
 	direct.marcus.markRead(direct.id, 1000)
 
@@ -158,6 +173,7 @@ func TestRead_DoesNotCoverFutureMessages(t *testing.T) {
 }
 
 func TestRead_IsSeenByTheDirectPeer(t *testing.T) {
+	t.Parallel()
 	direct := startDirectChat(t)
 	direct.alex.insertMessages(direct.id, 2)
 
@@ -169,6 +185,7 @@ func TestRead_IsSeenByTheDirectPeer(t *testing.T) {
 }
 
 func TestRead_InAGroupReachesOnlyTheReadersDevices(t *testing.T) {
+	t.Parallel()
 	group := startGroupChat(t)
 	group.alex.insertMessages(group.id, 1)
 	tablet := group.server.signIn(group.priya.email).connectSocket()
@@ -180,6 +197,7 @@ func TestRead_InAGroupReachesOnlyTheReadersDevices(t *testing.T) {
 }
 
 func TestTyping_ReachesOtherParticipantsWhoHaveNotBlockedTheTypist(t *testing.T) {
+	t.Parallel()
 	group := startGroupChat(t)
 	group.priya.blockMember(group.marcus.member)
 
@@ -192,6 +210,7 @@ func TestTyping_ReachesOtherParticipantsWhoHaveNotBlockedTheTypist(t *testing.T)
 }
 
 func TestReadAndTyping_AreRefusedToAnOutsider(t *testing.T) {
+	t.Parallel()
 	direct := startDirectChat(t)
 	direct.alex.insertMessages(direct.id, 1)
 	outsider := direct.server.signUp("Tom Okafor").connectSocket()

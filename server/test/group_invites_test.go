@@ -29,6 +29,7 @@ func startInviteScenario(t *testing.T, options ...serverOption) inviteScenario {
 }
 
 func TestCreateGroupInvite_IsListedForOwnerAndInvitee(t *testing.T) {
+	t.Parallel()
 	s := startInviteScenario(t)
 
 	received := listAllPages[openapi.GroupInvite](s.invitee, "/group-invites?")
@@ -42,6 +43,7 @@ func TestCreateGroupInvite_IsListedForOwnerAndInvitee(t *testing.T) {
 }
 
 func TestCreateGroupInvite_ShowsTheGroupButNotItsContent(t *testing.T) {
+	t.Parallel()
 	s := startInviteScenario(t)
 
 	group := s.invitee.getGroup(s.groupID)
@@ -52,6 +54,7 @@ func TestCreateGroupInvite_ShowsTheGroupButNotItsContent(t *testing.T) {
 }
 
 func TestCreateGroupInvite_RepeatMakesNoSecondInviteOrPush(t *testing.T) {
+	t.Parallel()
 	s := startInviteScenario(t)
 
 	s.owner.inviteToGroup(s.groupID, s.invitee)
@@ -61,6 +64,7 @@ func TestCreateGroupInvite_RepeatMakesNoSecondInviteOrPush(t *testing.T) {
 }
 
 func TestCreateGroupInvite_RefusesAMember(t *testing.T) {
+	t.Parallel()
 	s := startInviteScenario(t)
 	s.invitee.post(s.invitePath+"/accept", nil).requireStatus(http.StatusOK)
 
@@ -68,12 +72,14 @@ func TestCreateGroupInvite_RefusesAMember(t *testing.T) {
 }
 
 func TestCreateGroupInvite_IsRateLimited(t *testing.T) {
+	t.Parallel()
 	s := startInviteScenario(t, withVariable("RATE_LIMIT_GROUP_INVITES_PER_MEMBER", "1/1h"))
 
 	s.owner.sendGroupInvite(s.groupID, s.server.signUp("Tom Okafor")).requireProblem(http.StatusTooManyRequests, "rate_limited")
 }
 
 func TestAcceptGroupInvite_AddsTheInviteeToGroupAndChat(t *testing.T) {
+	t.Parallel()
 	s := startInviteScenario(t)
 
 	group := decodeBody[openapi.Group](s.invitee.post(s.invitePath+"/accept", nil), http.StatusOK)
@@ -84,6 +90,7 @@ func TestAcceptGroupInvite_AddsTheInviteeToGroupAndChat(t *testing.T) {
 }
 
 func TestAcceptGroupInvite_RepeatChangesNothing(t *testing.T) {
+	t.Parallel()
 	s := startInviteScenario(t)
 	s.invitee.post(s.invitePath+"/accept", nil).requireStatus(http.StatusOK)
 
@@ -93,6 +100,7 @@ func TestAcceptGroupInvite_RepeatChangesNothing(t *testing.T) {
 }
 
 func TestAcceptGroupInvite_CannotBeReusedAfterRemoval(t *testing.T) {
+	t.Parallel()
 	s := startInviteScenario(t)
 	s.invitee.post(s.invitePath+"/accept", nil).requireStatus(http.StatusOK)
 	s.owner.delete("/groups/" + s.groupID + "/members/" + s.invitee.id).requireStatus(http.StatusNoContent)
@@ -101,6 +109,7 @@ func TestAcceptGroupInvite_CannotBeReusedAfterRemoval(t *testing.T) {
 }
 
 func TestAcceptGroupInvite_IsOnlyForTheInvitee(t *testing.T) {
+	t.Parallel()
 	s := startInviteScenario(t)
 
 	s.owner.post(s.invitePath+"/accept", nil).requireProblem(http.StatusForbidden, "forbidden")
@@ -108,6 +117,7 @@ func TestAcceptGroupInvite_IsOnlyForTheInvitee(t *testing.T) {
 }
 
 func TestAcceptGroupInvite_StaysPendingWhileTheGroupIsFull(t *testing.T) {
+	t.Parallel()
 	s := startInviteScenario(t)
 	s.owner.patch("/groups/"+s.groupID, object{"visibility": "public"}).requireStatus(http.StatusOK)
 	growPublicGroup(t, s.server, s.groupID, 250)
@@ -118,6 +128,7 @@ func TestAcceptGroupInvite_StaysPendingWhileTheGroupIsFull(t *testing.T) {
 }
 
 func TestDeclineGroupInvite_HidesThePrivateGroupAgain(t *testing.T) {
+	t.Parallel()
 	s := startInviteScenario(t)
 
 	s.invitee.post(s.invitePath+"/decline", nil).requireStatus(http.StatusNoContent)
@@ -126,6 +137,7 @@ func TestDeclineGroupInvite_HidesThePrivateGroupAgain(t *testing.T) {
 }
 
 func TestRevokeGroupInvite_PreventsAccepting(t *testing.T) {
+	t.Parallel()
 	s := startInviteScenario(t)
 
 	s.owner.delete(s.invitePath).requireStatus(http.StatusNoContent)
@@ -134,12 +146,14 @@ func TestRevokeGroupInvite_PreventsAccepting(t *testing.T) {
 }
 
 func TestRevokeGroupInvite_IsOnlyForTheOwner(t *testing.T) {
+	t.Parallel()
 	s := startInviteScenario(t)
 
 	s.invitee.delete(s.invitePath).requireProblem(http.StatusForbidden, "forbidden")
 }
 
 func TestRevokeGroupInvite_TellsTheInviteesSocket(t *testing.T) {
+	t.Parallel()
 	s := startInviteScenario(t)
 	socket := s.invitee.connectSocket()
 
@@ -149,6 +163,7 @@ func TestRevokeGroupInvite_TellsTheInviteesSocket(t *testing.T) {
 }
 
 func TestListInviteCandidates_BlankQueryListsConnectionsWithTheirMembership(t *testing.T) {
+	t.Parallel()
 	s := startInviteScenario(t)
 	priya := s.server.signUp("Priya Nair")
 	addGroupMember(s.owner, s.groupID, priya)
@@ -163,6 +178,7 @@ func TestListInviteCandidates_BlankQueryListsConnectionsWithTheirMembership(t *t
 }
 
 func TestListInviteCandidates_QueryFindsMembersWhoAreNotConnections(t *testing.T) {
+	t.Parallel()
 	s := startInviteScenario(t)
 	tom := s.server.signUp("Tom Okafor")
 

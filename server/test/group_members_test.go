@@ -25,6 +25,7 @@ func growPublicGroup(t *testing.T, server *testServer, groupID string, memberCou
 }
 
 func TestJoinGroup_GivesAccessToTheConversation(t *testing.T) {
+	t.Parallel()
 	server := startServer(t)
 	group, dana := createGroup(server.signUp("Alex Rivera"), "Index Investors", "public"), server.signUp("Dana Kim")
 
@@ -35,6 +36,7 @@ func TestJoinGroup_GivesAccessToTheConversation(t *testing.T) {
 }
 
 func TestJoinGroup_ConcurrentJoinsStopAt250Members(t *testing.T) {
+	t.Parallel()
 	server := startServer(t)
 	alex := server.signUp("Alex Rivera")
 	group := createGroup(alex, "Index Investors", "public")
@@ -61,6 +63,7 @@ func TestJoinGroup_ConcurrentJoinsStopAt250Members(t *testing.T) {
 }
 
 func TestListGroupMembers_PutsTheOwnerFirst(t *testing.T) {
+	t.Parallel()
 	server := startServer(t)
 	alex := server.signUp("Alex Rivera")
 	group := createGroup(alex, "Multifamily Club", "private")
@@ -73,6 +76,7 @@ func TestListGroupMembers_PutsTheOwnerFirst(t *testing.T) {
 }
 
 func TestListGroupMembers_IsForbiddenToOutsidersOfPublicGroup(t *testing.T) {
+	t.Parallel()
 	server := startServer(t)
 	group := createGroup(server.signUp("Alex Rivera"), "Index Investors", "public")
 
@@ -80,6 +84,7 @@ func TestListGroupMembers_IsForbiddenToOutsidersOfPublicGroup(t *testing.T) {
 }
 
 func TestLeaveGroup_EndsAccessToTheHistory(t *testing.T) {
+	t.Parallel()
 	server := startServer(t)
 	alex, dana := server.signUp("Alex Rivera"), server.signUp("Dana Kim")
 	group := createGroup(alex, "Index Investors", "public")
@@ -92,6 +97,7 @@ func TestLeaveGroup_EndsAccessToTheHistory(t *testing.T) {
 }
 
 func TestLeaveGroup_RefusesTheOwnerWhileOthersRemain(t *testing.T) {
+	t.Parallel()
 	server := startServer(t)
 	alex := server.signUp("Alex Rivera")
 	group := createGroup(alex, "Multifamily Club", "private")
@@ -101,6 +107,7 @@ func TestLeaveGroup_RefusesTheOwnerWhileOthersRemain(t *testing.T) {
 }
 
 func TestLeaveGroup_LastMemberDeletesTheGroup(t *testing.T) {
+	t.Parallel()
 	alex := startServer(t).signUp("Alex Rivera")
 	group := createGroup(alex, "Index Investors", "public")
 
@@ -110,6 +117,7 @@ func TestLeaveGroup_LastMemberDeletesTheGroup(t *testing.T) {
 }
 
 func TestRemoveGroupMember_RequiresInviteToReturnToPublicGroup(t *testing.T) {
+	t.Parallel()
 	server := startServer(t)
 	alex, dana := server.signUp("Alex Rivera"), server.signUp("Dana Kim")
 	group := createGroup(alex, "Index Investors", "public")
@@ -123,6 +131,7 @@ func TestRemoveGroupMember_RequiresInviteToReturnToPublicGroup(t *testing.T) {
 }
 
 func TestRemoveGroupMember_RefusesTheOwner(t *testing.T) {
+	t.Parallel()
 	alex := startServer(t).signUp("Alex Rivera")
 	group := createGroup(alex, "Multifamily Club", "private")
 
@@ -130,6 +139,7 @@ func TestRemoveGroupMember_RefusesTheOwner(t *testing.T) {
 }
 
 func TestGroupMemberCount_FollowsTheDeletionOfAUser(t *testing.T) {
+	t.Parallel()
 	server := startServer(t)
 	alex, dana := server.signUp("Alex Rivera"), server.signUp("Dana Kim")
 	group := createGroup(alex, "Multifamily Club", "private")

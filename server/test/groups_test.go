@@ -26,6 +26,7 @@ func sendOwnerOnlyRequests(caller *member, groupID string, target *member) []*re
 }
 
 func TestCreateGroup_MakesTheCallerItsOwner(t *testing.T) {
+	t.Parallel()
 	alex := startServer(t).signUp("Alex Rivera")
 
 	group := createGroup(alex, "Multifamily Club", "private")
@@ -37,6 +38,7 @@ func TestCreateGroup_MakesTheCallerItsOwner(t *testing.T) {
 }
 
 func TestCreateGroup_RetryWithTheSameIDMakesNoDuplicate(t *testing.T) {
+	t.Parallel()
 	alex := startServer(t).signUp("Alex Rivera")
 	body := object{"id": uuid.NewString(), "name": "Multifamily Club", "visibility": "private", "photoKey": alex.uploadPhoto("group_photo")}
 
@@ -47,6 +49,7 @@ func TestCreateGroup_RetryWithTheSameIDMakesNoDuplicate(t *testing.T) {
 }
 
 func TestCreateGroup_RefusesAnotherOwnersID(t *testing.T) {
+	t.Parallel()
 	server := startServer(t)
 	group := createGroup(server.signUp("Alex Rivera"), "Multifamily Club", "public")
 
@@ -54,6 +57,7 @@ func TestCreateGroup_RefusesAnotherOwnersID(t *testing.T) {
 }
 
 func TestCreateGroup_EnforcesTextLimits(t *testing.T) {
+	t.Parallel()
 	alex := startServer(t).signUp("Alex Rivera")
 
 	alex.post("/groups", object{"name": " ab ", "visibility": "public"}).requireFieldError("name", "too_short")
@@ -62,6 +66,7 @@ func TestCreateGroup_EnforcesTextLimits(t *testing.T) {
 }
 
 func TestCreateGroup_RefusesAnotherMembersPhoto(t *testing.T) {
+	t.Parallel()
 	server := startServer(t)
 	photoKey := server.signUp("Dana Kim").uploadPhoto("group_photo")
 
@@ -70,6 +75,7 @@ func TestCreateGroup_RefusesAnotherMembersPhoto(t *testing.T) {
 }
 
 func TestCreateGroup_IsRateLimited(t *testing.T) {
+	t.Parallel()
 	alex := startServer(t, withVariable("RATE_LIMIT_GROUPS_PER_MEMBER", "1/1h")).signUp("Alex Rivera")
 	createGroup(alex, "First Club", "public")
 
@@ -77,6 +83,7 @@ func TestCreateGroup_IsRateLimited(t *testing.T) {
 }
 
 func TestPrivateGroup_IsIndistinguishableFromMissingGroup(t *testing.T) {
+	t.Parallel()
 	server := startServer(t)
 	alex, outsider := server.signUp("Alex Rivera"), server.signUp("Dana Kim")
 	collectProblems := func(groupID string) []openapi.Problem {
@@ -94,6 +101,7 @@ func TestPrivateGroup_IsIndistinguishableFromMissingGroup(t *testing.T) {
 }
 
 func TestOwnerOnlyOperations_AreForbiddenToMembers(t *testing.T) {
+	t.Parallel()
 	server := startServer(t)
 	alex, dana := server.signUp("Alex Rivera"), server.signUp("Dana Kim")
 	group := createGroup(alex, "Multifamily Club", "private")
@@ -105,6 +113,7 @@ func TestOwnerOnlyOperations_AreForbiddenToMembers(t *testing.T) {
 }
 
 func TestGetGroup_WithholdsTheConversationFromOutsiders(t *testing.T) {
+	t.Parallel()
 	server := startServer(t)
 	group := createGroup(server.signUp("Alex Rivera"), "Index Investors", "public")
 
@@ -112,6 +121,7 @@ func TestGetGroup_WithholdsTheConversationFromOutsiders(t *testing.T) {
 }
 
 func TestListGroups_PagesMostRecentlyJoinedFirst(t *testing.T) {
+	t.Parallel()
 	server := startServer(t)
 	alex := server.signUp("Alex Rivera")
 	createGroup(server.signUp("Dana Kim"), "Not Joined", "public")
@@ -125,6 +135,7 @@ func TestListGroups_PagesMostRecentlyJoinedFirst(t *testing.T) {
 }
 
 func TestSearchPublicGroups_NeverFindsPrivateGroups(t *testing.T) {
+	t.Parallel()
 	server := startServer(t)
 	alex, dana := server.signUp("Alex Rivera"), server.signUp("Dana Kim")
 	createGroup(alex, "Multifamily Club", "private")
@@ -135,6 +146,7 @@ func TestSearchPublicGroups_NeverFindsPrivateGroups(t *testing.T) {
 }
 
 func TestSearchPublicGroups_RanksNameAboveDescription(t *testing.T) {
+	t.Parallel()
 	alex := startServer(t).signUp("Alex Rivera")
 	alex.post("/groups", object{"name": "Bogleheads", "description": "Index funds", "visibility": "public"}).requireStatus(http.StatusCreated)
 	createGroup(alex, "Index Investors", "public")
@@ -143,6 +155,7 @@ func TestSearchPublicGroups_RanksNameAboveDescription(t *testing.T) {
 }
 
 func TestSearchPublicGroups_BlankQueryListsJoinableGroupsBySize(t *testing.T) {
+	t.Parallel()
 	server := startServer(t)
 	alex, dana := server.signUp("Alex Rivera"), server.signUp("Dana Kim")
 	addGroupMember(dana, createGroup(dana, "Larger Club", "public").ID, server.signUp("Tom Okafor"))
@@ -155,6 +168,7 @@ func TestSearchPublicGroups_BlankQueryListsJoinableGroupsBySize(t *testing.T) {
 }
 
 func TestUpdateGroup_ChangesOnlyTheGivenFields(t *testing.T) {
+	t.Parallel()
 	alex := startServer(t).signUp("Alex Rivera")
 	expected := createGroup(alex, "Multifamily Club", "private")
 	expected.Description = "Apartment deals"
@@ -165,6 +179,7 @@ func TestUpdateGroup_ChangesOnlyTheGivenFields(t *testing.T) {
 }
 
 func TestUpdateGroup_RemovingThePhotoDeletesItsFile(t *testing.T) {
+	t.Parallel()
 	alex := startServer(t).signUp("Alex Rivera")
 	group, photoKey := createGroup(alex, "Multifamily Club", "private"), alex.uploadPhoto("group_photo")
 	alex.patch("/groups/"+group.ID, object{"photoKey": photoKey}).requireStatus(http.StatusOK)
@@ -177,6 +192,7 @@ func TestUpdateGroup_RemovingThePhotoDeletesItsFile(t *testing.T) {
 }
 
 func TestUpdateGroup_BecomingPrivateLeavesSearch(t *testing.T) {
+	t.Parallel()
 	alex := startServer(t).signUp("Alex Rivera")
 	group := createGroup(alex, "Index Investors", "public")
 
@@ -186,6 +202,7 @@ func TestUpdateGroup_BecomingPrivateLeavesSearch(t *testing.T) {
 }
 
 func TestUpdateGroup_BecomesPublicWhileOnlyTheOwnerPosted(t *testing.T) {
+	t.Parallel()
 	alex := startServer(t).signUp("Alex Rivera")
 	group := createGroup(alex, "Index Investors", "private")
 	alex.connectSocket().sendText(*group.ConversationID, "Welcome")
@@ -196,6 +213,7 @@ func TestUpdateGroup_BecomesPublicWhileOnlyTheOwnerPosted(t *testing.T) {
 }
 
 func TestUpdateGroup_StaysPrivateOnceAnotherMemberPosted(t *testing.T) {
+	t.Parallel()
 	server := startServer(t)
 	alex, dana := server.signUp("Alex Rivera"), server.signUp("Dana Kim")
 	group := createGroup(alex, "Multifamily Club", "private")
@@ -207,6 +225,7 @@ func TestUpdateGroup_StaysPrivateOnceAnotherMemberPosted(t *testing.T) {
 }
 
 func TestDeleteGroup_RemovesItsConversationAndInvites(t *testing.T) {
+	t.Parallel()
 	server := startServer(t)
 	alex, dana, tom := server.signUp("Alex Rivera"), server.signUp("Dana Kim"), server.signUp("Tom Okafor")
 	group := createGroup(alex, "Index Investors", "public")
@@ -221,6 +240,7 @@ func TestDeleteGroup_RemovesItsConversationAndInvites(t *testing.T) {
 }
 
 func TestDeleteGroup_TellsItsMembersSockets(t *testing.T) {
+	t.Parallel()
 	server := startServer(t)
 	alex, dana := server.signUp("Alex Rivera"), server.signUp("Dana Kim")
 	group := createGroup(alex, "Multifamily Club", "private")

@@ -15,6 +15,7 @@ import (
 )
 
 func TestListMessages_PagesFromTheNewest(t *testing.T) {
+	t.Parallel()
 	direct := startDirectChat(t)
 	direct.alex.insertMessages(direct.id, 4)
 
@@ -28,12 +29,14 @@ func TestListMessages_PagesFromTheNewest(t *testing.T) {
 }
 
 func TestListMessages_RefusesAMalformedCursor(t *testing.T) {
+	t.Parallel()
 	direct := startDirectChat(t)
 
 	direct.alex.get("/conversations/"+direct.id+"/messages?cursor=abc").requireFieldError("cursor", "invalid")
 }
 
 func TestListMessages_NewMemberSeesTheWholeHistoryAsRead(t *testing.T) {
+	t.Parallel()
 	group := startGroupChat(t)
 	group.alex.insertMessages(group.id, 2)
 	tom := group.server.signUp("Tom Okafor")
@@ -45,6 +48,7 @@ func TestListMessages_NewMemberSeesTheWholeHistoryAsRead(t *testing.T) {
 }
 
 func TestConversation_IsMissingForAFormerMember(t *testing.T) {
+	t.Parallel()
 	group := startGroupChat(t)
 	message := group.priya.socket.sendText(group.id, "hello")
 	group.alex.delete("/groups/" + group.groupID + "/members/" + group.priya.id).requireStatus(http.StatusNoContent)
@@ -64,6 +68,7 @@ func TestConversation_IsMissingForAFormerMember(t *testing.T) {
 }
 
 func TestGetMessage_RequiresTheMessagesOwnConversation(t *testing.T) {
+	t.Parallel()
 	group := startGroupChat(t)
 	private := group.alex.socket.sendText(createDirectConversation(group.alex.member, group.marcus.member), "private")
 
@@ -72,6 +77,7 @@ func TestGetMessage_RequiresTheMessagesOwnConversation(t *testing.T) {
 }
 
 func TestListChanges_FillsTheGapBeforeALaterEvent(t *testing.T) {
+	t.Parallel()
 	direct := startDirectChat(t)
 	require.NoError(t, direct.marcus.socket.connection.Close())
 	direct.alex.socket.sendText(direct.id, "m1")
@@ -86,6 +92,7 @@ func TestListChanges_FillsTheGapBeforeALaterEvent(t *testing.T) {
 }
 
 func TestListChanges_IncludesTheDeletionOfAnOlderMessage(t *testing.T) {
+	t.Parallel()
 	direct := startDirectChat(t)
 	first := direct.alex.socket.sendText(direct.id, "one")
 	second := direct.alex.socket.sendText(direct.id, "two")
@@ -95,6 +102,7 @@ func TestListChanges_IncludesTheDeletionOfAnOlderMessage(t *testing.T) {
 }
 
 func TestListChanges_RequiresAReloadWhenFarBehindOrAhead(t *testing.T) {
+	t.Parallel()
 	direct := startDirectChat(t)
 	direct.alex.insertMessages(direct.id, chat.MaxChangeCount+1)
 
@@ -104,6 +112,7 @@ func TestListChanges_RequiresAReloadWhenFarBehindOrAhead(t *testing.T) {
 }
 
 func TestDeleteMessage_ClearsTheContentForEveryone(t *testing.T) {
+	t.Parallel()
 	direct := startDirectChat(t)
 	message := direct.alex.socket.sendMessage(object{
 		"conversationId": direct.id, "text": "hello", "imageKey": direct.alex.uploadPhoto("message_image"),
@@ -119,6 +128,7 @@ func TestDeleteMessage_ClearsTheContentForEveryone(t *testing.T) {
 }
 
 func TestDeleteMessage_ClearsItsQuotes(t *testing.T) {
+	t.Parallel()
 	direct := startDirectChat(t)
 	quoted := direct.alex.socket.sendText(direct.id, "secret")
 	direct.marcus.socket.sendMessage(object{"conversationId": direct.id, "text": "what?", "replyToMessageId": quoted.ID})
@@ -131,6 +141,7 @@ func TestDeleteMessage_ClearsItsQuotes(t *testing.T) {
 }
 
 func TestDeleteMessage_IsIdempotent(t *testing.T) {
+	t.Parallel()
 	direct := startDirectChat(t)
 	message := direct.alex.socket.sendText(direct.id, "hello")
 	direct.alex.deleteMessage(message).requireStatus(http.StatusOK)
@@ -141,6 +152,7 @@ func TestDeleteMessage_IsIdempotent(t *testing.T) {
 }
 
 func TestDeleteMessage_OnlyTheGroupOwnerDeletesAnotherMembersMessage(t *testing.T) {
+	t.Parallel()
 	group := startGroupChat(t)
 	message := group.marcus.socket.sendText(group.id, "hello")
 
@@ -149,12 +161,14 @@ func TestDeleteMessage_OnlyTheGroupOwnerDeletesAnotherMembersMessage(t *testing.
 }
 
 func TestDeleteMessage_RefusesTheDirectPeer(t *testing.T) {
+	t.Parallel()
 	direct := startDirectChat(t)
 
 	direct.marcus.deleteMessage(direct.alex.socket.sendText(direct.id, "hello")).requireProblem(http.StatusForbidden, "forbidden")
 }
 
 func TestInsertMessage_PublishesADealFromTheCallersTransaction(t *testing.T) {
+	t.Parallel()
 	group := startGroupChat(t)
 	draft := chat.Draft{ConversationID: group.id, SenderID: group.priya.id, ClientID: "deal", DealID: new(database.NewID())}
 	var change chat.Change
@@ -177,6 +191,7 @@ func deleteUserRow(m *member) {
 }
 
 func TestDeletedAccount_MessagesAreClearedAtTheNextCatchUp(t *testing.T) {
+	t.Parallel()
 	direct := startDirectChat(t)
 	direct.marcus.socket.sendText(direct.id, "kept")
 	message := direct.alex.socket.sendText(direct.id, "cleared")
@@ -189,6 +204,7 @@ func TestDeletedAccount_MessagesAreClearedAtTheNextCatchUp(t *testing.T) {
 }
 
 func TestDeletedAccount_LeavesAReadOnlyConversationWithoutAPeer(t *testing.T) {
+	t.Parallel()
 	direct := startDirectChat(t)
 
 	deleteUserRow(direct.alex.member)
@@ -199,6 +215,7 @@ func TestDeletedAccount_LeavesAReadOnlyConversationWithoutAPeer(t *testing.T) {
 }
 
 func TestDeletedAccount_LastParticipantTakesTheConversationAlong(t *testing.T) {
+	t.Parallel()
 	direct := startDirectChat(t)
 	direct.alex.socket.sendText(direct.id, "hello")
 

@@ -16,6 +16,7 @@ import (
 )
 
 func TestSendMessage_AckEventAndHistoryAreEqual(t *testing.T) {
+	t.Parallel()
 	direct := startDirectChat(t)
 	direct.server.clock.Advance(1500 * time.Microsecond)
 
@@ -27,6 +28,7 @@ func TestSendMessage_AckEventAndHistoryAreEqual(t *testing.T) {
 }
 
 func TestSendMessage_ReachesTheSendersOtherDevicesOnly(t *testing.T) {
+	t.Parallel()
 	direct := startDirectChat(t)
 	tablet := direct.server.signIn(direct.alex.email).connectSocket()
 
@@ -37,6 +39,7 @@ func TestSendMessage_ReachesTheSendersOtherDevicesOnly(t *testing.T) {
 }
 
 func TestSendMessage_ReachesEveryGroupMemberAndNoOutsider(t *testing.T) {
+	t.Parallel()
 	group := startGroupChat(t)
 	outsider := group.server.signUp("Tom Okafor").connectSocket()
 
@@ -48,6 +51,7 @@ func TestSendMessage_ReachesEveryGroupMemberAndNoOutsider(t *testing.T) {
 }
 
 func TestSendMessage_DuplicateGetsTheOriginalAckAndNoSecondEvent(t *testing.T) {
+	t.Parallel()
 	direct := startDirectChat(t)
 	draft := object{"conversationId": direct.id, "clientId": "c1", "text": "hello"}
 	original := direct.alex.socket.sendMessage(draft)
@@ -57,6 +61,7 @@ func TestSendMessage_DuplicateGetsTheOriginalAckAndNoSecondEvent(t *testing.T) {
 }
 
 func TestSendMessage_DuplicateAfterARestartMakesOneMessageAndOnePush(t *testing.T) {
+	t.Parallel()
 	direct := startDirectChat(t)
 	direct.marcus.registerDevice()
 	draft := object{"conversationId": direct.id, "clientId": "c1", "text": "hello"}
@@ -73,6 +78,7 @@ func TestSendMessage_DuplicateAfterARestartMakesOneMessageAndOnePush(t *testing.
 }
 
 func TestSendMessage_DuplicateIsAcknowledgedAfterTheRightToPostEnded(t *testing.T) {
+	t.Parallel()
 	direct := startDirectChat(t)
 	draft := object{"conversationId": direct.id, "clientId": "c1", "text": "hello"}
 	original := direct.alex.socket.sendMessage(draft)
@@ -82,6 +88,7 @@ func TestSendMessage_DuplicateIsAcknowledgedAfterTheRightToPostEnded(t *testing.
 }
 
 func TestSendMessage_ClientIDsOfDifferentSendersDoNotCollide(t *testing.T) {
+	t.Parallel()
 	direct := startDirectChat(t)
 	direct.alex.socket.sendMessage(object{"conversationId": direct.id, "clientId": "c1", "text": "one"})
 
@@ -91,6 +98,7 @@ func TestSendMessage_ClientIDsOfDifferentSendersDoNotCollide(t *testing.T) {
 }
 
 func TestSendMessage_OrderIgnoresTheClock(t *testing.T) {
+	t.Parallel()
 	direct := startDirectChat(t)
 	direct.alex.socket.sendText(direct.id, "one")
 	direct.server.clock.Advance(-24 * time.Hour)
@@ -101,6 +109,7 @@ func TestSendMessage_OrderIgnoresTheClock(t *testing.T) {
 }
 
 func TestSendMessage_ConcurrentSendersProduceConsecutiveEvents(t *testing.T) {
+	t.Parallel()
 	group := startGroupChat(t)
 	const countPerSender = 40
 
@@ -119,6 +128,7 @@ func TestSendMessage_ConcurrentSendersProduceConsecutiveEvents(t *testing.T) {
 }
 
 func TestSendMessage_RejectsAnOutsiderAsForAMissingConversation(t *testing.T) {
+	t.Parallel()
 	direct := startDirectChat(t)
 	outsider := direct.server.signUp("Tom Okafor").connectSocket()
 
@@ -127,6 +137,7 @@ func TestSendMessage_RejectsAnOutsiderAsForAMissingConversation(t *testing.T) {
 }
 
 func TestSendMessage_RejectsBothSidesAfterABlock(t *testing.T) {
+	t.Parallel()
 	direct := startDirectChat(t)
 
 	direct.marcus.blockMember(direct.alex.member)
@@ -136,6 +147,7 @@ func TestSendMessage_RejectsBothSidesAfterABlock(t *testing.T) {
 }
 
 func TestSendMessage_RemovedMemberStopsReceivingAtOnce(t *testing.T) {
+	t.Parallel()
 	group := startGroupChat(t)
 	group.alex.delete("/groups/" + group.groupID + "/members/" + group.priya.id).requireStatus(http.StatusNoContent)
 
@@ -146,12 +158,14 @@ func TestSendMessage_RemovedMemberStopsReceivingAtOnce(t *testing.T) {
 }
 
 func TestSendMessage_RejectsBlankText(t *testing.T) {
+	t.Parallel()
 	direct := startDirectChat(t)
 
 	direct.alex.socket.requireRejection(object{"conversationId": direct.id, "text": " \n "}, "validation_failed")
 }
 
 func TestSendMessage_LimitsTextTo4000CodePoints(t *testing.T) {
+	t.Parallel()
 	direct := startDirectChat(t)
 	escapedText := strings.Repeat(`\ud83d\ude00`, 4000)
 	frame := `{"type":"message.send","data":{"conversationId":"` + direct.id + `","clientId":"c1","text":"` + escapedText + `"}}`
@@ -163,6 +177,7 @@ func TestSendMessage_LimitsTextTo4000CodePoints(t *testing.T) {
 }
 
 func TestSendMessage_RateLimitRecovers(t *testing.T) {
+	t.Parallel()
 	direct := startDirectChat(t, withVariable("RATE_LIMIT_MESSAGES_PER_MEMBER", "1/1s"))
 	direct.alex.socket.sendText(direct.id, "one")
 	draft := object{"conversationId": direct.id, "clientId": "c2", "text": "two"}
@@ -174,6 +189,7 @@ func TestSendMessage_RateLimitRecovers(t *testing.T) {
 }
 
 func TestSendMessage_ImageIsReadableByTheRecipient(t *testing.T) {
+	t.Parallel()
 	direct := startDirectChat(t)
 
 	direct.alex.socket.sendMessage(object{"conversationId": direct.id, "imageKey": direct.alex.uploadPhoto("message_image")})
@@ -184,6 +200,7 @@ func TestSendMessage_ImageIsReadableByTheRecipient(t *testing.T) {
 }
 
 func TestSendMessage_RejectsAnotherMembersImage(t *testing.T) {
+	t.Parallel()
 	direct := startDirectChat(t)
 	imageKey := direct.marcus.uploadPhoto("message_image")
 
@@ -191,6 +208,7 @@ func TestSendMessage_RejectsAnotherMembersImage(t *testing.T) {
 }
 
 func TestSendMessage_ResolvesTheQuote(t *testing.T) {
+	t.Parallel()
 	direct := startDirectChat(t)
 	question := direct.marcus.socket.sendText(direct.id, "Fixed or floating?")
 
@@ -202,6 +220,7 @@ func TestSendMessage_ResolvesTheQuote(t *testing.T) {
 }
 
 func TestSendMessage_RejectsAQuoteFromAnotherConversation(t *testing.T) {
+	t.Parallel()
 	group := startGroupChat(t)
 	private := group.alex.socket.sendText(createDirectConversation(group.alex.member, group.marcus.member), "private")
 

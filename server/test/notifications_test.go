@@ -22,6 +22,7 @@ func (g groupChat) getNextPushTokens() []string {
 }
 
 func TestNotificationPreferences_AreEnabledByDefault(t *testing.T) {
+	t.Parallel()
 	alex := startServer(t).signUp("Alex Rivera")
 
 	preferences := decodeBody[openapi.NotificationPreferences](alex.get("/notification-preferences"), http.StatusOK)
@@ -30,6 +31,7 @@ func TestNotificationPreferences_AreEnabledByDefault(t *testing.T) {
 }
 
 func TestNotificationPreferences_UpdateChangesOnlyTheGivenToggles(t *testing.T) {
+	t.Parallel()
 	alex := startServer(t).signUp("Alex Rivera")
 	alex.patch("/notification-preferences", object{"messages": false, "invites": false, "aiReady": false}).requireStatus(http.StatusOK)
 
@@ -39,6 +41,7 @@ func TestNotificationPreferences_UpdateChangesOnlyTheGivenToggles(t *testing.T) 
 }
 
 func TestPush_DirectMessageReachesARecipientWithAnOpenSocket(t *testing.T) {
+	t.Parallel()
 	direct := startDirectChat(t)
 	token := direct.marcus.registerDevice()
 
@@ -49,6 +52,7 @@ func TestPush_DirectMessageReachesARecipientWithAnOpenSocket(t *testing.T) {
 }
 
 func TestPush_GroupPhotoNamesTheGroupAndTheSender(t *testing.T) {
+	t.Parallel()
 	group := startGroupChat(t)
 	group.marcus.registerDevice()
 
@@ -60,6 +64,7 @@ func TestPush_GroupPhotoNamesTheGroupAndTheSender(t *testing.T) {
 }
 
 func TestPush_TruncatesALongText(t *testing.T) {
+	t.Parallel()
 	direct := startDirectChat(t)
 	direct.marcus.registerDevice()
 
@@ -69,6 +74,7 @@ func TestPush_TruncatesALongText(t *testing.T) {
 }
 
 func TestPush_ReachesEveryDeviceExceptTheSenders(t *testing.T) {
+	t.Parallel()
 	group := startGroupChat(t)
 	group.alex.registerDevice()
 	expectedTokens := []string{group.marcus.registerDevice(), group.server.signIn(group.marcus.email).registerDevice()}
@@ -77,6 +83,7 @@ func TestPush_ReachesEveryDeviceExceptTheSenders(t *testing.T) {
 }
 
 func TestPush_SkipsARecipientWho(t *testing.T) {
+	t.Parallel()
 	actions := map[string]func(group groupChat){
 		"disabled messages": func(group groupChat) {
 			group.priya.patch("/notification-preferences", object{"messages": false}).requireStatus(http.StatusOK)
@@ -105,6 +112,7 @@ func TestPush_SkipsARecipientWho(t *testing.T) {
 }
 
 func TestPush_IgnoresThePreferencesOfOtherCategories(t *testing.T) {
+	t.Parallel()
 	group := startGroupChat(t)
 	token := group.priya.registerDevice()
 
@@ -114,6 +122,7 @@ func TestPush_IgnoresThePreferencesOfOtherCategories(t *testing.T) {
 }
 
 func TestPush_StopsAfterASignOutThatWasDelayedPastTheAccessToken(t *testing.T) {
+	t.Parallel()
 	group := startGroupChat(t)
 	group.priya.registerDevice()
 	otherToken := group.marcus.registerDevice()
@@ -127,6 +136,7 @@ func TestPush_StopsAfterASignOutThatWasDelayedPastTheAccessToken(t *testing.T) {
 }
 
 func TestRegisterDeviceToken_ReplacesTheSessionsToken(t *testing.T) {
+	t.Parallel()
 	group := startGroupChat(t)
 	group.priya.registerDevice()
 
@@ -136,6 +146,7 @@ func TestRegisterDeviceToken_ReplacesTheSessionsToken(t *testing.T) {
 }
 
 func TestRegisterDeviceToken_TakesTheTokenFromThePreviousAccount(t *testing.T) {
+	t.Parallel()
 	group := startGroupChat(t)
 	sharedToken, otherToken := group.priya.registerDevice(), group.marcus.registerDevice()
 
@@ -145,6 +156,7 @@ func TestRegisterDeviceToken_TakesTheTokenFromThePreviousAccount(t *testing.T) {
 }
 
 func TestPush_RemovesADeadToken(t *testing.T) {
+	t.Parallel()
 	group := startGroupChat(t)
 	deadToken, liveToken := group.priya.registerDevice(), group.marcus.registerDevice()
 	group.server.pushes.respond = func(context.Context) ([]string, error) { return []string{deadToken}, assert.AnError }
@@ -157,6 +169,7 @@ func TestPush_RemovesADeadToken(t *testing.T) {
 }
 
 func TestPush_HangingGatewayDelaysNoMessage(t *testing.T) {
+	t.Parallel()
 	direct := startDirectChat(t)
 	direct.marcus.registerDevice()
 	direct.server.pushes.respond = func(ctx context.Context) ([]string, error) {

@@ -45,6 +45,7 @@ func (s *testServer) confirmPasswordReset(email, code string) *response {
 }
 
 func TestPasswordReset_ReplacesPassword(t *testing.T) {
+	t.Parallel()
 	server := startServer(t)
 	alex := server.signUp("Alex Rivera")
 
@@ -55,6 +56,7 @@ func TestPasswordReset_ReplacesPassword(t *testing.T) {
 }
 
 func TestPasswordReset_ReplacesEverySessionWithNewOne(t *testing.T) {
+	t.Parallel()
 	server := startServer(t)
 	alex, elena := server.signUp("Alex Rivera"), server.signUp("Elena Soto")
 
@@ -66,6 +68,7 @@ func TestPasswordReset_ReplacesEverySessionWithNewOne(t *testing.T) {
 }
 
 func TestPasswordReset_ClosesOpenSockets(t *testing.T) {
+	t.Parallel()
 	server := startServer(t)
 	alex := server.signUp("Alex Rivera")
 	socket := alex.connectSocket()
@@ -76,6 +79,7 @@ func TestPasswordReset_ClosesOpenSockets(t *testing.T) {
 }
 
 func TestPasswordReset_AcceptsCodeInLowercase(t *testing.T) {
+	t.Parallel()
 	server := startServer(t)
 	alex := server.signUp("Alex Rivera")
 	code := server.fetchResetCode(alex.email)
@@ -84,6 +88,7 @@ func TestPasswordReset_AcceptsCodeInLowercase(t *testing.T) {
 }
 
 func TestPasswordReset_CodeWorksOnce(t *testing.T) {
+	t.Parallel()
 	server := startServer(t)
 	alex := server.signUp("Alex Rivera")
 	code := server.fetchResetCode(alex.email)
@@ -93,6 +98,7 @@ func TestPasswordReset_CodeWorksOnce(t *testing.T) {
 }
 
 func TestPasswordReset_CodeExpiresAfter30Minutes(t *testing.T) {
+	t.Parallel()
 	server := startServer(t)
 	alex, elena := server.signUp("Alex Rivera"), server.signUp("Elena Soto")
 	alexCode, elenaCode := server.fetchResetCode(alex.email), server.fetchResetCode(elena.email)
@@ -105,6 +111,7 @@ func TestPasswordReset_CodeExpiresAfter30Minutes(t *testing.T) {
 }
 
 func TestPasswordReset_AllowsFiveAttempts(t *testing.T) {
+	t.Parallel()
 	server := startServer(t)
 	alex := server.signUp("Alex Rivera")
 	for _, testCase := range []struct{ wrongAttemptCount, expectedStatus int }{
@@ -120,6 +127,7 @@ func TestPasswordReset_AllowsFiveAttempts(t *testing.T) {
 }
 
 func TestPasswordReset_NewRequestVoidsPreviousCode(t *testing.T) {
+	t.Parallel()
 	server := startServer(t)
 	alex := server.signUp("Alex Rivera")
 	firstCode := server.fetchResetCode(alex.email)
@@ -131,6 +139,7 @@ func TestPasswordReset_NewRequestVoidsPreviousCode(t *testing.T) {
 }
 
 func TestPasswordReset_RefusesCodeOfAnotherAccount(t *testing.T) {
+	t.Parallel()
 	server := startServer(t)
 	alex, elena := server.signUp("Alex Rivera"), server.signUp("Elena Soto")
 	server.fetchResetCode(alex.email)
@@ -141,6 +150,7 @@ func TestPasswordReset_RefusesCodeOfAnotherAccount(t *testing.T) {
 }
 
 func TestPasswordReset_AnswersUnknownEmailAlikeAndSendsNothing(t *testing.T) {
+	t.Parallel()
 	server := startServer(t)
 	alex := server.signUp("Alex Rivera")
 
@@ -152,6 +162,7 @@ func TestPasswordReset_AnswersUnknownEmailAlikeAndSendsNothing(t *testing.T) {
 }
 
 func TestPasswordReset_LimitsKnownAndUnknownEmailAlike(t *testing.T) {
+	t.Parallel()
 	server := startServer(t, withVariable("RATE_LIMIT_PASSWORD_RESET_PER_ACCOUNT", "1/1h"))
 
 	for _, email := range []string{server.signUp("Alex Rivera").email, "nobody@example.com"} {
@@ -161,6 +172,7 @@ func TestPasswordReset_LimitsKnownAndUnknownEmailAlike(t *testing.T) {
 }
 
 func TestPasswordReset_DoesNotLiftSuspension(t *testing.T) {
+	t.Parallel()
 	server := startServer(t)
 	alex := server.signUp("Alex Rivera")
 	server.setSuspendedAt(alex.id)
@@ -171,6 +183,7 @@ func TestPasswordReset_DoesNotLiftSuspension(t *testing.T) {
 }
 
 func TestPasswordReset_LogsNoSecret(t *testing.T) {
+	t.Parallel()
 	server := startServer(t)
 	alex := server.signUp("Alex Rivera")
 	code := server.fetchResetCode(alex.email)

@@ -20,6 +20,7 @@ func signUpWithProfile(server *testServer, displayName string, profile object) *
 }
 
 func TestSearchMembers_MatchesNameHandleAboutMeAndInterests(t *testing.T) {
+	t.Parallel()
 	server := startServer(t)
 	alex := server.signUp("Alex Rivera")
 	signUpWithProfile(server, "José Álvarez", object{"handle": "grower_3", "aboutMe": "Ask me about a K-1.", "interests": []string{"Farmland"}})
@@ -30,6 +31,7 @@ func TestSearchMembers_MatchesNameHandleAboutMeAndInterests(t *testing.T) {
 }
 
 func TestSearchMembers_MatchesPunctuationLiterally(t *testing.T) {
+	t.Parallel()
 	server := startServer(t)
 	alex := server.signUp("Alex Rivera")
 	signUpWithProfile(server, "Emoticon User", object{"aboutMe": "Sold too early :("})
@@ -42,6 +44,7 @@ func TestSearchMembers_MatchesPunctuationLiterally(t *testing.T) {
 }
 
 func TestSearchMembers_MatchesAnyPartOfUnspacedScripts(t *testing.T) {
+	t.Parallel()
 	server := startServer(t)
 	signUpWithProfile(server, "王小明", object{"aboutMe": "我喜欢房地产投资"})
 
@@ -49,6 +52,7 @@ func TestSearchMembers_MatchesAnyPartOfUnspacedScripts(t *testing.T) {
 }
 
 func TestSearchMembers_RanksHandleThenConnectionsThenNameThenAboutMe(t *testing.T) {
+	t.Parallel()
 	server := startServer(t)
 	alex := server.signUp("Alex Rivera")
 	signUpWithProfile(server, "About Match", object{"aboutMe": "I invest with Kim."})
@@ -61,6 +65,7 @@ func TestSearchMembers_RanksHandleThenConnectionsThenNameThenAboutMe(t *testing.
 }
 
 func TestSearchMembers_ForgetsEditedText(t *testing.T) {
+	t.Parallel()
 	server := startServer(t)
 	dana := signUpWithProfile(server, "Dana Kim", object{"aboutMe": "Accountant"})
 
@@ -70,16 +75,19 @@ func TestSearchMembers_ForgetsEditedText(t *testing.T) {
 }
 
 func TestSearchMembers_OmitsTheCaller(t *testing.T) {
+	t.Parallel()
 	assert.Empty(t, startServer(t).signUp("Alex Rivera").searchMemberNames("alex"))
 }
 
 func TestSearchMembers_DoesNotMatchEmailAddresses(t *testing.T) {
+	t.Parallel()
 	server := startServer(t)
 
 	assert.Empty(t, server.signUp("Alex Rivera").searchMemberNames(server.signUp("Dana Kim").email))
 }
 
 func TestSearchMembers_OmitsSuspendedMembers(t *testing.T) {
+	t.Parallel()
 	server := startServer(t)
 	alex, dana := server.signUp("Alex Rivera"), server.signUp("Dana Kim")
 	require.NoError(t, server.app.DB.Write(t.Context(), func(tx *gorm.DB) error {
@@ -90,6 +98,7 @@ func TestSearchMembers_OmitsSuspendedMembers(t *testing.T) {
 }
 
 func TestSearchMembers_FindsNothingForBlankQuery(t *testing.T) {
+	t.Parallel()
 	server := startServer(t)
 	server.signUp("Dana Kim")
 
@@ -97,6 +106,7 @@ func TestSearchMembers_FindsNothingForBlankQuery(t *testing.T) {
 }
 
 func TestSearchMembers_PagesWithoutRepeats(t *testing.T) {
+	t.Parallel()
 	server := startServer(t)
 	var expectedIDs []string
 	for index := range 5 {
@@ -109,10 +119,12 @@ func TestSearchMembers_PagesWithoutRepeats(t *testing.T) {
 }
 
 func TestSearchMembers_RefusesMalformedCursor(t *testing.T) {
+	t.Parallel()
 	startServer(t).signUp("Alex Rivera").get("/users?query=dana&cursor=-1").requireFieldError("cursor", "invalid")
 }
 
 func TestListSuggestedMembers_RanksMutualConnectionsThenInterests(t *testing.T) {
+	t.Parallel()
 	server := startServer(t)
 	alex := signUpWithProfile(server, "Alex Rivera", object{"interests": []string{"Real estate"}})
 	tom := server.signUp("Tom Okafor")
@@ -125,6 +137,7 @@ func TestListSuggestedMembers_RanksMutualConnectionsThenInterests(t *testing.T) 
 }
 
 func TestListSuggestedMembers_OmitsMembersWithARequest(t *testing.T) {
+	t.Parallel()
 	server := startServer(t)
 	alex := server.signUp("Alex Rivera")
 	alex.requestConnection(server.signUp("Outgoing Request"))

@@ -18,6 +18,7 @@ func (m *member) updateProfile(changes object) openapi.CurrentUser {
 }
 
 func TestUpdateProfile_StoresNormalizedText(t *testing.T) {
+	t.Parallel()
 	alex := startServer(t).signUp("Alex Rivera")
 
 	updated := alex.updateProfile(object{
@@ -35,6 +36,7 @@ func TestUpdateProfile_StoresNormalizedText(t *testing.T) {
 }
 
 func TestUpdateProfile_KeepsAbsentFields(t *testing.T) {
+	t.Parallel()
 	alex := startServer(t).signUp("Alex Rivera")
 	before := alex.updateProfile(object{"aboutMe": "Landlord", "interests": []string{"Cars"}, "photoKey": alex.uploadPhoto("profile_photo")})
 
@@ -42,6 +44,7 @@ func TestUpdateProfile_KeepsAbsentFields(t *testing.T) {
 }
 
 func TestUpdateProfile_ClearsOptionalFields(t *testing.T) {
+	t.Parallel()
 	alex := startServer(t).signUp("Alex Rivera")
 	alex.updateProfile(object{"aboutMe": "Landlord", "interests": []string{"Cars"}, "photoKey": alex.uploadPhoto("profile_photo")})
 
@@ -51,6 +54,7 @@ func TestUpdateProfile_ClearsOptionalFields(t *testing.T) {
 }
 
 func TestUpdateProfile_RefusesTakenHandle(t *testing.T) {
+	t.Parallel()
 	server := startServer(t)
 	alex, elena := server.signUp("Alex Rivera"), server.signUp("Elena Soto")
 
@@ -58,6 +62,7 @@ func TestUpdateProfile_RefusesTakenHandle(t *testing.T) {
 }
 
 func TestUpdateProfile_NamesInvalidField(t *testing.T) {
+	t.Parallel()
 	alex := startServer(t).signUp("Alex Rivera")
 
 	alex.patch("/users/me", object{"handle": "@ab"}).requireFieldError("handle", "too_short")
@@ -68,6 +73,7 @@ func TestUpdateProfile_NamesInvalidField(t *testing.T) {
 }
 
 func TestUpdateProfile_IgnoresUndeclaredFields(t *testing.T) {
+	t.Parallel()
 	alex := startServer(t).signUp("Alex Rivera")
 
 	updated := alex.updateProfile(object{"HANDLE": "!", "email": "other@example.com"})
@@ -76,6 +82,7 @@ func TestUpdateProfile_IgnoresUndeclaredFields(t *testing.T) {
 }
 
 func TestUpdateProfile_AcceptsCurrentPhotoAgain(t *testing.T) {
+	t.Parallel()
 	alex := startServer(t).signUp("Alex Rivera")
 	photoKey := alex.uploadPhoto("profile_photo")
 	alex.updateProfile(object{"photoKey": photoKey})
@@ -87,6 +94,7 @@ func TestUpdateProfile_AcceptsCurrentPhotoAgain(t *testing.T) {
 }
 
 func TestUpdateProfile_RefusesPhotoOfAnotherMember(t *testing.T) {
+	t.Parallel()
 	server := startServer(t)
 	alex, elena := server.signUp("Alex Rivera"), server.signUp("Elena Soto")
 

@@ -23,6 +23,7 @@ func (s *testServer) rotateSession(session openapi.AuthSession) openapi.AuthSess
 }
 
 func TestAccessToken_ExpiresAfter15Minutes(t *testing.T) {
+	t.Parallel()
 	server := startServer(t)
 	device := server.newClient(server.signUp("Alex Rivera").getAccessToken())
 
@@ -34,6 +35,7 @@ func TestAccessToken_ExpiresAfter15Minutes(t *testing.T) {
 }
 
 func TestAccessToken_NeedsItsOwnSignature(t *testing.T) {
+	t.Parallel()
 	server := startServer(t)
 	alexToken, elenaToken := server.signUp("Alex Rivera").getAccessToken(), server.signUp("Elena Soto").getAccessToken()
 
@@ -43,6 +45,7 @@ func TestAccessToken_NeedsItsOwnSignature(t *testing.T) {
 }
 
 func TestTokens_AreNotInterchangeable(t *testing.T) {
+	t.Parallel()
 	server := startServer(t)
 	session := server.signUp("Alex Rivera").getSession()
 
@@ -51,6 +54,7 @@ func TestTokens_AreNotInterchangeable(t *testing.T) {
 }
 
 func TestSession_SurvivesRestart(t *testing.T) {
+	t.Parallel()
 	server := startServer(t)
 	alex := server.signUp("Alex Rivera")
 
@@ -60,6 +64,7 @@ func TestSession_SurvivesRestart(t *testing.T) {
 }
 
 func TestRefresh_RotatesToken(t *testing.T) {
+	t.Parallel()
 	server := startServer(t)
 	first := server.signUp("Alex Rivera").getSession()
 
@@ -70,6 +75,7 @@ func TestRefresh_RotatesToken(t *testing.T) {
 }
 
 func TestRefresh_ContinuesSessionAfterLostResponse(t *testing.T) {
+	t.Parallel()
 	server := startServer(t)
 	first := server.signUp("Alex Rivera").getSession()
 	lost := server.rotateSession(first)
@@ -82,6 +88,7 @@ func TestRefresh_ContinuesSessionAfterLostResponse(t *testing.T) {
 }
 
 func TestRefresh_GivesConcurrentRequestsOneToken(t *testing.T) {
+	t.Parallel()
 	server := startServer(t)
 	first := server.signUp("Alex Rivera").getSession()
 
@@ -98,6 +105,7 @@ func TestRefresh_GivesConcurrentRequestsOneToken(t *testing.T) {
 }
 
 func TestRefresh_RevokesSessionOnOlderToken(t *testing.T) {
+	t.Parallel()
 	server := startServer(t)
 	first := server.signUp("Alex Rivera").getSession()
 	third := server.rotateSession(server.rotateSession(first))
@@ -109,6 +117,7 @@ func TestRefresh_RevokesSessionOnOlderToken(t *testing.T) {
 }
 
 func TestRefresh_ExpiresAfter60IdleDays(t *testing.T) {
+	t.Parallel()
 	server := startServer(t)
 	session := server.signUp("Alex Rivera").getSession()
 
@@ -122,6 +131,7 @@ func TestRefresh_ExpiresAfter60IdleDays(t *testing.T) {
 }
 
 func TestDeleteExpired_RemovesOnlyIdleSessions(t *testing.T) {
+	t.Parallel()
 	server := startServer(t)
 	server.signUp("Alex Rivera")
 	server.clock.Advance(sessionIdleTimeout)
@@ -135,6 +145,7 @@ func TestDeleteExpired_RemovesOnlyIdleSessions(t *testing.T) {
 }
 
 func TestSignOut_EndsSessionAtOnce(t *testing.T) {
+	t.Parallel()
 	server := startServer(t)
 	alex := server.signUp("Alex Rivera")
 
@@ -145,6 +156,7 @@ func TestSignOut_EndsSessionAtOnce(t *testing.T) {
 }
 
 func TestSignOut_ClosesOnlySocketOfItsSession(t *testing.T) {
+	t.Parallel()
 	server := startServer(t)
 	phone := server.signUp("Alex Rivera")
 	phoneSocket, tabletSocket := phone.connectSocket(), server.signIn(phone.email).connectSocket()
@@ -156,6 +168,7 @@ func TestSignOut_ClosesOnlySocketOfItsSession(t *testing.T) {
 }
 
 func TestSignOut_KeepsOtherDevices(t *testing.T) {
+	t.Parallel()
 	server := startServer(t)
 	phone := server.signUp("Alex Rivera")
 	tablet := server.signIn(phone.email)
@@ -166,6 +179,7 @@ func TestSignOut_KeepsOtherDevices(t *testing.T) {
 }
 
 func TestSignOut_SucceedsWithoutSession(t *testing.T) {
+	t.Parallel()
 	server := startServer(t)
 	alex := server.signUp("Alex Rivera")
 	alex.signOut()

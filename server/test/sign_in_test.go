@@ -29,6 +29,7 @@ func (s *testServer) setSuspendedAt(userID string) {
 }
 
 func TestSignIn_IgnoresCaseAndSpacesOfEmail(t *testing.T) {
+	t.Parallel()
 	server := startServer(t)
 	alex := server.signUp("Alex Rivera")
 
@@ -36,6 +37,7 @@ func TestSignIn_IgnoresCaseAndSpacesOfEmail(t *testing.T) {
 }
 
 func TestSignIn_AnswersWrongPasswordAndUnknownEmailAlike(t *testing.T) {
+	t.Parallel()
 	server := startServer(t)
 	alex := server.signUp("Alex Rivera")
 
@@ -46,6 +48,7 @@ func TestSignIn_AnswersWrongPasswordAndUnknownEmailAlike(t *testing.T) {
 }
 
 func TestSignIn_LeavesPasswordUntrimmed(t *testing.T) {
+	t.Parallel()
 	server := startServer(t)
 	server.visitor().post("/auth/signup", newSignUpBody(object{"password": " spaced password "})).requireStatus(http.StatusCreated)
 
@@ -54,6 +57,7 @@ func TestSignIn_LeavesPasswordUntrimmed(t *testing.T) {
 }
 
 func TestSignIn_RefusesPasswordThatOnlyMatchesItsFirst72Bytes(t *testing.T) {
+	t.Parallel()
 	server := startServer(t)
 	password := strings.Repeat("a", 72)
 	server.visitor().post("/auth/signup", newSignUpBody(object{"password": password})).requireStatus(http.StatusCreated)
@@ -62,6 +66,7 @@ func TestSignIn_RefusesPasswordThatOnlyMatchesItsFirst72Bytes(t *testing.T) {
 }
 
 func TestSignIn_RecordsDeviceName(t *testing.T) {
+	t.Parallel()
 	server := startServer(t)
 	alex := server.signUp("Alex Rivera")
 	alex.signOut()
@@ -75,6 +80,7 @@ func TestSignIn_RecordsDeviceName(t *testing.T) {
 }
 
 func TestSignIn_LimitsAttemptsByAccount(t *testing.T) {
+	t.Parallel()
 	server := startServer(t, withVariable("RATE_LIMIT_SIGN_IN_PER_ACCOUNT", "1/1m"))
 	alex, elena := server.signUp("Alex Rivera"), server.signUp("Elena Soto")
 	server.attemptSignIn(alex.email, "another password").requireStatus(http.StatusUnauthorized)
@@ -86,6 +92,7 @@ func TestSignIn_LimitsAttemptsByAccount(t *testing.T) {
 }
 
 func TestSuspension_RefusesSignIn(t *testing.T) {
+	t.Parallel()
 	server := startServer(t)
 	alex := server.signUp("Alex Rivera")
 
@@ -95,6 +102,7 @@ func TestSuspension_RefusesSignIn(t *testing.T) {
 }
 
 func TestSuspension_StaysHiddenWithoutPassword(t *testing.T) {
+	t.Parallel()
 	server := startServer(t)
 	alex := server.signUp("Alex Rivera")
 
@@ -104,6 +112,7 @@ func TestSuspension_StaysHiddenWithoutPassword(t *testing.T) {
 }
 
 func TestSuspension_RefusesExistingTokens(t *testing.T) {
+	t.Parallel()
 	server := startServer(t)
 	alex := server.signUp("Alex Rivera")
 

@@ -19,6 +19,7 @@ func newSignUpBody(overrides object) object {
 }
 
 func TestSignUp_StartsSessionWithEmptyProfile(t *testing.T) {
+	t.Parallel()
 	server := startServer(t)
 
 	session := decodeBody[openapi.AuthSession](server.visitor().post("/auth/signup", newSignUpBody(nil)), http.StatusCreated)
@@ -36,6 +37,7 @@ func TestSignUp_StartsSessionWithEmptyProfile(t *testing.T) {
 }
 
 func TestSignUp_RefusesTakenEmailInAnyCase(t *testing.T) {
+	t.Parallel()
 	visitor := startServer(t).visitor()
 	visitor.post("/auth/signup", newSignUpBody(nil)).requireStatus(http.StatusCreated)
 
@@ -45,6 +47,7 @@ func TestSignUp_RefusesTakenEmailInAnyCase(t *testing.T) {
 }
 
 func TestSignUp_DerivesHandleFromDisplayName(t *testing.T) {
+	t.Parallel()
 	server := startServer(t)
 	for displayName, expectedPattern := range map[string]string{
 		"Zoë O'Brien":             `^zoe_o_brien$`,
@@ -56,6 +59,7 @@ func TestSignUp_DerivesHandleFromDisplayName(t *testing.T) {
 }
 
 func TestSignUp_SuffixesTakenHandle(t *testing.T) {
+	t.Parallel()
 	server := startServer(t)
 	server.signUp("Alex Rivera")
 
@@ -63,6 +67,7 @@ func TestSignUp_SuffixesTakenHandle(t *testing.T) {
 }
 
 func TestSignUp_CountsDisplayNameInCodePoints(t *testing.T) {
+	t.Parallel()
 	visitor := startServer(t).visitor()
 
 	visitor.post("/auth/signup", newSignUpBody(object{"displayName": strings.Repeat("😀", 51)})).
@@ -72,6 +77,7 @@ func TestSignUp_CountsDisplayNameInCodePoints(t *testing.T) {
 }
 
 func TestSignUp_NamesInvalidField(t *testing.T) {
+	t.Parallel()
 	visitor := startServer(t).visitor()
 	for _, testCase := range []struct {
 		field        string

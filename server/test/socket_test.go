@@ -15,6 +15,7 @@ import (
 )
 
 func TestSocket_RefusesARequestWithoutAnUpgrade(t *testing.T) {
+	t.Parallel()
 	server := startServer(t)
 
 	received, err := server.httpClient.Do(server.visitor().newRequest(http.MethodGet, "/ws", nil))
@@ -26,6 +27,7 @@ func TestSocket_RefusesARequestWithoutAnUpgrade(t *testing.T) {
 }
 
 func TestSocket_ClosesUnlessTheFirstFrameIsAuth(t *testing.T) {
+	t.Parallel()
 	socket := startServer(t).dialSocket()
 
 	socket.sendFrame("ping", nil)
@@ -34,6 +36,7 @@ func TestSocket_ClosesUnlessTheFirstFrameIsAuth(t *testing.T) {
 }
 
 func TestSocket_ClosesOnAnInvalidToken(t *testing.T) {
+	t.Parallel()
 	socket := startServer(t).dialSocket()
 
 	socket.sendFrame("auth", object{"accessToken": "invalid"})
@@ -42,6 +45,7 @@ func TestSocket_ClosesOnAnInvalidToken(t *testing.T) {
 }
 
 func TestSocket_ClosesOnAnotherUsersToken(t *testing.T) {
+	t.Parallel()
 	direct := startDirectChat(t)
 
 	direct.alex.socket.sendFrame("auth", object{"accessToken": direct.marcus.getAccessToken()})
@@ -50,6 +54,7 @@ func TestSocket_ClosesOnAnotherUsersToken(t *testing.T) {
 }
 
 func TestSocket_OutlivesItsTokenOnlyAfterANewAuthFrame(t *testing.T) {
+	t.Parallel()
 	direct := startDirectChat(t)
 	direct.server.clock.Advance(tokenRefreshAge)
 	direct.alex.socket.sendFrame("auth", object{"accessToken": direct.alex.getAccessToken()})
@@ -62,6 +67,7 @@ func TestSocket_OutlivesItsTokenOnlyAfterANewAuthFrame(t *testing.T) {
 }
 
 func TestSocket_SignOutClosesOnlyThatSession(t *testing.T) {
+	t.Parallel()
 	direct := startDirectChat(t)
 	tablet := direct.server.signIn(direct.alex.email).joinChat()
 
@@ -72,6 +78,7 @@ func TestSocket_SignOutClosesOnlyThatSession(t *testing.T) {
 }
 
 func TestSocket_ShutdownClosesWithGoingAway(t *testing.T) {
+	t.Parallel()
 	direct := startDirectChat(t)
 
 	direct.server.stop()
@@ -80,6 +87,7 @@ func TestSocket_ShutdownClosesWithGoingAway(t *testing.T) {
 }
 
 func TestSocket_RefusesAMalformedFrameAndStaysOpen(t *testing.T) {
+	t.Parallel()
 	direct := startDirectChat(t)
 	frames := []string{
 		``,
@@ -103,6 +111,7 @@ func TestSocket_RefusesAMalformedFrameAndStaysOpen(t *testing.T) {
 }
 
 func TestSocket_OversizedFrameClosesOnlyItsSocket(t *testing.T) {
+	t.Parallel()
 	direct := startDirectChat(t)
 	oversized := direct.alex.connectSocket()
 
@@ -115,6 +124,7 @@ func TestSocket_OversizedFrameClosesOnlyItsSocket(t *testing.T) {
 }
 
 func TestSocket_FrameRateLimitLeavesMessagesAlone(t *testing.T) {
+	t.Parallel()
 	direct := startDirectChat(t, withVariable("RATE_LIMIT_SOCKET_FRAMES_PER_MEMBER", "1/1m"))
 	direct.alex.socket.drainEventTypes()
 

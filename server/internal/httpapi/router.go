@@ -4,6 +4,7 @@ import (
 	"fmt"
 	"log/slog"
 	"net/http"
+	"sync"
 
 	"github.com/gin-gonic/gin"
 	"github.com/jonboulle/clockwork"
@@ -27,13 +28,16 @@ type Dependencies struct {
 	Middleware []gin.HandlerFunc
 }
 
+// getSpecification parses the document once a process. Its result is shared and must not be modified.
+var getSpecification = sync.OnceValues(openapi.GetSpec)
+
 func init() {
 	gin.SetMode(gin.ReleaseMode)
 }
 
 // NewHandler returns the handler of the whole API.
 func NewHandler(cfg config.Config, dependencies Dependencies) (http.Handler, error) {
-	specification, err := openapi.GetSpec()
+	specification, err := getSpecification()
 	if err != nil {
 		return nil, fmt.Errorf("load OpenAPI specification: %w", err)
 	}
