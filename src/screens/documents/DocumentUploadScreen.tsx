@@ -9,7 +9,6 @@ import { RowGroup } from '../../components/lists/RowGroup';
 import { useSnackbar } from '../../contexts/SnackbarContext';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
-import type { VaultDocument } from '../../services/generated/schema';
 import type { AppScreenProps } from '../../types/routes/appRoutes';
 import { formatFileSize } from '../../utils/formatting';
 import { DocumentFields } from './DocumentFields';
@@ -31,8 +30,8 @@ export function DocumentUploadScreen({ navigation, route }: AppScreenProps<'Docu
     navigation.push('DocumentViewer', { documentId });
   }
 
-  function handleSaved(document: VaultDocument) {
-    showSnackbar({ kind: 'success', message: `Saved “${document.name}”` });
+  function handleSaved() {
+    showSnackbar({ kind: 'success', message: 'Document saved' });
     allowLeaving();
     navigation.goBack();
   }

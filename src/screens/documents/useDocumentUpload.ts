@@ -9,7 +9,7 @@ import { useFormSubmission } from '../../hooks/useFormSubmission';
 import { hasErrorCode } from '../../services/apiError';
 import { useCreateDocumentMutation } from '../../services/documentsApi';
 import { UPLOAD_ERROR_MESSAGES } from '../../services/fileUpload';
-import type { UploadedFile, VaultDocument } from '../../services/generated/schema';
+import type { UploadedFile } from '../../services/generated/schema';
 import type { DocumentRoutes } from '../../types/routes/documentRoutes';
 import { removeFileExtension } from '../../utils/fileTypes';
 import {
@@ -23,7 +23,7 @@ import { getFilingTaxYear } from './taxYears';
 /** The upload form's state: sends the file once, then saves its details. */
 export function useDocumentUpload(
   { file, prefill }: DocumentRoutes['DocumentUpload'],
-  onSaved: (document: VaultDocument) => void,
+  onSaved: () => void,
 ) {
   const { deviceFiles } = useAdapters();
   const { startUpload, cancelUpload, progress } = useFileUpload('document');
@@ -49,7 +49,8 @@ export function useDocumentUpload(
   async function saveDetails(fileKey: string, values: DocumentValues) {
     try {
       const request = { id: documentId, fileKey, ...omitHiddenValues(values) };
-      onSaved(await createDocument(request).unwrap());
+      await createDocument(request).unwrap();
+      onSaved();
     } catch (error) {
       if (hasErrorCode(error, 'file_unavailable')) setUpload(undefined);
       throw error;
