@@ -43,6 +43,7 @@ func loadSettings() (settings, error) {
 
 	variables := map[string]string{
 		"REDIS_URL":          "redis://127.0.0.1:6379",
+		"METRICS_ADDRESS":    "127.0.0.1:0",
 		"PASSWORD_HASH_COST": "8",
 		"SUPPORT_EMAIL":      "support@example.com",
 		"TERMS_URL":          "https://example.com/terms",

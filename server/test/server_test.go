@@ -64,6 +64,7 @@ func startServer(t testing.TB, options ...serverOption) *testServer {
 			"REDIS_URL":           sharedRedis.AllocateURL(),
 			"SECRET_KEY":          "a-secret-key-that-only-tests-use",
 			"FILE_ENCRYPTION_KEY": fileIdentity.String(),
+			"METRICS_ADDRESS":     "127.0.0.1:0",
 			"PASSWORD_HASH_COST":  "4",
 			"SUPPORT_EMAIL":       "support@example.com",
 			"TERMS_URL":           "https://example.com/terms",

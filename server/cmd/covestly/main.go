@@ -8,7 +8,11 @@ import (
 	"os/signal"
 	"syscall"
 
+	"github.com/caarlos0/env/v11"
 	"github.com/urfave/cli/v3"
+
+	"covestly/cmd/covestly/operator"
+	"covestly/internal/config"
 )
 
 func main() {
@@ -22,13 +26,19 @@ func runCommand(arguments []string) error {
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
 	defer stop()
 
+	storage, err := config.Load[config.Storage](env.ToMap(os.Environ()))
+	if err != nil {
+		return err
+	}
 	root := &cli.Command{
 		Name:  "covestly",
 		Usage: "the Covestly server, configured by environment variables",
-		Commands: []*cli.Command{
+		Commands: append([]*cli.Command{
 			{Name: "serve", Usage: "apply pending migrations and serve the API", Action: serveAPI},
-			{Name: "migrate", Usage: "apply pending migrations and exit", Action: migrateDatabase},
-		},
+			newMigrateCommand(storage.DataDirectory),
+			newBackupCommand(storage.DataDirectory),
+			newRestoreCommand(storage.DataDirectory),
+		}, operator.NewCommands(storage.DataDirectory)...),
 	}
 	return root.Run(ctx, arguments)
 }

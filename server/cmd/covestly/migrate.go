@@ -3,25 +3,24 @@ package main
 import (
 	"context"
 	"fmt"
-	"os"
 
-	"github.com/caarlos0/env/v11"
 	"github.com/jonboulle/clockwork"
 	"github.com/urfave/cli/v3"
 
-	"covestly/internal/config"
 	"covestly/internal/database"
 )
 
-func migrateDatabase(ctx context.Context, _ *cli.Command) error {
-	storage, err := config.Load[config.Storage](env.ToMap(os.Environ()))
-	if err != nil {
-		return err
+func newMigrateCommand(dataDirectory string) *cli.Command {
+	return &cli.Command{
+		Name:  "migrate",
+		Usage: "apply pending migrations and exit",
+		Action: func(ctx context.Context, _ *cli.Command) error {
+			db, err := database.Open(ctx, dataDirectory, clockwork.NewRealClock())
+			if err != nil {
+				return err
+			}
+			fmt.Printf("The database in %s is up to date.\n", dataDirectory)
+			return db.Close()
+		},
 	}
-	db, err := database.Open(ctx, storage.DataDirectory, clockwork.NewRealClock())
-	if err != nil {
-		return err
-	}
-	fmt.Printf("The database in %s is up to date.\n", storage.DataDirectory)
-	return db.Close()
 }

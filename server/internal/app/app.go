@@ -38,6 +38,8 @@ type App struct {
 	DB       *database.DB
 	Services httpapi.Services
 
+	config  config.Config
+	metrics metrics
 	clock   clockwork.Clock
 	logger  *slog.Logger
 	handler http.Handler
@@ -54,18 +56,20 @@ func New(ctx context.Context, cfg config.Config, dependencies Dependencies) (*Ap
 	if err != nil {
 		return nil, err
 	}
-	a := &App{DB: db, clock: dependencies.Clock, logger: dependencies.Logger}
+	a := &App{DB: db, config: cfg, metrics: newMetrics(), clock: dependencies.Clock, logger: dependencies.Logger}
 
 	limiters := ratelimit.Factory{Clock: a.clock, Multiplier: dependencies.RateLimitMultiplier}
 	if err := a.buildServices(cfg, dependencies, limiters); err != nil {
 		return nil, errors.Join(err, a.Close())
 	}
+	a.registerGauges()
 	a.handler, err = httpapi.NewHandler(cfg, httpapi.Dependencies{
 		Services:   a.Services,
 		DB:         db,
 		Clock:      a.clock,
 		Logger:     a.logger,
 		Limiters:   limiters,
+		Metrics:    a.metrics.registry,
 		Middleware: dependencies.Middleware,
 	})
 	if err != nil {

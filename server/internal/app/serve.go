@@ -35,11 +35,13 @@ func (a *App) addWorker(name string, run func(ctx context.Context) error) {
 // addPeriodicJob registers a job that runs at startup and then every interval. A failure is logged,
 // and the next run is its retry.
 func (a *App) addPeriodicJob(name string, interval time.Duration, run func(ctx context.Context) error) {
+	failures := a.metrics.jobFailures.WithLabelValues(name)
 	a.addWorker(name, func(ctx context.Context) error {
 		ticker := a.clock.NewTicker(interval)
 		defer ticker.Stop()
 		for {
 			if err := run(ctx); err != nil && ctx.Err() == nil {
+				failures.Inc()
 				a.logger.ErrorContext(ctx, "periodic job failed", "job", name, "error", err)
 			}
 			select {
@@ -54,14 +56,8 @@ func (a *App) addPeriodicJob(name string, interval time.Duration, run func(ctx c
 // Serve answers requests on listener and runs the workers until ctx is canceled or one of them
 // fails. It then lets the requests in flight finish, and stops the workers last.
 func (a *App) Serve(ctx context.Context, listener net.Listener) error {
-	server := &http.Server{
-		Handler:           a.handler,
-		ReadHeaderTimeout: readHeaderTimeout,
-		ReadTimeout:       transferTimeout,
-		WriteTimeout:      transferTimeout,
-		IdleTimeout:       idleTimeout,
-		MaxHeaderBytes:    maxHeaderBytes,
-		ErrorLog:          slog.NewLogLogger(a.logger.Handler(), slog.LevelWarn),
+	if err := a.addOperatorServers(ctx); err != nil {
+		return errors.Join(err, listener.Close())
 	}
 	workerContext, stopWorkers := context.WithCancel(context.WithoutCancel(ctx))
 	defer stopWorkers()
@@ -76,23 +72,44 @@ func (a *App) Serve(ctx context.Context, listener net.Listener) error {
 		})
 	}
 	group.Go(func() error {
-		if err := server.Serve(listener); !errors.Is(err, http.ErrServerClosed) {
-			return fmt.Errorf("serve HTTP: %w", err)
-		}
-		return nil
-	})
-	group.Go(func() error {
-		<-groupContext.Done()
 		defer stopWorkers()
-		return a.shutDownServer(workerContext, server)
+		return a.serveUntilCanceled(groupContext, listener, a.handler)
 	})
 
 	a.logger.InfoContext(ctx, "server started", "address", listener.Addr().String())
+	<-groupContext.Done()
+	a.logger.InfoContext(ctx, "server stopping")
 	return group.Wait()
 }
 
+// serveUntilCanceled returns once the requests in flight have finished.
+func (a *App) serveUntilCanceled(ctx context.Context, listener net.Listener, handler http.Handler) error {
+	server := a.newHTTPServer(handler)
+	serveResult := make(chan error, 1)
+	go func() { serveResult <- server.Serve(listener) }()
+	select {
+	case err := <-serveResult:
+		return fmt.Errorf("serve HTTP: %w", err)
+	case <-ctx.Done():
+		err := a.shutDownServer(context.WithoutCancel(ctx), server)
+		<-serveResult
+		return err
+	}
+}
+
+func (a *App) newHTTPServer(handler http.Handler) *http.Server {
+	return &http.Server{
+		Handler:           handler,
+		ReadHeaderTimeout: readHeaderTimeout,
+		ReadTimeout:       transferTimeout,
+		WriteTimeout:      transferTimeout,
+		IdleTimeout:       idleTimeout,
+		MaxHeaderBytes:    maxHeaderBytes,
+		ErrorLog:          slog.NewLogLogger(a.logger.Handler(), slog.LevelWarn),
+	}
+}
+
 func (a *App) shutDownServer(ctx context.Context, server *http.Server) error {
-	a.logger.InfoContext(ctx, "server stopping")
 	ctx, cancel := context.WithTimeout(ctx, shutdownTimeout)
 	defer cancel()
 	if err := server.Shutdown(ctx); err != nil {

@@ -45,7 +45,7 @@ func (a *App) buildServices(cfg config.Config, dependencies Dependencies, limite
 		return nil
 	})
 
-	blobs, err := blob.OpenStore(filepath.Join(cfg.DataDirectory, "files"), cfg.FileEncryptionKey)
+	blobs, err := blob.OpenStore(filepath.Join(cfg.DataDirectory, blob.DirectoryName), cfg.FileEncryptionKey)
 	if err != nil {
 		return err
 	}

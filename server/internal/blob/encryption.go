@@ -52,7 +52,7 @@ func (s *Store) createKeyCheckFile(path string) error {
 	if err := os.Rename(temporaryPath, path); err != nil {
 		return fmt.Errorf("rename key check file: %w", err)
 	}
-	return syncDirectory(s.directory)
+	return SyncDirectory(s.directory)
 }
 
 func (s *Store) writeEncryptedFile(path string, content io.Reader) (sizeBytes int64, err error) {

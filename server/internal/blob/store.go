@@ -64,7 +64,7 @@ func (s *Store) Write(name string, content io.Reader) (int64, error) {
 		return 0, fmt.Errorf("write blob %s: %w", name, err)
 	}
 	// The entries of the blob and of a new shard are durable only after their directories are synced.
-	if err := errors.Join(syncDirectory(shardDirectory), syncDirectory(s.directory)); err != nil {
+	if err := errors.Join(SyncDirectory(shardDirectory), SyncDirectory(s.directory)); err != nil {
 		return 0, fmt.Errorf("sync directory of blob %s: %w", name, err)
 	}
 	return sizeBytes, nil
@@ -136,7 +136,8 @@ func (s *Store) listShard(shardName string) ([]string, error) {
 	return names, nil
 }
 
-func syncDirectory(path string) error {
+// SyncDirectory makes the entries of a directory durable.
+func SyncDirectory(path string) error {
 	directory, err := os.Open(path)
 	if err != nil {
 		return err

@@ -6,6 +6,7 @@ import (
 	"crypto/sha256"
 	"errors"
 	"fmt"
+	"net/netip"
 
 	"github.com/caarlos0/env/v11"
 
@@ -28,7 +29,10 @@ type Config struct {
 	Storage
 	Operator
 	HTTPAddress string `env:"HTTP_ADDRESS" envDefault:":8080"`
-	RedisURL    string `env:"REDIS_URL,notEmpty"`
+	// AdminAddress serves the operator commands, which find its port in the data directory.
+	AdminAddress   string `env:"ADMIN_ADDRESS" envDefault:"127.0.0.1:0"`
+	MetricsAddress string `env:"METRICS_ADDRESS" envDefault:"127.0.0.1:9464"`
+	RedisURL       string `env:"REDIS_URL,notEmpty"`
 	// SecretKey is the source of every signing key. Changing it ends all sessions.
 	SecretKey string `env:"SECRET_KEY,notEmpty"`
 	// FileEncryptionKey is an age identity. Without it the stored files cannot be read.
@@ -69,6 +73,9 @@ func Load[T any](environment map[string]string) (T, error) {
 // Validate checks the ranges that parsing does not.
 func (c Config) Validate() error {
 	errs := []error{c.validateAddresses()}
+	if address, err := netip.ParseAddrPort(c.AdminAddress); err != nil || !address.Addr().IsLoopback() {
+		errs = append(errs, fmt.Errorf("ADMIN_ADDRESS must be a loopback IP address and a port, such as 127.0.0.1:0, got %q", c.AdminAddress))
+	}
 	if len(c.SecretKey) < minSecretKeyLength {
 		errs = append(errs, fmt.Errorf("SECRET_KEY must have at least %d characters, got %d",
 			minSecretKeyLength, len(c.SecretKey)))

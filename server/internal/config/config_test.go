@@ -27,9 +27,15 @@ func TestValidate_NamesEachMalformedOperatorAddress(t *testing.T) {
 }
 
 func TestValidate_RefusesShortSecretKey(t *testing.T) {
-	err := Config{Operator: buildOperator(), SecretKey: "short", PasswordHashCost: 12}.Validate()
+	err := Config{Operator: buildOperator(), AdminAddress: "127.0.0.1:0", SecretKey: "short", PasswordHashCost: 12}.Validate()
 
 	assert.EqualError(t, err, "SECRET_KEY must have at least 32 characters, got 5")
+}
+
+func TestValidate_RefusesAdminAddressOutsideLoopback(t *testing.T) {
+	for _, address := range []string{":8081", "0.0.0.0:8081", "192.0.2.1:8081", "example.com:8081", "127.0.0.1"} {
+		assert.ErrorContains(t, Config{AdminAddress: address}.Validate(), "ADMIN_ADDRESS must be a loopback", address)
+	}
 }
 
 func TestLoad_QuotesMalformedRateLimit(t *testing.T) {

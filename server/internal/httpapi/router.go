@@ -8,6 +8,7 @@ import (
 
 	"github.com/gin-gonic/gin"
 	"github.com/jonboulle/clockwork"
+	"github.com/prometheus/client_golang/prometheus"
 
 	"covestly/internal/apperror"
 	"covestly/internal/config"
@@ -24,6 +25,7 @@ type Dependencies struct {
 	Clock    clockwork.Clock
 	Logger   *slog.Logger
 	Limiters ratelimit.Factory
+	Metrics  prometheus.Registerer
 	// Middleware runs on every request, before routing errors and authentication.
 	Middleware []gin.HandlerFunc
 }
@@ -61,6 +63,7 @@ func NewHandler(cfg config.Config, dependencies Dependencies) (http.Handler, err
 	if err := engine.SetTrustedProxies(cfg.TrustedProxies); err != nil {
 		return nil, fmt.Errorf("parse TRUSTED_PROXIES: %w", err)
 	}
+	engine.Use(measureRequests(dependencies.Metrics))
 	engine.Use(setResponseHeaders, server.logRequest, gin.CustomRecoveryWithWriter(nil, writePanicProblem))
 	engine.Use(dependencies.Middleware...)
 	engine.NoRoute(func(c *gin.Context) {

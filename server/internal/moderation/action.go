@@ -7,6 +7,7 @@ import (
 
 	"gorm.io/gorm"
 
+	"covestly/internal/apperror"
 	"covestly/internal/database"
 	"covestly/internal/user"
 )
@@ -43,6 +44,22 @@ type Action struct {
 
 // TableName implements schema.Tabler.
 func (Action) TableName() string { return "moderation_actions" }
+
+// ApplyAction takes and records the action of the given kind, and returns that action's errors.
+func (s *Service) ApplyAction(ctx context.Context, kind ActionKind, target Target, annotation Annotation) error {
+	switch kind {
+	case ActionResolve:
+		return s.ResolveReport(ctx, target.TargetID, annotation)
+	case ActionRemove:
+		return s.RemoveContent(ctx, target, annotation)
+	case ActionSuspend:
+		return s.SuspendMember(ctx, target.TargetID, annotation)
+	case ActionReinstate:
+		return s.ReinstateMember(ctx, target.TargetID, annotation)
+	default:
+		return apperror.NewFieldError("kind", apperror.FieldInvalid, "kind must be resolve, remove, suspend or reinstate, got %q", kind)
+	}
+}
 
 // ListActions returns the recorded actions, newest first.
 func (s *Service) ListActions(ctx context.Context, page database.PageRequest) (database.Page[Action], error) {
