@@ -35,3 +35,8 @@ export const signAccountExportUrl = createSigningThunk<AccountExportUrl, void>(
   'files/signAccountExportUrl',
   () => '/users/me/export-url',
 );
+
+export const signDealAttachmentUrl = createSigningThunk<SignedUrl, string>(
+  'files/signDealAttachmentUrl',
+  (dealId) => `/deals/${dealId}/attachment-url`,
+);
