@@ -10,7 +10,7 @@ import type {
 // Chat is outside RTK Query: socket events and responses merge into the same slices.
 
 const CONVERSATION_PAGE_SIZE = 100;
-export const MESSAGE_PAGE_SIZE = 50;
+const MESSAGE_PAGE_SIZE = 50;
 
 export type MessageReference = Pick<Message, 'conversationId' | 'id'>;
 

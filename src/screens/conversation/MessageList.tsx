@@ -1,7 +1,6 @@
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
 import { useImperativeHandle, useRef, useState, type Ref } from 'react';
-import { StyleSheet, View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+import { StyleSheet, View } from 'react-native';
 
 import { useCurrentUser } from '../../hooks/useSession';
 import type { Conversation } from '../../services/generated/schema';
@@ -14,12 +13,11 @@ import { OlderMessagesStatus } from './OlderMessagesStatus';
 import { isStored, type TimelineItem } from './timeline';
 import { DaySeparator, UnreadDivider } from './TimelineDividers';
 import { TypingLine } from './TypingLine';
+import { END_THRESHOLD, useListEnd } from './useListEnd';
 import { useMessageSeek } from './useMessageSeek';
 import { useOlderMessages } from './useOlderMessages';
 import { useReadMarker } from './useReadMarker';
 
-/** Within this fraction of its height from the end, the list follows new messages. */
-const END_THRESHOLD = 0.25;
 const SCROLL_ANCHORING = {
   startRenderingFromBottom: true,
   autoscrollToBottomThreshold: END_THRESHOLD,
@@ -44,10 +42,9 @@ const getItemType = (item: TimelineItem) => item.type;
 export function MessageList({ ref, conversation, history, items, unreadStart }: MessageListProps) {
   const { blockedUserIds, canPost, group } = conversation;
   const currentUser = useCurrentUser();
-  const prefersReducedMotion = useReducedMotion();
   const listRef = useRef<FlashListRef<TimelineItem>>(null);
   const [isListReady, setIsListReady] = useState(false);
-  const [isAtEnd, setIsAtEnd] = useState(true);
+  const { isAtEnd, scrollToLatest, handleScroll, handleLayout } = useListEnd(listRef);
   const [viewedItemKey, setViewedItemKey] = useState<string>();
   const [initialIndex] = useState(() => items.findIndex(({ type }) => type === 'unread'));
 
@@ -63,15 +60,7 @@ export function MessageList({ ref, conversation, history, items, unreadStart }: 
     loadOlderMessages,
   });
   useReadMarker(conversation, history, isAtEnd);
-
-  const scrollToLatest = () => listRef.current?.scrollToEnd({ animated: !prefersReducedMotion });
   useImperativeHandle(ref, () => ({ scrollToLatest }));
-
-  function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
-    const { contentOffset, contentSize, layoutMeasurement } = nativeEvent;
-    const distanceFromEnd = contentSize.height - contentOffset.y - layoutMeasurement.height;
-    setIsAtEnd(distanceFromEnd <= END_THRESHOLD * layoutMeasurement.height);
-  }
 
   function renderItem({ item }: ListRenderItemInfo<TimelineItem>) {
     if (item.type === 'day') return <DaySeparator time={item.time} />;
@@ -100,7 +89,7 @@ export function MessageList({ ref, conversation, history, items, unreadStart }: 
   const viewedItem = viewedItemKey && items.find(({ key }) => key === viewedItemKey);
 
   return (
-    <View style={styles.fill}>
+    <View style={styles.fill} onLayout={handleLayout}>
       <FlashList
         ref={listRef}
         data={items}

@@ -8,9 +8,9 @@ const MAX_GROUP_GAP_MS = 5 * 60_000;
 /** A message that the server has stored, or one that is still in the outbox. */
 export type TimelineMessage = Message | OutboxEntry;
 
-export type DeliveryStatus = OutboxEntry['status'] | 'sent' | 'seen';
+type DeliveryStatus = OutboxEntry['status'] | 'sent' | 'seen';
 
-export interface MessageItem {
+interface MessageItem {
   type: 'message';
   key: string;
   message: TimelineMessage;
@@ -99,6 +99,8 @@ export function buildTimeline(input: TimelineInput): TimelineItem[] {
       isFirstUnread ||
       isFailed(message) ||
       isFailed(previous.message) ||
+      // A deleted message has no bubble to carry the sender's name.
+      (isStored(previous.message) && previous.message.isDeleted) ||
       getSenderId(previous.message, currentUserId) !== senderId ||
       time - previous.time > MAX_GROUP_GAP_MS;
 

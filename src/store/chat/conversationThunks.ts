@@ -11,6 +11,7 @@ import { conversationRemoved, conversationsReceived } from './chatEvents';
 import { conversationListLoaded, selectConversationsById } from './conversationsSlice';
 import { selectHistory } from './historiesSlice';
 import { catchUpHistory, loadNewestPage, type ChatThunk } from './historyThunks';
+import { selectOutboxEntries } from './outboxSlice';
 
 /** Fetches one conversation and catches up its history, or removes it if it is gone. */
 export function refreshConversation(conversationId: string): ChatThunk {
@@ -26,7 +27,10 @@ export function refreshConversation(conversationId: string): ChatThunk {
 /** Fetches every conversation, catches up the held histories and removes what is gone. */
 export function refreshConversationList(): ChatThunk {
   return async (dispatch, getState, { apiClient }) => {
-    const unlistedIds = new Set(Object.keys(selectConversationsById(getState())));
+    const unlistedIds = new Set([
+      ...Object.keys(selectConversationsById(getState())),
+      ...selectOutboxEntries(getState()).map(({ conversationId }) => conversationId),
+    ]);
     let cursor: string | undefined;
     do {
       const { data: page, error } = await getConversationPage(apiClient, cursor);
