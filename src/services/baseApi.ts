@@ -9,7 +9,6 @@ const UNUSED_DATA_RETENTION_SECONDS = 24 * 60 * 60;
 export const TAG_TYPES = [
   'Block',
   'Connection',
-  'Conversation',
   'CurrentUser',
   'Deal',
   'Document',
