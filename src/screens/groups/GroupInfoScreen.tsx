@@ -3,6 +3,7 @@ import { isRecordUnavailable, RecordFallback } from '../../components/layout/Rec
 import { Screen } from '../../components/layout/Screen';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
 import { StackHeader } from '../../components/layout/StackHeader';
+import { ReportButton } from '../../components/safety/ReportButton';
 import { useGetGroupQuery } from '../../services/groupsApi';
 import type { AppScreenProps } from '../../types/routes/appRoutes';
 import { GroupCard } from './GroupCard';
@@ -17,8 +18,14 @@ export function GroupInfoScreen({ route }: AppScreenProps<'GroupInfo'>) {
   if (!group || isRecordUnavailable(query.error)) {
     return <RecordFallback title={TITLE} noun="group" query={query} />;
   }
+  const isOwner = group.membership === 'owner';
   const screenProps = {
-    header: <StackHeader title={TITLE} />,
+    header: (
+      <StackHeader
+        title={TITLE}
+        actions={!isOwner && <ReportButton targetType="group" targetId={group.id} />}
+      />
+    ),
     lastUpdatedAt: query.fulfilledTimeStamp,
   };
 
@@ -36,7 +43,7 @@ export function GroupInfoScreen({ route }: AppScreenProps<'GroupInfo'>) {
       </ScrollScreen>
     );
   }
-  const Roster = group.membership === 'owner' ? OwnerRoster : MemberRoster;
+  const Roster = isOwner ? OwnerRoster : MemberRoster;
 
   return (
     <Screen {...screenProps}>

@@ -7,6 +7,7 @@ import { StackHeader } from '../../components/layout/StackHeader';
 import { RowGroup } from '../../components/lists/RowGroup';
 import { SettingsRow } from '../../components/lists/SettingsRow';
 import { UserRow } from '../../components/lists/UserRow';
+import { ReportButton } from '../../components/safety/ReportButton';
 import { useConnectionActions } from '../../hooks/useConnectionActions';
 import type { Member } from '../../services/generated/schema';
 import { useGetMemberProfileQuery } from '../../services/peopleApi';
@@ -23,10 +24,16 @@ export function UserProfileScreen({ route }: AppScreenProps<'UserProfile'>) {
     return <RecordFallback title="Profile" noun="profile" query={query} />;
   }
   const { member, aboutMe, mutualConnections } = profile;
+  const isSelf = member.connectionState === 'self';
 
   return (
     <ScrollScreen
-      header={<StackHeader title="Profile" />}
+      header={
+        <StackHeader
+          title="Profile"
+          actions={!isSelf && <ReportButton targetType="member" targetId={member.user.id} />}
+        />
+      }
       lastUpdatedAt={query.fulfilledTimeStamp}
       onRefresh={query.refetch}
       summary={
@@ -45,7 +52,7 @@ export function UserProfileScreen({ route }: AppScreenProps<'UserProfile'>) {
           </RowGroup>
         </>
       )}
-      {member.connectionState !== 'self' && <SafetyRows member={member} />}
+      {!isSelf && <SafetyRows member={member} />}
       <NoticeLine
         icon="calendar-outline"
         text={`Member since ${formatFullDate(profile.createdAt)}`}

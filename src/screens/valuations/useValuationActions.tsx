@@ -5,6 +5,7 @@ import { TextPromptSheet } from '../../components/modals/TextPromptSheet';
 import { useActionSheet, useConfirmation } from '../../contexts/DialogContext';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useMutationFeedback } from '../../hooks/useMutationFeedback';
+import { useReportAction } from '../../hooks/useReportAction';
 import type { Valuation } from '../../services/generated/schema';
 import {
   useDeleteValuationMutation,
@@ -21,6 +22,7 @@ export function useValuationActions() {
   const showActionSheet = useActionSheet();
   const requestConfirmation = useConfirmation();
   const reportMutation = useMutationFeedback();
+  const createReportAction = useReportAction();
   const [sendRetry] = useRetryValuationMutation();
   const [renameValuation] = useRenameValuationMutation();
   const [deleteValuation] = useDeleteValuationMutation();
@@ -70,6 +72,7 @@ export function useValuationActions() {
           icon: 'sparkles',
           onPress: () => openRerunForm(valuation),
         },
+        ...(valuation.reasoning ? [createReportAction('valuation', valuation.id)] : []),
         {
           ...availability,
           label: 'Delete',
