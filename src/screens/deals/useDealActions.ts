@@ -1,0 +1,60 @@
+import { useNavigation } from '@react-navigation/native';
+
+import type { SheetAction } from '../../components/modals/ActionSheet';
+import { useConfirmation } from '../../contexts/DialogContext';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useMutationFeedback } from '../../hooks/useMutationFeedback';
+import { useCurrentUser } from '../../hooks/useSession';
+import { useCloseDealMutation, useDeleteDealMutation } from '../../services/dealsApi';
+import type { Deal } from '../../services/generated/schema';
+import { DEAL_ERROR_MESSAGES } from './dealText';
+
+/** Returns the entries of a deal's menu that apply to the member. */
+export function useDealActions(deal: Deal): SheetAction[] {
+  const navigation = useNavigation();
+  const currentUser = useCurrentUser();
+  const isOnline = useIsOnline();
+  const confirm = useConfirmation();
+  const reportMutation = useMutationFeedback(DEAL_ERROR_MESSAGES);
+  const [closeDeal] = useCloseDealMutation();
+  const [deleteDeal] = useDeleteDealMutation();
+
+  async function confirmClosing() {
+    const isConfirmed = await confirm({
+      title: `Close ${deal.title}?`,
+      message: 'It stays visible, marked as closed. You can’t edit or reopen it afterwards.',
+      confirmLabel: 'Close deal',
+    });
+    if (isConfirmed) await reportMutation(closeDeal(deal.id), 'Deal closed.');
+  }
+
+  async function confirmDeletion() {
+    const isConfirmed = await confirm({
+      title: `Delete ${deal.title}?`,
+      message:
+        'It’s deleted for everyone, with its list of who is interested. This can’t be undone.',
+      confirmLabel: 'Delete',
+      isDestructive: true,
+    });
+    if (!isConfirmed || !(await reportMutation(deleteDeal(deal.id), 'Deal deleted.'))) return;
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
+  if (deal.poster.id !== currentUser.id) return [];
+
+  const closeAction: SheetAction = {
+    label: 'Close deal',
+    description: 'Stop taking interest',
+    icon: 'lock-closed',
+    disabled: !isOnline,
+    onPress: confirmClosing,
+  };
+  const deleteAction: SheetAction = {
+    label: 'Delete deal',
+    icon: 'trash',
+    isDestructive: true,
+    disabled: !isOnline,
+    onPress: confirmDeletion,
+  };
+  return deal.closedAt ? [deleteAction] : [closeAction, deleteAction];
+}
