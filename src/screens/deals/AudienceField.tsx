@@ -13,7 +13,7 @@ const MAX_UNSEARCHABLE_GROUP_COUNT = 12;
 const CONNECTIONS_OPTION = {
   value: null,
   label: 'Your connections',
-  description: 'Everyone you’re connected with, now or later',
+  description: 'Including those you add later',
   icon: 'person',
 } as const;
 

@@ -11,7 +11,7 @@ import { useCurrentUser } from '../../hooks/useSession';
 import type { Deal } from '../../services/generated/schema';
 import { formatRecentTimestamp } from '../../utils/dates';
 import { DealOverview } from './DealOverview';
-import { describeInterest } from './dealText';
+import { describeStatus } from './dealText';
 
 export function DealCard({ deal }: { deal: Deal }) {
   const { poster, group } = deal;
@@ -37,8 +37,7 @@ export function DealCard({ deal }: { deal: Deal }) {
         </AppText>
         <View style={styles.row}>
           <AppText variant="small" color="secondaryText" style={styles.fill}>
-            {describeInterest(deal)}
-            {deal.editedAt && ' · edited'}
+            {describeStatus(deal)}
           </AppText>
           {deal.isInterested && <Pill label="Interested" tone="success" />}
         </View>

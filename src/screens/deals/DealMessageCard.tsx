@@ -7,7 +7,7 @@ import { Skeleton, SkeletonBlock } from '../../components/common/Skeleton';
 import { Touchable } from '../../components/common/Touchable';
 import { radii, spacing } from '../../constants/tokens';
 import { DealOverview } from './DealOverview';
-import { describeInterest } from './dealText';
+import { describeStatus } from './dealText';
 import { useGroupDeal } from './useGroupDeal';
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'longpress', label: 'Message actions' }];
@@ -36,8 +36,7 @@ export function DealMessageCard({
           <DealOverview deal={deal} />
           <View style={styles.footer}>
             <AppText variant="small" color="secondaryText" style={styles.fill}>
-              {describeInterest(deal)}
-              {deal.editedAt && ' · edited'}
+              {describeStatus(deal)}
             </AppText>
             <AppText variant="small" weight="semibold" color="accent">
               View deal

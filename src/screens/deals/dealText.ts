@@ -57,11 +57,13 @@ export function listDealFigures(deal: Deal, formatDate = formatShortDate): DealF
   return figures;
 }
 
-/** `9 interested · not verified` */
-export function describeInterest({ interestCount }: Deal): string {
-  return interestCount > 0
-    ? `${formatDecimal(interestCount)} interested · not verified`
-    : 'Not verified';
+/** The last line of a card: `9 interested · not verified · edited`. */
+export function describeStatus({ interestCount, editedAt }: Deal): string {
+  const status =
+    interestCount > 0
+      ? `${formatDecimal(interestCount)} interested · not verified`
+      : 'Not verified';
+  return editedAt ? `${status} · edited` : status;
 }
 
 /** Completes “Shared with …”. */
