@@ -40,14 +40,12 @@ function DealHeader({ deal }: { deal: Deal }) {
       title="Deal"
       subtitle={`Shared with ${describeAudience(deal, currentUser.id)}`}
       actions={
-        actions.length > 0 && (
-          <IconButton
-            icon="ellipsis-horizontal"
-            label="More actions"
-            variant="headerPlain"
-            onPress={() => showActionSheet({ title: deal.title, actions })}
-          />
-        )
+        <IconButton
+          icon="ellipsis-horizontal"
+          label="More actions"
+          variant="headerPlain"
+          onPress={() => showActionSheet({ title: deal.title, actions })}
+        />
       }
     />
   );

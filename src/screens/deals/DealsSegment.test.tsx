@@ -61,7 +61,7 @@ describe('DealsSegment', () => {
     server.on('GET /deals', ({ params }) => ({ items: params.filter ? [] : [buildDeal()] }));
     await userEvent.press(screen.getByRole('checkbox', { name: 'Yours' }));
 
-    await pressButton(/Clear/);
+    await pressButton('Show all');
 
     expect(await screen.findByText('Maple Court Apartments')).toBeOnTheScreen();
   });

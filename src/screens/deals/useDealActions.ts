@@ -4,6 +4,7 @@ import type { SheetAction } from '../../components/modals/ActionSheet';
 import { useConfirmation } from '../../contexts/DialogContext';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useMutationFeedback } from '../../hooks/useMutationFeedback';
+import { useReportAction } from '../../hooks/useReportAction';
 import { useCurrentUser } from '../../hooks/useSession';
 import { useCloseDealMutation, useDeleteDealMutation } from '../../services/dealsApi';
 import type { Deal } from '../../services/generated/schema';
@@ -16,6 +17,7 @@ export function useDealActions(deal: Deal): SheetAction[] {
   const isOnline = useIsOnline();
   const confirm = useConfirmation();
   const reportMutation = useMutationFeedback(DEAL_ERROR_MESSAGES);
+  const createReportAction = useReportAction();
   const [closeDeal] = useCloseDealMutation();
   const [deleteDeal] = useDeleteDealMutation();
 
@@ -40,7 +42,7 @@ export function useDealActions(deal: Deal): SheetAction[] {
     if (navigation.isFocused()) navigation.goBack();
   }
 
-  if (deal.poster.id !== currentUser.id) return [];
+  if (deal.poster.id !== currentUser.id) return [createReportAction('deal', deal.id)];
 
   const closeAction: SheetAction = {
     label: 'Close deal',
