@@ -5,6 +5,7 @@ import { bugsnagReporter } from './src/platform/native/bugsnagReporter';
 import { deviceFiles } from './src/platform/native/deviceFiles';
 import { expoPushNotifications } from './src/platform/native/expoPushNotifications';
 import { keychainStorage } from './src/platform/native/keychainStorage';
+import { NativeDatePicker } from './src/platform/native/NativeDatePicker';
 import { NativePdfView } from './src/platform/native/NativePdfView';
 import { createUploadPart } from './src/platform/native/uploadPart';
 
@@ -14,6 +15,7 @@ registerApp({
   crashReporter: bugsnagReporter,
   createUploadPart,
   pushNotifications: expoPushNotifications,
+  DatePicker: NativeDatePicker,
   deviceFiles,
   PdfView: NativePdfView,
   secretStorage: keychainStorage,

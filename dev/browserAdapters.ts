@@ -1,3 +1,4 @@
+import { BrowserDatePicker } from './BrowserDatePicker';
 import { browserDeviceFiles } from './browserDeviceFiles';
 import { BrowserPdfView } from './BrowserPdfView';
 import { browserPushNotifications } from './browserPushNotifications';
@@ -28,6 +29,7 @@ export const browserAdapters: Adapters = {
     return new File([await response.blob()], name, { type: mimeType });
   },
   pushNotifications: browserPushNotifications,
+  DatePicker: BrowserDatePicker,
   deviceFiles: browserDeviceFiles,
   PdfView: BrowserPdfView,
   secretStorage: {

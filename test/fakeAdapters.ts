@@ -28,6 +28,7 @@ export function createFakeAdapters(): Adapters {
       addTapListener: jest.fn(() => jest.fn()),
       dismissAll: jest.fn().mockResolvedValue(undefined),
     },
+    DatePicker: jest.fn().mockReturnValue(null),
     deviceFiles: {
       downloadFile: jest.fn().mockResolvedValue('file:///cache/download'),
       inspectFile: jest

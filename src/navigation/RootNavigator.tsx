@@ -9,6 +9,7 @@ import { AppStack } from './AppStack';
 import { useDeepLinks } from './deepLinks';
 import { authScreens } from './groups/authScreens';
 import { chatScreens } from './groups/chatScreens';
+import { dealScreens } from './groups/dealScreens';
 import { documentScreens } from './groups/documentScreens';
 import { helpScreens } from './groups/helpScreens';
 import { peopleScreens } from './groups/peopleScreens';
@@ -22,6 +23,7 @@ const memberScreens = (
   <>
     <AppStack.Screen name="Home" component={HomeTabs} />
     {chatScreens}
+    {dealScreens}
     {documentScreens}
     {helpScreens}
     {peopleScreens}

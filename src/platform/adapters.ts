@@ -2,6 +2,7 @@ import type { ComponentType } from 'react';
 
 import type { Biometrics } from './biometrics';
 import type { CrashReporter } from './crashReporter';
+import type { DatePickerProps } from './datePicker';
 import type { DeviceFiles } from './deviceFiles';
 import type { PdfViewProps } from './pdfView';
 import type { PushNotifications } from './pushNotifications';
@@ -16,6 +17,7 @@ export interface Adapters {
   crashReporter: CrashReporter;
   createUploadPart: CreateUploadPart;
   pushNotifications: PushNotifications;
+  DatePicker: ComponentType<DatePickerProps>;
   deviceFiles: DeviceFiles;
   PdfView: ComponentType<PdfViewProps>;
   secretStorage: SecretStorage;

@@ -8,6 +8,7 @@ import { Screen } from '../../components/layout/Screen';
 import { TabHeader } from '../../components/layout/TabHeader';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useInvitationCount } from '../../hooks/useInvitationCount';
+import { DealsSegment } from '../deals/DealsSegment';
 import { GroupsSegment } from '../groups/GroupsSegment';
 import { ConnectionsSegment } from './ConnectionsSegment';
 import { SegmentBar } from './SegmentBar';
@@ -26,6 +27,7 @@ const SEGMENTS = [
     searchPlaceholder: 'Search public groups',
     List: GroupsSegment,
   },
+  { value: 'deals', label: 'Deals', searchPlaceholder: 'Search deals', List: DealsSegment },
 ] as const;
 
 export function PeopleScreen() {

@@ -3,6 +3,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { AuthRoutes } from './authRoutes';
 import type { ChatRoutes } from './chatRoutes';
+import type { DealRoutes } from './dealRoutes';
 import type { DocumentRoutes } from './documentRoutes';
 import type { HelpRoutes } from './helpRoutes';
 import type { PeopleRoutes } from './peopleRoutes';
@@ -21,6 +22,7 @@ export type TabRoutes = {
 /** The app has one stack. Every screen other than a tab is pushed over `Home`. */
 export type AppRoutes = { Home: NavigatorScreenParams<TabRoutes> | undefined } & AuthRoutes &
   ChatRoutes &
+  DealRoutes &
   DocumentRoutes &
   HelpRoutes &
   PeopleRoutes &
