@@ -10,6 +10,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"covestly/internal/database"
+	"covestly/internal/moderation"
 	"covestly/internal/openapi"
 )
 
@@ -41,6 +42,7 @@ func startPopulatedAccount(t testing.TB) populatedAccount {
 	account.addMessages()
 	account.addPrivateRecords()
 	account.addDeals()
+	account.addReports()
 	return account
 }
 
@@ -95,6 +97,17 @@ func (a *populatedAccount) addDeals() {
 	a.alex.createDeal(object{"title": markerText, "groupId": a.joinedGroup.ID})
 	a.marcus.addDealInterest(a.deal.ID)
 	a.alex.addDealInterest(a.marcus.createDeal().ID)
+}
+
+func (a *populatedAccount) addReports() {
+	t := a.server.t
+	a.alex.post("/reports", object{"targetType": "member", "targetId": a.marcus.id, "reason": "spam", "details": markerText}).
+		requireStatus(http.StatusCreated)
+	a.marcus.post("/reports", object{"targetType": "member", "targetId": a.alex.id, "reason": "scam"}).requireStatus(http.StatusCreated)
+
+	removedDeal := a.alex.createDeal(object{"title": markerText})
+	target := moderation.Target{TargetType: moderation.TargetDeal, TargetID: removedDeal.ID}
+	require.NoError(t, a.server.app.Services.Moderation.RemoveContent(t.Context(), target, moderation.Annotation{Operator: "dana"}))
 }
 
 // listTraces returns the values by which a row is recognized as alex's. Call it before the deletion.

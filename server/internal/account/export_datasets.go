@@ -106,6 +106,11 @@ var datasets = []dataset{
 		fileName: "support_tickets.json", table: "support_tickets", condition: "user_id = @userID", keyColumn: "id", order: "created_at",
 		columns: "id, subject, body, created_at",
 	},
+	{
+		// The copy of the reported content is another member's, so it is left out.
+		fileName: "reports.json", table: "reports", condition: "reporter_id = @userID", keyColumn: "id", order: "created_at",
+		columns: "id, target_type, reason, details, created_at",
+	},
 }
 
 func selectHandle(idColumn, alias string) string {

@@ -28,10 +28,12 @@ var tablesWithoutDataset = map[string]string{
 	"group_search_terms": "derived from the group",
 	"group_removals":     "the group's own access list",
 	"conversations":      "shared state, reached through participants",
+	"file_holds":         "the operator's record",
+	"moderation_actions": "the operator's record",
 	"ai_requests":        "a counter for the daily limit",
 }
 
-// omittedColumns are credentials, derived values, bookkeeping and the member's own id.
+// omittedColumns are credentials, derived values, bookkeeping, others' content and the member's own id.
 var omittedColumns = map[string][]string{
 	"users":                            {"password_hash", "suspended_at"},
 	"sessions":                         {"id", "user_id", "generation"},
@@ -49,6 +51,7 @@ var omittedColumns = map[string][]string{
 	"issuers":                          {"owner_id", "sort_name"},
 	"deals":                            {"poster_id", "audience_id", "search_text"},
 	"deal_interests":                   {"user_id"},
+	"reports":                          {"reporter_id", "author_id", "target_id", "resolved_at", "fields"},
 	"support_tickets":                  {"user_id", "next_mail_at", "mailed_at"},
 }
 

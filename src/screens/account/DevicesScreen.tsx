@@ -66,7 +66,7 @@ function DeviceRow({ session }: { session: DeviceSession }) {
       leading={<IconCircle icon="phone-portrait" tone={tone} size={40} />}
       subtitle={
         <AppText variant="small" color="secondaryText">
-          {!session.isCurrent && `Last used ${formatRecentTimestamp(session.lastUsedAt)}\n`}
+          {!session.isCurrent && `Active ${formatRecentTimestamp(session.lastUsedAt)}\n`}
           Since {formatShortDate(session.createdAt)}
         </AppText>
       }
