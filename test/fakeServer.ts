@@ -70,7 +70,7 @@ export class FakeServer {
 
   private async handleRequest(request: FakeRequest): Promise<unknown> {
     this.requests.push(request);
-    const isPublic = /^\w+ \/(auth\/|healthz)/.test(request.route);
+    const isPublic = /^\w+ \/(auth\/|healthz|help\/legal-links)/.test(request.route);
     if (!isPublic && !this.auth.findUser(request)) return createProblem(401, 'unauthenticated');
 
     const handler = this.handlers.get(request.route);

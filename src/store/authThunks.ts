@@ -16,7 +16,7 @@ function createSessionThunk<Request extends object>(url: string, needsProfileSet
     const result = await extra.apiClient.sendPublic<AuthSession>({
       url,
       method: 'POST',
-      data: { ...request, deviceName: Device.modelName ?? undefined },
+      data: { ...request, deviceName: Device.modelName ?? Device.osName ?? undefined },
     });
     if (result.error) return rejectWithValue(result.error);
 
