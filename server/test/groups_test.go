@@ -56,6 +56,18 @@ func TestCreateGroup_RefusesAnotherOwnersID(t *testing.T) {
 	server.signUp("Dana Kim").post("/groups", object{"id": group.ID, "name": "Copy", "visibility": "public"}).requireFieldError("id", "taken")
 }
 
+func TestCreateGroup_WithAMembersIDRevealsNoDealOfThatMember(t *testing.T) {
+	t.Parallel()
+	audience := startConnectionAudience(t)
+	deal := audience.poster.createDealWithPDF(nil)
+	stranger := audience.server.signUp("Dana Kim")
+
+	response := stranger.post("/groups", object{"id": audience.poster.id, "name": "Club", "visibility": "private"})
+
+	response.requireFieldError("id", "taken")
+	stranger.requireDealHidden(deal)
+}
+
 func TestCreateGroup_EnforcesTextLimits(t *testing.T) {
 	t.Parallel()
 	alex := startServer(t).signUp("Alex Rivera")

@@ -3,14 +3,12 @@ package aijob
 import (
 	"cmp"
 	"context"
-	"errors"
 	"log/slog"
 	"sync"
 
 	"github.com/jonboulle/clockwork"
 	"gorm.io/gorm"
 
-	"covestly/internal/apperror"
 	"covestly/internal/database"
 	"covestly/internal/llm"
 	"covestly/internal/notification"
@@ -81,22 +79,17 @@ func (s *Service[R]) List(ctx context.Context, page database.PageRequest) (datab
 func (s *Service[R]) Insert(ctx context.Context, id string, buildRecord func(tx *gorm.DB, job Job) (R, error)) (R, error) {
 	id = cmp.Or(id, database.NewID())
 	return s.writeAndEnqueue(ctx, id, func(tx *gorm.DB) error {
-		if exists, err := database.Exists(tx.Model(new(R)).Where("id = ?", id)); err != nil || exists {
-			return err
-		}
-		now := s.dependencies.Clock.Now()
-		if err := countRequest(tx, s.getKind(), now); err != nil {
-			return err
-		}
-		record, err := buildRecord(tx, Job{ID: id, Status: StatusPending, AttemptID: database.NewID(), RequestedAt: now})
-		if err != nil {
-			return err
-		}
-		err = tx.Create(&record).Error
-		if errors.Is(err, gorm.ErrDuplicatedKey) {
-			return apperror.NewFieldError("id", apperror.FieldTaken, "id %s is in use", id)
-		}
-		return err
+		return database.CreateOnce(tx.Model(new(R)), id, func() error {
+			now := s.dependencies.Clock.Now()
+			if err := countRequest(tx, s.getKind(), now); err != nil {
+				return err
+			}
+			record, err := buildRecord(tx, Job{ID: id, Status: StatusPending, AttemptID: database.NewID(), RequestedAt: now})
+			if err != nil {
+				return err
+			}
+			return tx.Create(&record).Error
+		})
 	})
 }
 

@@ -3,7 +3,6 @@ package document
 import (
 	"cmp"
 	"context"
-	"errors"
 	"fmt"
 
 	"gorm.io/gorm"
@@ -61,23 +60,25 @@ func (s *Service) CreateIssuer(ctx context.Context, id string, details IssuerDet
 	id = cmp.Or(id, database.NewID())
 	var issuer Issuer
 	err := s.db.Write(ctx, func(tx *gorm.DB) (err error) {
-		if issuer, err = findIssuer(tx, id); !errors.Is(err, apperror.ErrNotFound) {
+		err = database.CreateOnce(tx.Model(&Issuer{}), id, func() error { return insertIssuer(tx, id, details) })
+		if err != nil {
 			return err
 		}
-		var issuerCount int64
-		if err := tx.Model(&Issuer{}).Count(&issuerCount).Error; err != nil {
-			return fmt.Errorf("count issuers: %w", err)
-		}
-		if issuerCount >= maxIssuerCount {
-			return ErrIssuerLimitReached
-		}
-		issuer = Issuer{ID: id, SortName: search.FoldText(details.Name), IssuerDetails: details}
-		if err := tx.Create(&issuer).Error; err != nil {
-			return translateInsertError(err, id)
-		}
-		return nil
+		issuer, err = findIssuer(tx, id)
+		return err
 	})
 	return issuer, err
+}
+
+func insertIssuer(tx *gorm.DB, id string, details IssuerDetails) error {
+	var issuerCount int64
+	if err := tx.Model(&Issuer{}).Count(&issuerCount).Error; err != nil {
+		return fmt.Errorf("count issuers: %w", err)
+	}
+	if issuerCount >= maxIssuerCount {
+		return ErrIssuerLimitReached
+	}
+	return tx.Create(&Issuer{ID: id, SortName: search.FoldText(details.Name), IssuerDetails: details}).Error
 }
 
 // UpdateIssuer lets edit change an issuer's current details, and stores the result.

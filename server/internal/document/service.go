@@ -3,14 +3,12 @@ package document
 import (
 	"cmp"
 	"context"
-	"errors"
 	"fmt"
 
 	"github.com/jonboulle/clockwork"
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
-	"covestly/internal/apperror"
 	"covestly/internal/database"
 	"covestly/internal/file"
 	"covestly/internal/search"
@@ -42,30 +40,32 @@ func (s *Service) Create(ctx context.Context, ownerID string, input CreateInput)
 	id := cmp.Or(input.ID, database.NewID())
 	var created Document
 	err := s.db.Write(ctx, func(tx *gorm.DB) (err error) {
-		if created, err = findDocument(tx, id); !errors.Is(err, apperror.ErrNotFound) {
-			return err
-		}
-		upload, err := file.Attach(tx, ownerID, input.FileKey, file.PurposeDocument)
+		err = database.CreateOnce(tx.Model(&Document{}), id, func() error { return insertDocument(tx, ownerID, id, input) })
 		if err != nil {
 			return err
-		}
-		document := Document{
-			ID:          id,
-			FileKey:     upload.Key,
-			MimeType:    upload.MimeType,
-			SizeBytes:   upload.SizeBytes,
-			ContentHash: upload.ContentHash,
-		}
-		if err := applyDetails(tx, &document, input.Details); err != nil {
-			return err
-		}
-		if err := tx.Omit(clause.Associations).Create(&document).Error; err != nil {
-			return translateInsertError(err, id)
 		}
 		created, err = findDocument(tx, id)
 		return err
 	})
 	return created, err
+}
+
+func insertDocument(tx *gorm.DB, ownerID, id string, input CreateInput) error {
+	upload, err := file.Attach(tx, ownerID, input.FileKey, file.PurposeDocument)
+	if err != nil {
+		return err
+	}
+	document := Document{
+		ID:          id,
+		FileKey:     upload.Key,
+		MimeType:    upload.MimeType,
+		SizeBytes:   upload.SizeBytes,
+		ContentHash: upload.ContentHash,
+	}
+	if err := applyDetails(tx, &document, input.Details); err != nil {
+		return err
+	}
+	return tx.Omit(clause.Associations).Create(&document).Error
 }
 
 // Update lets edit change a document's current details, and stores the result.
@@ -124,12 +124,4 @@ func applyDetails(tx *gorm.DB, document *Document, details Details) error {
 	document.IssuerID = details.IssuerID
 	document.ReplacesDocumentID = details.ReplacesDocumentID
 	return nil
-}
-
-// translateInsertError reports a client-generated id that belongs to another member's record.
-func translateInsertError(err error, id string) error {
-	if errors.Is(err, gorm.ErrDuplicatedKey) {
-		return apperror.NewFieldError("id", apperror.FieldTaken, "id %s is already in use", id)
-	}
-	return fmt.Errorf("insert record %s: %w", id, err)
 }

@@ -3,16 +3,15 @@ package group
 import (
 	"cmp"
 	"context"
-	"errors"
 
 	"gorm.io/gorm"
 
-	"covestly/internal/apperror"
 	"covestly/internal/chat"
 	"covestly/internal/database"
 	"covestly/internal/file"
 	"covestly/internal/realtime"
 	"covestly/internal/search"
+	"covestly/internal/user"
 )
 
 // Draft describes a new group.
@@ -41,26 +40,25 @@ func (s *Service) Create(ctx context.Context, ownerID string, draft Draft) (View
 		Visibility: draft.Visibility, OwnerID: ownerID, PhotoKey: draft.PhotoKey,
 	}
 	return s.changeGroup(ctx, ownerID, group.ID, func(tx *gorm.DB) error {
-		isRepeated, err := database.Exists(tx.Model(&Group{}).Where("id = ? AND owner_id = ?", group.ID, ownerID))
-		if err != nil || isRepeated {
-			return err
-		}
-		if err := s.limiters.Groups.Allow(ownerID); err != nil {
-			return err
-		}
-		return s.insertGroup(tx, group)
+		return database.CreateOnce(tx.Model(&Group{}).Where("owner_id = ?", ownerID), group.ID, func() error {
+			if err := s.limiters.Groups.Allow(ownerID); err != nil {
+				return err
+			}
+			return s.insertGroup(tx, group)
+		})
 	})
 }
 
 func (s *Service) insertGroup(tx *gorm.DB, group Group) error {
+	if err := checkIDNamesNoUser(tx, group.ID); err != nil {
+		return err
+	}
 	if group.PhotoKey != nil {
 		if _, err := file.Attach(tx, group.OwnerID, *group.PhotoKey, file.PurposeGroupPhoto); err != nil {
 			return err
 		}
 	}
-	if err := tx.Create(&group).Error; errors.Is(err, gorm.ErrDuplicatedKey) {
-		return apperror.NewFieldError("id", apperror.FieldTaken, "id %s is in use", group.ID)
-	} else if err != nil {
+	if err := tx.Create(&group).Error; err != nil {
 		return err
 	}
 	if err := tx.Create(&Member{GroupID: group.ID, UserID: group.OwnerID, Role: RoleOwner}).Error; err != nil {
@@ -70,6 +68,16 @@ func (s *Service) insertGroup(tx *gorm.DB, group Group) error {
 		return err
 	}
 	return updateSearchIndex(tx, group)
+}
+
+// checkIDNamesNoUser keeps the ids of groups and users disjoint. One column names a deal's audience
+// by either, so the members of a group with a user's id would read that user's deals.
+func checkIDNamesNoUser(tx *gorm.DB, groupID string) error {
+	isUserID, err := database.Exists(tx.Model(&user.User{}).Where("id = ?", groupID))
+	if isUserID {
+		return database.ErrIDTaken
+	}
+	return err
 }
 
 // Update edits a group (owner only). It returns ErrHistoryPrivate when a change
