@@ -1,4 +1,3 @@
-import { usePhotoPicker } from './usePhotoPicker';
 import { useAdapters } from '../contexts/AdaptersContext';
 import { useActionSheet } from '../contexts/DialogContext';
 import { useSnackbar } from '../contexts/SnackbarContext';
@@ -10,6 +9,7 @@ import {
 } from '../services/documentPicker';
 import type { PhotoSource } from '../services/photoPicker';
 import { formatFullDate } from '../utils/dates';
+import { usePhotoPicker } from './usePhotoPicker';
 
 const REFUSAL_MESSAGES: Record<FileRefusal, string> = {
   tooLarge: 'File exceeds 25 MB. Choose a smaller one.',
