@@ -118,10 +118,10 @@ export class FakeConversation {
   private resolveQuote(message: Message): Message {
     const quoted = message.replyTo && this.messages.find(({ id }) => id === message.replyTo?.id);
     if (!quoted) return message;
-    const { id, sequenceNumber, sender, text, isDeleted } = quoted;
+    const { id, sequenceNumber, sender, text, dealId, isDeleted } = quoted;
     return {
       ...message,
-      replyTo: { id, sequenceNumber, sender, text, isDeleted, hasImage: false },
+      replyTo: { id, sequenceNumber, sender, text, dealId, isDeleted, hasImage: false },
     };
   }
 

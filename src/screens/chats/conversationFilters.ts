@@ -1,4 +1,5 @@
 import type { Conversation } from '../../services/generated/schema';
+import { foldText } from '../../utils/textSearch';
 import { getConversationTitle } from './chatText';
 
 export interface ConversationFilter {
@@ -14,14 +15,6 @@ export const CONVERSATION_FILTERS: ConversationFilter[] = [
   { label: 'Groups', matches: ({ kind }) => kind === 'group' },
   { label: 'Direct', matches: ({ kind }) => kind === 'direct' },
 ];
-
-/** Removes case, accents and punctuation, so that `k1` finds `K-1` and `@mbell` finds `mbell`. */
-function foldText(text: string): string {
-  return text
-    .normalize('NFKD')
-    .replace(/[\p{M}\p{P}]/gu, '')
-    .toLowerCase();
-}
 
 /** Returns the conversations that pass `filter` and whose title or handle has each query word. */
 export function filterConversations(

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
 
@@ -22,12 +23,15 @@ const MAX_INPUT_HEIGHT = 132;
 
 interface ComposerProps {
   conversationId: string;
+  /** Unset in a direct conversation. */
+  groupId?: string;
   onSend: () => void;
 }
 
 /** Edits the conversation's draft. Nothing above it subscribes to the draft. */
-export function Composer({ conversationId, onSend }: ComposerProps) {
+export function Composer({ conversationId, groupId, onSend }: ComposerProps) {
   const dispatch = useAppDispatch();
+  const navigation = useNavigation();
   const palette = usePalette();
   const { showPhotoSheet } = usePhotoPicker();
   const inputRef = useRef<TextInput>(null);
@@ -41,13 +45,23 @@ export function Composer({ conversationId, onSend }: ComposerProps) {
   const characterCount = countCharacters(draft.text);
   const excessCount = characterCount - apiLimits.SendMessageRequest.text.maxLength;
   const canSend = (characterCount > 0 || draft.image !== undefined) && excessCount <= 0;
+  const attachLabel = groupId ? 'Add a photo or deal' : 'Add a photo';
 
   function changeDraft(changes: Partial<MessageContent>) {
     dispatch(draftChanged({ conversationId, ...changes }));
   }
 
-  function attachPhoto() {
-    showPhotoSheet({ title: 'Add a photo', onPick: ([image]) => changeDraft({ image }) });
+  function showAttachmentSheet() {
+    const dealAction = {
+      label: 'Share a deal',
+      icon: 'briefcase',
+      onPress: () => navigation.navigate('DealCreate', { groupId }),
+    } as const;
+    showPhotoSheet({
+      title: attachLabel,
+      onPick: ([image]) => changeDraft({ image }),
+      extraActions: groupId ? [dealAction] : [],
+    });
   }
 
   function sendMessage() {
@@ -67,7 +81,7 @@ export function Composer({ conversationId, onSend }: ComposerProps) {
         />
       )}
       <View style={styles.row}>
-        <IconButton icon="add" label="Add a photo" variant="tinted" onPress={attachPhoto} />
+        <IconButton icon="add" label={attachLabel} variant="tinted" onPress={showAttachmentSheet} />
         <AppTextInput
           ref={inputRef}
           multiline

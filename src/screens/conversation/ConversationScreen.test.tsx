@@ -144,6 +144,17 @@ describe('long press', () => {
     ]);
   });
 
+  it.each([
+    { sender: MARCUS, expectedCount: 1 },
+    { sender: ALEX, expectedCount: 0 },
+  ])('offers Report only on others’ messages ($sender.id)', async ({ sender, expectedCount }) => {
+    await openConversation([{ text: 'hi', sender }]);
+
+    openMessageActions('hi');
+
+    expect(screen.queryAllByRole('button', { name: 'Report' })).toHaveLength(expectedCount);
+  });
+
   it('copies the text', async () => {
     await openConversation([{ text: 'hi' }]);
 

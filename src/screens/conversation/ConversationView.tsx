@@ -64,6 +64,7 @@ export function ConversationView(props: ConversationViewProps) {
         {conversation.canPost ? (
           <Composer
             conversationId={conversation.id}
+            groupId={conversation.groupId}
             onSend={() => listRef.current?.scrollToLatest()}
           />
         ) : (

@@ -75,7 +75,7 @@ export function MessageList({ ref, conversation, history, items, unreadStart }: 
         message={message}
         isOwn={item.isOwn}
         isGroupStart={item.isGroupStart}
-        isInGroup={Boolean(group)}
+        groupId={conversation.groupId}
         isSenderBlocked={isStored(message) && isBlocked(message.senderId)}
         isQuotedSenderBlocked={isBlocked(message.replyTo?.sender?.id)}
         canPost={canPost}

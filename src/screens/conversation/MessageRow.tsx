@@ -5,7 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/common/IconButton';
 import { spacing } from '../../constants/tokens';
 import type { MessageQuote } from '../../services/generated/schema';
-import { BLOCKED_MESSAGE_TEXT, DELETED_MESSAGE_TEXT } from '../chats/chatText';
+import { BLOCKED_MESSAGE_TEXT, DELETED_MESSAGE_TEXT, getMemberName } from '../chats/chatText';
+import { DealMessageCard } from '../deals/DealMessageCard';
 import { MessageBubble } from './MessageBubble';
 import { PlaceholderBubble } from './PlaceholderBubble';
 import { SenderAvatar } from './SenderAvatar';
@@ -18,7 +19,8 @@ interface MessageRowProps {
   message: TimelineMessage;
   isOwn: boolean;
   isGroupStart: boolean;
-  isInGroup: boolean;
+  /** Unset in a direct conversation. */
+  groupId?: string;
   isSenderBlocked: boolean;
   isQuotedSenderBlocked: boolean;
   canPost: boolean;
@@ -28,12 +30,17 @@ interface MessageRowProps {
 }
 
 export const MessageRow = memo(function MessageRow(props: MessageRowProps) {
-  const { itemKey, message, isOwn, isGroupStart, isInGroup, canPost, canDelete } = props;
+  const { itemKey, message, isOwn, isGroupStart, groupId, canPost, canDelete } = props;
   const [isRevealed, setIsRevealed] = useRecyclingState(false, [itemKey]);
-  const { retryMessage, showActions } = useMessageActions(message, { canPost, canDelete });
+  const { retryMessage, showActions } = useMessageActions(message, {
+    canPost,
+    canDelete,
+    canReport: !isOwn,
+  });
 
   const isCollapsed = props.isSenderBlocked && !isRevealed;
-  const hasSenderColumn = isInGroup && !isOwn;
+  const hasSenderColumn = groupId !== undefined && !isOwn;
+  const dealId = isStored(message) ? message.dealId : undefined;
   const showsSender = hasSenderColumn && isGroupStart && !isCollapsed;
   const sender = showsSender && isStored(message) ? message.sender : undefined;
   const canRetry = isFailed(message) && canPost;
@@ -48,6 +55,16 @@ export const MessageRow = memo(function MessageRow(props: MessageRowProps) {
           icon="ban-outline"
           text={BLOCKED_MESSAGE_TEXT}
           onReveal={() => setIsRevealed(true)}
+        />
+      );
+    }
+    if (isStored(message) && dealId && groupId) {
+      return (
+        <DealMessageCard
+          groupId={groupId}
+          dealId={dealId}
+          senderName={isOwn ? 'You' : getMemberName(message.sender)}
+          onLongPress={showActions}
         />
       );
     }
@@ -71,7 +88,12 @@ export const MessageRow = memo(function MessageRow(props: MessageRowProps) {
 
   return (
     <View
-      style={[styles.row, isOwn ? styles.own : styles.other, isGroupStart && styles.groupStart]}
+      style={[
+        styles.row,
+        isOwn ? styles.own : styles.other,
+        isGroupStart && styles.groupStart,
+        dealId !== undefined && styles.wide,
+      ]}
     >
       {hasSenderColumn && <SenderAvatar sender={sender} />}
       {canRetry && (
@@ -93,4 +115,5 @@ const styles = StyleSheet.create({
   groupStart: { paddingTop: spacing.sm },
   own: { justifyContent: 'flex-end', paddingLeft: '16%' },
   other: { paddingRight: '14%' },
+  wide: { paddingLeft: spacing.lg, paddingRight: spacing.lg },
 });

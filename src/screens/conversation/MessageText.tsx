@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../components/common/AppText';
+import { useOpenLink } from '../../hooks/useOpenLink';
 import { splitLinks } from '../../utils/textLinks';
-import { useOpenLink } from './useOpenLink';
 
 interface MessageTextProps {
   text: string;

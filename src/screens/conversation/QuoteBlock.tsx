@@ -4,7 +4,9 @@ import { AppText } from '../../components/common/AppText';
 import { spacing } from '../../constants/tokens';
 import { usePalette } from '../../contexts/PaletteContext';
 import { useCurrentUser } from '../../hooks/useSession';
+import { selectCachedDeal } from '../../services/dealsApi';
 import type { MessageQuote } from '../../services/generated/schema';
+import { useAppSelector } from '../../store/hooks';
 import { BLOCKED_MESSAGE_TEXT, getMemberName, getQuoteText } from '../chats/chatText';
 
 interface QuoteBlockProps {
@@ -18,6 +20,9 @@ interface QuoteBlockProps {
 export function QuoteBlock({ quote, isOnFilled = false, isHidden = false }: QuoteBlockProps) {
   const palette = usePalette();
   const currentUser = useCurrentUser();
+  const dealTitle = useAppSelector((state) =>
+    quote.dealId && !quote.isDeleted ? selectCachedDeal(state, quote.dealId)?.title : undefined,
+  );
   const name = quote.sender?.id === currentUser.id ? 'You' : getMemberName(quote.sender);
 
   return (
@@ -35,7 +40,7 @@ export function QuoteBlock({ quote, isOnFilled = false, isHidden = false }: Quot
         </AppText>
       )}
       <AppText variant="small" color={isOnFilled ? 'onFilled' : 'secondaryText'} numberOfLines={2}>
-        {isHidden ? BLOCKED_MESSAGE_TEXT : getQuoteText(quote)}
+        {isHidden ? BLOCKED_MESSAGE_TEXT : (dealTitle ?? getQuoteText(quote))}
       </AppText>
     </View>
   );

@@ -3,6 +3,8 @@ import { setStringAsync } from 'expo-clipboard';
 import type { SheetAction } from '../../components/modals/ActionSheet';
 import { useActionSheet, useConfirmation } from '../../contexts/DialogContext';
 import { useSnackbar } from '../../contexts/SnackbarContext';
+import { useOpenLink } from '../../hooks/useOpenLink';
+import { useReportAction } from '../../hooks/useReportAction';
 import { getErrorMessage } from '../../services/apiError';
 import type { Message } from '../../services/generated/schema';
 import { draftChanged } from '../../store/chat/draftsSlice';
@@ -14,13 +16,13 @@ import { playHaptic } from '../../utils/haptics';
 import { splitLinks } from '../../utils/textLinks';
 import { createQuote } from '../chats/chatText';
 import { isFailed, isStored, type TimelineMessage } from './timeline';
-import { useOpenLink } from './useOpenLink';
 
 const MAX_LINK_ACTION_COUNT = 3;
 
 interface MessagePermissions {
   canPost: boolean;
   canDelete: boolean;
+  canReport: boolean;
 }
 
 function getSheetTitle(message: TimelineMessage): string {
@@ -29,8 +31,16 @@ function getSheetTitle(message: TimelineMessage): string {
   return message.status === 'failed' ? 'Message not sent' : 'Sending…';
 }
 
+function describeDeletion(message: TimelineMessage): string {
+  if (!isStored(message)) return 'It hasn’t been sent, and will be removed from this device.';
+  return message.dealId
+    ? 'The deal will be deleted too, for everyone in this group.'
+    : 'It will be deleted for everyone in this chat.';
+}
+
 /** Returns the handlers of a message's long press and of its Retry button. */
 export function useMessageActions(message: TimelineMessage, permissions: MessagePermissions) {
+  const createReportAction = useReportAction();
   const dispatch = useAppDispatch();
   const openLink = useOpenLink();
   const requestConfirmation = useConfirmation();
@@ -50,9 +60,7 @@ export function useMessageActions(message: TimelineMessage, permissions: Message
   async function confirmDeletion() {
     const isConfirmed = await requestConfirmation({
       title: 'Delete this message?',
-      message: isStored(message)
-        ? 'It will be deleted for everyone in this chat.'
-        : 'It hasn’t been sent, and will be removed from this device.',
+      message: describeDeletion(message),
       confirmLabel: 'Delete',
       isDestructive: true,
     });
@@ -88,6 +96,9 @@ export function useMessageActions(message: TimelineMessage, permissions: Message
       actions.push({ label: `Open ${hostname}`, icon: 'open', onPress: () => openLink(url) });
     }
 
+    if (isStored(message) && permissions.canReport) {
+      actions.push(createReportAction('message', message.id));
+    }
     if (isStored(message) ? permissions.canDelete : isFailed(message)) {
       actions.push({
         label: 'Delete',

@@ -3,10 +3,10 @@ import { useNavigation } from '@react-navigation/native';
 import { IconCircle } from '../../components/common/IconCircle';
 import { ListRow } from '../../components/lists/ListRow';
 import { RowGroup } from '../../components/lists/RowGroup';
+import { useOpenLink } from '../../hooks/useOpenLink';
 import { useCurrentUser } from '../../hooks/useSession';
 import type { Deal } from '../../services/generated/schema';
 import { formatCount, formatFileSize } from '../../utils/formatting';
-import { useOpenLink } from '../conversation/useOpenLink';
 
 /** The rows that lead to a deal's PDF, its website and, for the poster, who is interested. */
 export function DealLinkRows({ deal }: { deal: Deal }) {

@@ -8,7 +8,7 @@ import { SectionHeading } from '../../components/common/SectionHeading';
 import { RecordFallback } from '../../components/layout/RecordFallback';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
 import { StackHeader } from '../../components/layout/StackHeader';
-import { useOpenLink } from '../conversation/useOpenLink';
+import { useOpenLink } from '../../hooks/useOpenLink';
 import { useListHelpArticlesQuery } from '../../services/helpApi';
 import type { AppScreenProps } from '../../types/routes/appRoutes';
 import { ArticleMarkdown } from './ArticleMarkdown';

@@ -1,8 +1,8 @@
 import { Linking } from 'react-native';
 
-import { useConfirmation } from '../../contexts/DialogContext';
-import { useSnackbar } from '../../contexts/SnackbarContext';
-import { hasInternationalHost } from '../../utils/textLinks';
+import { useConfirmation } from '../contexts/DialogContext';
+import { useSnackbar } from '../contexts/SnackbarContext';
+import { hasInternationalHost } from '../utils/textLinks';
 
 const MAX_SHOWN_URL_LENGTH = 200;
 
