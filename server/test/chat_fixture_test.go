@@ -40,9 +40,13 @@ func (m *member) joinChat() chatMember {
 
 func startDirectChat(t testing.TB, options ...serverOption) directChat {
 	t.Helper()
-	server := startServer(t, options...)
-	alex, marcus := server.signUp("Alex Rivera"), server.signUp("Marcus Bell")
-	return directChat{server: server, id: createDirectConversation(alex, marcus), alex: alex.joinChat(), marcus: marcus.joinChat()}
+	return startServer(t, options...).createDirectChat()
+}
+
+func (s *testServer) createDirectChat() directChat {
+	s.t.Helper()
+	alex, marcus := s.signUp("Alex Rivera"), s.signUp("Marcus Bell")
+	return directChat{server: s, id: createDirectConversation(alex, marcus), alex: alex.joinChat(), marcus: marcus.joinChat()}
 }
 
 func startGroupChat(t testing.TB) groupChat {

@@ -3,6 +3,7 @@ package test
 
 import (
 	"log"
+	"os"
 	"testing"
 	"time"
 
@@ -19,12 +20,19 @@ const (
 // sharedRedis gives each test server a logical database of its own.
 var sharedRedis *testredis.Server
 
+// buildDirectory holds the production binary, for the tests that run it.
+var buildDirectory string
+
 func TestMain(m *testing.M) {
 	var err error
+	if buildDirectory, err = os.MkdirTemp("", "covestly-test"); err != nil {
+		log.Fatal(err)
+	}
 	if sharedRedis, err = testredis.Start(); err != nil {
 		log.Fatal(err)
 	}
 	defer sharedRedis.Stop()
+	defer os.RemoveAll(buildDirectory)
 	m.Run()
 }
 

@@ -49,9 +49,26 @@ func withVariable(name, value string) serverOption {
 
 func startServer(t testing.TB, options ...serverOption) *testServer {
 	t.Helper()
+	server := newTestServer(t)
+	for _, option := range options {
+		option(server)
+	}
+	server.start()
+	t.Cleanup(func() {
+		server.stop()
+		if t.Failed() {
+			t.Log("server log:\n" + server.logs.String())
+		}
+	})
+	return server
+}
+
+// newTestServer returns the settings and stand-ins of a server that has not started.
+func newTestServer(t testing.TB) *testServer {
+	t.Helper()
 	fileIdentity, err := age.GenerateX25519Identity()
 	require.NoError(t, err)
-	server := &testServer{
+	return &testServer{
 		t:          t,
 		clock:      clockwork.NewFakeClockAt(startTime),
 		logs:       &logBuffer{},
@@ -74,17 +91,6 @@ func startServer(t testing.TB, options ...serverOption) *testServer {
 			"RATE_LIMIT_REQUESTS_PER_MEMBER": "1000000/1m",
 		},
 	}
-	for _, option := range options {
-		option(server)
-	}
-	server.start()
-	t.Cleanup(func() {
-		server.stop()
-		if t.Failed() {
-			t.Log("server log:\n" + server.logs.String())
-		}
-	})
-	return server
 }
 
 func (s *testServer) newDependencies() app.Dependencies {

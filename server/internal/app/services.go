@@ -49,6 +49,7 @@ func (a *App) buildServices(cfg config.Config, dependencies Dependencies, limite
 	if err != nil {
 		return err
 	}
+	blobs.SetMinFreeBytes(cfg.MinFreeDiskBytes)
 	signer := signedurl.NewSigner(cfg.DeriveKey("signed-url"), a.clock)
 	files := file.NewService(a.DB, blobs, signer, a.clock, cfg.StorageQuotaBytes)
 	a.Services.Files = files

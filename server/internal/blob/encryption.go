@@ -62,7 +62,7 @@ func (s *Store) writeEncryptedFile(path string, content io.Reader) (sizeBytes in
 	}
 	defer func() { err = errors.Join(err, encryptedFile.Close()) }()
 
-	encrypter, err := age.Encrypt(encryptedFile, s.identity.Recipient())
+	encrypter, err := age.Encrypt(freeSpaceWriter{encryptedFile, s.minFreeBytes}, s.identity.Recipient())
 	if err != nil {
 		return 0, err
 	}

@@ -38,6 +38,8 @@ type Config struct {
 	// FileEncryptionKey is an age identity. Without it the stored files cannot be read.
 	FileEncryptionKey string `env:"FILE_ENCRYPTION_KEY,notEmpty"`
 	StorageQuotaBytes int64  `env:"STORAGE_QUOTA_BYTES" envDefault:"5368709120"`
+	// MinFreeDiskBytes is the free space below which uploads are refused, so that the database can still write.
+	MinFreeDiskBytes uint64 `env:"MIN_FREE_DISK_BYTES" envDefault:"268435456"`
 	// TrustedProxies lists the addresses or CIDR ranges whose X-Forwarded-For header is believed.
 	TrustedProxies   []string   `env:"TRUSTED_PROXIES"`
 	PasswordHashCost int        `env:"PASSWORD_HASH_COST" envDefault:"12"`

@@ -27,6 +27,7 @@ type Service struct {
 	quotaBytes int64
 
 	photoDecoders *semaphore.Weighted
+	uploadCounter uploadCounter
 	// activeUploadKeys holds the keys whose blobs may exist before their rows do.
 	activeUploadKeys sync.Map
 }
@@ -40,6 +41,7 @@ func NewService(db *database.DB, blobs *blob.Store, signer *signedurl.Signer, cl
 		signer:        signer,
 		clock:         clock,
 		quotaBytes:    quotaBytes,
+		uploadCounter: uploadCounter{countByUploader: map[string]int{}},
 		photoDecoders: semaphore.NewWeighted(int64(decoderCount)),
 	}
 }

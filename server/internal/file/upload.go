@@ -16,8 +16,14 @@ import (
 )
 
 // Upload streams content to disk and records it as an unattached file. It returns ErrTooLarge,
-// ErrUnsupportedType, ErrImageTooLarge or ErrQuotaExceeded, and keeps nothing after an error.
+// ErrUnsupportedType, ErrImageTooLarge, ErrQuotaExceeded or apperror.ErrRateLimited, and keeps
+// nothing after an error.
 func (s *Service) Upload(ctx context.Context, uploaderID string, purpose Purpose, content io.Reader) (File, error) {
+	if err := s.uploadCounter.acquire(uploaderID); err != nil {
+		return File{}, err
+	}
+	defer s.uploadCounter.release(uploaderID)
+
 	// A member without one free byte is refused before the body is read.
 	if err := s.checkQuota(s.db.Read(ctx), uploaderID, 1); err != nil {
 		return File{}, err

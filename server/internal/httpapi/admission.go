@@ -2,7 +2,6 @@ package httpapi
 
 import (
 	"context"
-	"errors"
 	"net/http"
 	"net/netip"
 	"strings"
@@ -17,8 +16,6 @@ import (
 
 const (
 	requestTimeout = 15 * time.Second
-	// streamingTimeout lets the largest file cross a link of about 15 KB/s.
-	streamingTimeout = 30 * time.Minute
 	// One subscriber usually holds a whole IPv6 /64.
 	ipv6SubscriberPrefixLength = 64
 )
@@ -56,7 +53,7 @@ func (s *Server) prepareRequest(c *gin.Context, operation operation) error {
 		return err
 	}
 	if operation.isStreaming {
-		return extendDeadlines(c.Writer)
+		return prepareStreaming(c)
 	}
 	return normalizeBody(c, operation)
 }
@@ -99,11 +96,4 @@ func getAddressKey(clientIP string) string {
 		return clientIP
 	}
 	return netip.PrefixFrom(address, ipv6SubscriberPrefixLength).Masked().String()
-}
-
-// extendDeadlines replaces the HTTP server's read and write timeouts for one request.
-func extendDeadlines(writer http.ResponseWriter) error {
-	controller := http.NewResponseController(writer)
-	deadline := time.Now().Add(streamingTimeout)
-	return errors.Join(controller.SetReadDeadline(deadline), controller.SetWriteDeadline(deadline))
 }

@@ -74,6 +74,9 @@ func (s *Server) GetStorageUsage(ctx context.Context, _ openapi.GetStorageUsageR
 func findUploadPart(body *multipart.Reader) (io.Reader, error) {
 	for {
 		part, err := body.NextPart()
+		if _, isTooLarge := errors.AsType[*http.MaxBytesError](err); isTooLarge {
+			return nil, file.ErrTooLarge
+		}
 		if err != nil {
 			return nil, apperror.NewFieldError(uploadPartName, apperror.FieldRequired,
 				"multipart body must have a part named %q: %v", uploadPartName, err)

@@ -70,8 +70,13 @@ func (s *SMTPSender) Send(ctx context.Context, message Message) error {
 	outgoing.Subject(message.Subject)
 	outgoing.SetBodyString(gomail.TypeTextPlain, message.Body)
 
-	if err := s.client.DialAndSendWithContext(ctx, outgoing); err != nil {
-		return fmt.Errorf("send mail: %w", err)
+	// The client observes ctx only while it dials. After that, its own timeout for each command ends the goroutine.
+	result := make(chan error, 1)
+	go func() { result <- s.client.DialAndSendWithContext(ctx, outgoing) }()
+	select {
+	case <-ctx.Done():
+		return fmt.Errorf("wait for the mail server: %w", ctx.Err())
+	case err := <-result:
+		return err
 	}
-	return nil
 }

@@ -22,15 +22,22 @@ func (n *normalizer) normalizeValue(schema *openapi3.Schema, value any, path []s
 	case string:
 		return n.normalizeString(schema, typedValue, path)
 	case []any:
-		n.normalizeArray(schema, typedValue, path)
+		return n.normalizeArray(schema, typedValue, path)
 	case map[string]any:
 		n.normalizeObject(schema, typedValue, path)
 	}
 	return value
 }
 
-func (n *normalizer) normalizeArray(schema *openapi3.Schema, items []any, path []string) {
+// normalizeArray truncates an array that it refuses as too long. The schema validator would
+// otherwise allocate an error for each of its items.
+func (n *normalizer) normalizeArray(schema *openapi3.Schema, items []any, path []string) []any {
 	for _, part := range listParts(schema) {
+		if part.MaxItems != nil && uint64(len(items)) > *part.MaxItems {
+			reason := fmt.Sprintf("maximum number of items is %d, got %d", *part.MaxItems, len(items))
+			n.fieldErrors = append(n.fieldErrors, newFieldError(path, apperror.FieldTooLong, reason))
+			items = items[:*part.MaxItems]
+		}
 		if part.Items == nil {
 			continue
 		}
@@ -38,6 +45,7 @@ func (n *normalizer) normalizeArray(schema *openapi3.Schema, items []any, path [
 			items[index] = n.normalizeValue(part.Items.Value, item, append(path, strconv.Itoa(index)))
 		}
 	}
+	return items
 }
 
 // normalizeObject drops undeclared properties. encoding/json matches names without regard to case,
