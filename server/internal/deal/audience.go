@@ -8,10 +8,11 @@ import (
 )
 
 // isInAudienceExpression is true while @viewer belongs to the audience of the row "deals". A block
-// ends a connection, so it needs no condition of its own.
+// ends a connection, so it needs no condition of its own. It avoids audience_id, in which a group's
+// id, chosen by a client, is indistinguishable from a member's.
 const isInAudienceExpression = `(
-	EXISTS (SELECT 1 FROM connection_edges WHERE user_id = @viewer AND peer_id = deals.audience_id)
-	OR EXISTS (SELECT 1 FROM group_members WHERE group_id = deals.audience_id AND user_id = @viewer))`
+	deals.group_id IS NULL AND EXISTS (SELECT 1 FROM connection_edges WHERE user_id = @viewer AND peer_id = deals.poster_id)
+	OR EXISTS (SELECT 1 FROM group_members WHERE group_id = deals.group_id AND user_id = @viewer))`
 
 // audienceIDsQuery selects the audience_id of each audience that includes @viewer.
 const audienceIDsQuery = `
@@ -42,9 +43,9 @@ func listViewerIDs(tx *gorm.DB, deal Deal) ([]string, error) {
 	var viewerIDs []string
 	err := tx.Raw(`
 		SELECT @poster
-		UNION SELECT peer_id FROM connection_edges WHERE user_id = @audience
-		UNION SELECT user_id FROM group_members WHERE group_id = @audience`,
-		sql.Named("poster", deal.PosterID), sql.Named("audience", deal.AudienceID)).Scan(&viewerIDs).Error
+		UNION SELECT peer_id FROM connection_edges WHERE user_id = @poster AND @group IS NULL
+		UNION SELECT user_id FROM group_members WHERE group_id = @group`,
+		sql.Named("poster", deal.PosterID), sql.Named("group", deal.GroupID)).Scan(&viewerIDs).Error
 	if err != nil {
 		return nil, fmt.Errorf("list viewers of deal %s: %w", deal.ID, err)
 	}
