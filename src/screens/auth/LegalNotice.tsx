@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
-import { useOpenLegalLink } from '../help/useOpenLegalLink';
+import { useOpenLegalLink } from '../../hooks/useOpenLegalLink';
 
 export function LegalNotice() {
   const openLegalLink = useOpenLegalLink();

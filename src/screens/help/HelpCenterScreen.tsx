@@ -9,7 +9,7 @@ import { PagedList } from '../../components/lists/PagedList';
 import { RowGroup } from '../../components/lists/RowGroup';
 import { SettingsRow } from '../../components/lists/SettingsRow';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
-import { useOpenLegalLink } from './useOpenLegalLink';
+import { useOpenLegalLink } from '../../hooks/useOpenLegalLink';
 import { useListHelpArticlesQuery } from '../../services/helpApi';
 import { ArticleRow } from './ArticleRow';
 import { searchArticles, type ArticleMatch } from './articleSearch';

@@ -1,8 +1,8 @@
-import { useSnackbar } from '../../contexts/SnackbarContext';
-import { useOpenLink } from '../../hooks/useOpenLink';
-import { getErrorMessage } from '../../services/apiError';
-import type { LegalLinks } from '../../services/generated/schema';
-import { useLazyGetLegalLinksQuery } from '../../services/helpApi';
+import { useSnackbar } from '../contexts/SnackbarContext';
+import { getErrorMessage } from '../services/apiError';
+import type { LegalLinks } from '../services/generated/schema';
+import { useLazyGetLegalLinksQuery } from '../services/helpApi';
+import { useOpenLink } from './useOpenLink';
 
 /** Returns a function that opens the operator's terms or privacy policy. */
 export function useOpenLegalLink() {
