@@ -25,14 +25,15 @@ const (
 	androidChannelID = "default"
 )
 
-// deadTokenErrors are the lowercase APNs reasons and FCM messages for a token that is permanently
-// invalid. Errors that a misconfigured gateway also causes, such as BadDeviceToken, are absent.
+// deadTokenErrors are the lowercase errors of a permanently invalid token. gorush passes on the
+// reason of APNs, and the message of FCM without its error code. Errors that a misconfigured
+// gateway also causes, such as BadDeviceToken, are absent.
 var deadTokenErrors = []string{
-	"unregistered",
-	"expiredtoken",
-	"notregistered",
-	"requested entity was not found",
-	"not a valid fcm registration token",
+	"unregistered",                       // APNs 410
+	"expiredtoken",                       // APNs 410
+	"notregistered",                      // FCM UNREGISTERED
+	"requested entity was not found",     // FCM UNREGISTERED
+	"not a valid fcm registration token", // FCM INVALID_ARGUMENT
 }
 
 // GorushSender posts notifications to a gorush gateway. The gateway reports dead tokens only when
@@ -62,6 +63,12 @@ type gorushNotification struct {
 	Android  map[string]any `json:"android,omitempty"`
 }
 
+type gorushResponse struct {
+	// AcceptedCount omits the notifications of a disabled platform, which get no log entry either.
+	AcceptedCount int              `json:"counts"`
+	Logs          []gorushLogEntry `json:"logs"`
+}
+
 type gorushLogEntry struct {
 	ID    string `json:"notif_id"`
 	Type  string `json:"type"`
@@ -79,11 +86,15 @@ func (s *GorushSender) Send(ctx context.Context, devices []Device, payload Paylo
 	var deadTokens []string
 	var failures []error
 	for batch := range slices.Chunk(devices, maxBatchSize) {
-		entries, err := s.postBatch(ctx, batch, payload)
+		response, err := s.postBatch(ctx, batch, payload)
 		if err != nil {
 			return deadTokens, fmt.Errorf("post to push gateway: %w", err)
 		}
-		for _, entry := range entries {
+		if response.AcceptedCount < len(batch) {
+			failures = append(failures, fmt.Errorf("push gateway accepted %d of %d notifications: ios.enabled or android.enabled is off",
+				response.AcceptedCount, len(batch)))
+		}
+		for _, entry := range response.Logs {
 			index, err := strconv.Atoi(entry.ID)
 			switch {
 			case entry.Type != "failed-push":
@@ -101,35 +112,33 @@ func (s *GorushSender) Send(ctx context.Context, devices []Device, payload Paylo
 	return deadTokens, errors.Join(failures...)
 }
 
-func (s *GorushSender) postBatch(ctx context.Context, devices []Device, payload Payload) ([]gorushLogEntry, error) {
+func (s *GorushSender) postBatch(ctx context.Context, devices []Device, payload Payload) (gorushResponse, error) {
 	notifications := make([]gorushNotification, len(devices))
 	for index, device := range devices {
 		notifications[index] = s.buildNotification(index, device, payload)
 	}
 	body, err := json.Marshal(map[string]any{"notifications": notifications})
 	if err != nil {
-		return nil, err
+		return gorushResponse{}, err
 	}
 	request, err := http.NewRequestWithContext(ctx, http.MethodPost, s.endpointURL, bytes.NewReader(body))
 	if err != nil {
-		return nil, err
+		return gorushResponse{}, err
 	}
 	request.Header.Set("Content-Type", "application/json")
 	response, err := http.DefaultClient.Do(request)
 	if err != nil {
-		return nil, err
+		return gorushResponse{}, err
 	}
 	defer response.Body.Close()
 	if response.StatusCode != http.StatusOK {
-		return nil, fmt.Errorf("expected status 200, got %d", response.StatusCode)
+		return gorushResponse{}, fmt.Errorf("expected status 200, got %d", response.StatusCode)
 	}
-	var result struct {
-		Logs []gorushLogEntry `json:"logs"`
-	}
+	var result gorushResponse
 	if err := json.NewDecoder(io.LimitReader(response.Body, maxResponseBytes)).Decode(&result); err != nil {
-		return nil, fmt.Errorf("decode response: %w", err)
+		return gorushResponse{}, fmt.Errorf("decode response: %w", err)
 	}
-	return result.Logs, nil
+	return result, nil
 }
 
 func (s *GorushSender) buildNotification(index int, device Device, payload Payload) gorushNotification {

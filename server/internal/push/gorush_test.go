@@ -20,6 +20,8 @@ var (
 	messagePayload = push.Payload{Title: "Alex", Body: "hello", Target: push.TargetConversation, TargetID: "c1"}
 )
 
+const successResponse = `{"success":"ok","counts":100,"logs":[]}`
+
 // startGateway returns a sender whose gateway gives a fixed response, and the request bodies.
 func startGateway(t *testing.T, status int, responseBody string) (*push.GorushSender, chan string) {
 	t.Helper()
@@ -39,11 +41,11 @@ func startGateway(t *testing.T, status int, responseBody string) (*push.GorushSe
 }
 
 func formatFailure(notificationID, reason string) string {
-	return fmt.Sprintf(`{"logs":[{"notif_id":%q,"type":"failed-push","token":"****","error":%q}]}`, notificationID, reason)
+	return fmt.Sprintf(`{"counts":2,"logs":[{"notif_id":%q,"type":"failed-push","token":"****","error":%q}]}`, notificationID, reason)
 }
 
 func TestSend_UsesTheFormatOfEachPlatform(t *testing.T) {
-	sender, requestBodies := startGateway(t, http.StatusOK, `{"logs":[]}`)
+	sender, requestBodies := startGateway(t, http.StatusOK, successResponse)
 
 	_, err := sender.Send(t.Context(), []push.Device{iosDevice, androidDevice}, messagePayload)
 
@@ -59,7 +61,7 @@ func TestSend_UsesTheFormatOfEachPlatform(t *testing.T) {
 }
 
 func TestSend_SplitsRequestsAtTheGatewayLimit(t *testing.T) {
-	sender, requestBodies := startGateway(t, http.StatusOK, `{"logs":[]}`)
+	sender, requestBodies := startGateway(t, http.StatusOK, successResponse)
 
 	_, err := sender.Send(t.Context(), make([]push.Device, 249), messagePayload)
 
@@ -72,7 +74,10 @@ func TestSend_SplitsRequestsAtTheGatewayLimit(t *testing.T) {
 }
 
 func TestSend_ReturnsDeadTokensByNotificationID(t *testing.T) {
-	for _, reason := range []string{"Unregistered", "Requested entity was not found."} {
+	for _, reason := range []string{
+		"Unregistered", "ExpiredToken", "NotRegistered", "Requested entity was not found.",
+		"The registration token is not a valid FCM registration token",
+	} {
 		sender, _ := startGateway(t, http.StatusOK, formatFailure("1", reason))
 
 		deadTokens, err := sender.Send(t.Context(), []push.Device{iosDevice, androidDevice}, messagePayload)
@@ -80,6 +85,25 @@ func TestSend_ReturnsDeadTokensByNotificationID(t *testing.T) {
 		require.NoError(t, err)
 		assert.Equal(t, []string{androidDevice.Token}, deadTokens)
 	}
+}
+
+func TestSend_KeepsTokensThatAMisconfiguredGatewayRefuses(t *testing.T) {
+	for _, reason := range []string{"BadDeviceToken", "DeviceTokenNotForTopic", "SenderId mismatch"} {
+		sender, _ := startGateway(t, http.StatusOK, formatFailure("0", reason))
+
+		deadTokens, err := sender.Send(t.Context(), []push.Device{iosDevice}, messagePayload)
+
+		require.ErrorContains(t, err, reason)
+		assert.Empty(t, deadTokens)
+	}
+}
+
+func TestSend_ReportsADisabledPlatform(t *testing.T) {
+	sender, _ := startGateway(t, http.StatusOK, `{"success":"ok","counts":1,"logs":[]}`)
+
+	_, err := sender.Send(t.Context(), []push.Device{iosDevice, androidDevice}, messagePayload)
+
+	require.ErrorContains(t, err, "accepted 1 of 2 notifications")
 }
 
 func TestSend_ReportsATransientFailureWithoutItsToken(t *testing.T) {
