@@ -56,6 +56,14 @@ func TestSignIn_LeavesPasswordUntrimmed(t *testing.T) {
 	server.attemptSignIn("alex@example.com", " spaced password ").requireStatus(http.StatusOK)
 }
 
+func TestSignIn_AcceptsPasswordWithDecomposedAccent(t *testing.T) {
+	t.Parallel()
+	server := startServer(t)
+	server.visitor().post("/auth/signup", newSignUpBody(object{"password": "caf\u00e9 au lait"})).requireStatus(http.StatusCreated)
+
+	server.attemptSignIn("alex@example.com", "cafe\u0301 au lait").requireStatus(http.StatusOK)
+}
+
 func TestSignIn_RefusesPasswordThatOnlyMatchesItsFirst72Bytes(t *testing.T) {
 	t.Parallel()
 	server := startServer(t)

@@ -7,6 +7,7 @@ import (
 	"strings"
 
 	"github.com/getkin/kin-openapi/openapi3"
+	"golang.org/x/text/unicode/norm"
 
 	"covestly/internal/apperror"
 )
@@ -64,7 +65,10 @@ func (n *normalizer) normalizeObject(schema *openapi3.Schema, object map[string]
 
 func (n *normalizer) normalizeString(schema *openapi3.Schema, text string, path []string) string {
 	parts := listParts(schema)
-	if !slices.ContainsFunc(parts, func(part *openapi3.Schema) bool { return part.Format == "password" }) {
+	if slices.ContainsFunc(parts, func(part *openapi3.Schema) bool { return part.Format == "password" }) {
+		// Keyboards differ in how they encode an accent. Every other character of a password counts.
+		text = norm.NFC.String(text)
+	} else {
 		text = NormalizeText(text)
 	}
 	for _, part := range parts {
