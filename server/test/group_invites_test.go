@@ -78,6 +78,18 @@ func TestCreateGroupInvite_IsRateLimited(t *testing.T) {
 	s.owner.sendGroupInvite(s.groupID, s.server.signUp("Tom Okafor")).requireProblem(http.StatusTooManyRequests, "rate_limited")
 }
 
+func TestListReceivedGroupInvites_OmitsASuspendedOwner(t *testing.T) {
+	t.Parallel()
+	server := startServer(t)
+	owner, invitee := server.signUp("Alex Rivera"), server.signUp("Dana Kim")
+	owner.inviteToGroup(createGroup(owner, "Multifamily Club", "private").ID, invitee)
+
+	server.setSuspendedAt(owner.id)
+
+	assert.Empty(t, listAllPages[openapi.GroupInvite](invitee, "/group-invites?limit=1"))
+	assert.Zero(t, invitee.getInvitationCounts().GroupInviteCount)
+}
+
 func TestAcceptGroupInvite_AddsTheInviteeToGroupAndChat(t *testing.T) {
 	t.Parallel()
 	s := startInviteScenario(t)

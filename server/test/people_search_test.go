@@ -6,11 +6,8 @@ import (
 	"testing"
 
 	"github.com/stretchr/testify/assert"
-	"github.com/stretchr/testify/require"
-	"gorm.io/gorm"
 
 	"covestly/internal/openapi"
-	"covestly/internal/user"
 )
 
 func signUpWithProfile(server *testServer, displayName string, profile object) *member {
@@ -90,9 +87,7 @@ func TestSearchMembers_OmitsSuspendedMembers(t *testing.T) {
 	t.Parallel()
 	server := startServer(t)
 	alex, dana := server.signUp("Alex Rivera"), server.signUp("Dana Kim")
-	require.NoError(t, server.app.DB.Write(t.Context(), func(tx *gorm.DB) error {
-		return tx.Model(&user.User{ID: dana.id}).Update("suspended_at", server.clock.Now()).Error
-	}))
+	server.setSuspendedAt(dana.id)
 
 	assert.Empty(t, alex.searchMemberNames("dana"))
 }

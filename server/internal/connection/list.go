@@ -8,6 +8,7 @@ import (
 
 	"covestly/internal/database"
 	"covestly/internal/search"
+	"covestly/internal/user"
 )
 
 // View is a Connection with the member at its other end.
@@ -64,7 +65,7 @@ func selectSortedEdges(tx *gorm.DB, userID string, query search.Query) *gorm.DB 
 		Select("peer_id, sort_key").
 		Joins("CROSS JOIN user_sort_keys ON user_sort_keys.user_id = edges.peer_id").
 		Where("edges.user_id = ?", userID).
-		Scopes(search.UserIndex.MatchRecord("edges.peer_id", query), excludeSuspended("edges.peer_id"))
+		Scopes(search.UserIndex.MatchRecord("edges.peer_id", query), user.ExcludeSuspended("edges.peer_id"))
 }
 
 // ListRequests returns the pending requests of userID in one direction, newest first.
@@ -95,9 +96,9 @@ func (s *Service) CountIncomingRequests(ctx context.Context, userID string) (int
 func selectRequests(tx *gorm.DB, userID string, direction Direction) *gorm.DB {
 	pending := tx.Model(&Connection{}).Where("status = ?", StatusPending)
 	if direction == DirectionIncoming {
-		return pending.Where("addressee_id = ?", userID).Scopes(excludeSuspended("requester_id"))
+		return pending.Where("addressee_id = ?", userID).Scopes(user.ExcludeSuspended("requester_id"))
 	}
-	return pending.Where("requester_id = ?", userID).Scopes(excludeSuspended("addressee_id"))
+	return pending.Where("requester_id = ?", userID).Scopes(user.ExcludeSuspended("addressee_id"))
 }
 
 func (s *Service) loadViews(tx *gorm.DB, viewerID string, connections []Connection) ([]View, error) {

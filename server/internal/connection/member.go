@@ -8,7 +8,6 @@ import (
 	"time"
 
 	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 
 	"covestly/internal/database"
 	"covestly/internal/user"
@@ -150,12 +149,5 @@ func selectMutualEdges(tx *gorm.DB, viewerID string, userIDs []string) *gorm.DB 
 	return tx.Table("connection_edges AS theirs").
 		Where("theirs.user_id IN ?", userIDs).
 		Where("EXISTS (SELECT 1 FROM connection_edges WHERE user_id = ? AND peer_id = theirs.peer_id)", viewerID).
-		Scopes(excludeSuspended("theirs.peer_id"))
-}
-
-// excludeSuspended returns a GORM scope that drops the rows whose column names a suspended member.
-func excludeSuspended(column string) func(*gorm.DB) *gorm.DB {
-	return func(statement *gorm.DB) *gorm.DB {
-		return statement.Where("? NOT IN (SELECT id FROM users WHERE suspended_at IS NOT NULL)", clause.Column{Name: column})
-	}
+		Scopes(user.ExcludeSuspended("theirs.peer_id"))
 }

@@ -25,8 +25,10 @@ var inviteKeyset = database.Keyset[Invite]{
 	GetValues:  func(invite Invite) []any { return []any{invite.CreatedAt, invite.ID} },
 }
 
+// selectPendingInvites omits the invites of a suspended owner.
 func selectPendingInvites(tx *gorm.DB) *gorm.DB {
-	return tx.Preload("Inviter").Preload("Invitee").Where("status = ?", InvitePending)
+	return tx.Model(&Invite{}).Preload("Inviter").Preload("Invitee").
+		Where("status = ?", InvitePending).Scopes(user.ExcludeSuspended("inviter_id"))
 }
 
 // ListSentInvites returns a group's pending invites, newest first (owner only).
@@ -69,7 +71,7 @@ func (s *Service) ListReceivedInvites(ctx context.Context, userID string, reques
 // CountReceivedInvites returns the number of invites that await the answer of userID.
 func (s *Service) CountReceivedInvites(ctx context.Context, userID string) (int, error) {
 	var inviteCount int64
-	err := s.db.Read(ctx).Model(&Invite{}).Where("invitee_id = ? AND status = ?", userID, InvitePending).Count(&inviteCount).Error
+	err := selectPendingInvites(s.db.Read(ctx)).Where("invitee_id = ?", userID).Count(&inviteCount).Error
 	return int(inviteCount), err
 }
 

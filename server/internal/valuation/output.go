@@ -76,6 +76,6 @@ func parseEstimate(output modelOutput, currency money.Currency) (Estimate, error
 
 // formatTitle truncates a long name, since that is no reason to discard a valid estimate.
 func formatTitle(assetName string) string {
-	singleLine := []rune(strings.Join(strings.Fields(validation.NormalizeText(assetName)), " "))
+	singleLine := []rune(validation.NormalizeLine(assetName))
 	return strings.TrimSpace(string(singleLine[:min(len(singleLine), maxTitleLength)]))
 }
