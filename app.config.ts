@@ -5,6 +5,8 @@ const BRAND_COLOR = '#2563EB';
 const DARK_BRAND_COLOR = '#172554';
 const FACE_ID_PERMISSION = 'Covestly uses Face ID to unlock the app when App lock is on.';
 
+const apiUrl = process.env.COVESTLY_API_URL;
+
 const config: ExpoConfig = {
   name: 'Covestly',
   slug: 'covestly',
@@ -17,6 +19,16 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APPLICATION_ID,
     config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      // Only a development build uses HTTP. Android permits it in the debug variant alone.
+      NSAppTransportSecurity: {
+        NSAllowsArbitraryLoads: false,
+        NSAllowsLocalNetworking: !apiUrl?.startsWith('https://'),
+      },
+      // The share sheet's Save Image action requires it.
+      NSPhotoLibraryAddUsageDescription:
+        'Covestly adds an image to your photos when you choose Save Image.',
+    },
   },
   android: {
     package: APPLICATION_ID,
@@ -27,20 +39,25 @@ const config: ExpoConfig = {
       monochromeImage: './assets/adaptive-icon.png',
       backgroundColor: BRAND_COLOR,
     },
-    // Libraries declare these for features that the app does not use.
+    // Libraries declare these for features that the app does not use. Two that look unused must
+    // stay: expo-screen-capture crashes at launch on Android 14 without DETECT_SCREEN_CAPTURE, and
+    // the camera needs WRITE_EXTERNAL_STORAGE up to Android 9.
     blockedPermissions: [
-      'android.permission.DETECT_SCREEN_CAPTURE',
+      'android.permission.ACCESS_WIFI_STATE',
       'android.permission.DOWNLOAD_WITHOUT_NOTIFICATION',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.READ_MEDIA_IMAGES',
+      'android.permission.RECEIVE_BOOT_COMPLETED',
       'android.permission.SYSTEM_ALERT_WINDOW',
     ],
   },
   plugins: [
+    './plugins/withAndroidDataProtection',
     '@react-native-community/datetimepicker',
     'expo-font',
     'expo-image',
-    'expo-localization',
+    // The text is English, so a right-to-left device language must not mirror the layout.
+    ['expo-localization', { supportsRTL: false }],
     ['expo-local-authentication', { faceIDPermission: FACE_ID_PERMISSION }],
     [
       'expo-image-picker',
@@ -64,7 +81,7 @@ const config: ExpoConfig = {
     ],
   ],
   extra: {
-    apiUrl: process.env.COVESTLY_API_URL,
+    apiUrl,
     // Without apiUrl, a development build calls this port on the computer that serves its bundle.
     apiPort: Number(process.env.COVESTLY_API_PORT ?? 8080),
     bugsnag: { apiKey: process.env.BUGSNAG_API_KEY },
