@@ -1,6 +1,6 @@
 import type { LocalFile } from './uploadPart';
 
-export interface DownloadRequest {
+interface DownloadRequest {
   url: string;
   /** One path segment. It is the name that a recipient of the shared file sees. */
   fileName: string;
@@ -8,7 +8,7 @@ export interface DownloadRequest {
   onProgress: (downloadedBytes: number) => void;
 }
 
-export interface FileInspection {
+interface FileInspection {
   sizeBytes: number;
   /** The leading bytes of the content. */
   header: Uint8Array;
