@@ -1,4 +1,6 @@
-import { mockPickedPhoto, photoResizeMock } from '../../test/photoMocks';
+import { Platform } from 'react-native';
+
+import { mockDeniedPhotoPermission, mockPickedPhoto, photoResizeMock } from '../../test/photoMocks';
 import { pickResizedPhotos } from './photoPicker';
 
 it.each([
@@ -19,4 +21,13 @@ it('converts a small photo to JPEG without enlarging it', async () => {
 
   expect(photos).toMatchObject([{ mimeType: 'image/jpeg', uri: 'file:///cache/photo.jpeg' }]);
   expect(photoResizeMock).not.toHaveBeenCalled();
+});
+
+it('needs the library permission on iOS only', async () => {
+  mockPickedPhoto();
+  mockDeniedPhotoPermission();
+
+  const result = await pickResizedPhotos('library', {});
+
+  expect(result === 'permissionDenied').toBe(Platform.OS === 'ios');
 });

@@ -1,5 +1,6 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
+import { Platform } from 'react-native';
 
 import type { LocalFile } from '../platform/uploadPart';
 import { runWithSystemScreen } from '../utils/systemScreen';
@@ -37,12 +38,17 @@ async function convertToJpeg(uri: string): Promise<LocalPhoto> {
   return { uri: saved.uri, name: 'photo.jpg', mimeType: 'image/jpeg', width, height };
 }
 
+async function requestPermission(source: PhotoSource): Promise<boolean> {
+  if (source === 'camera') return (await ImagePicker.requestCameraPermissionsAsync()).granted;
+  // Android's photo picker needs no permission. Up to Android 12 the request asks for storage
+  // access, which the manifest omits, so it would always be denied.
+  if (Platform.OS === 'android') return true;
+  return (await ImagePicker.requestMediaLibraryPermissionsAsync()).granted;
+}
+
 async function launchPicker(source: PhotoSource, options: PhotoPickerOptions) {
   const { selectionLimit = 1, isSquare = false } = options;
-  const permission = await (source === 'camera'
-    ? ImagePicker.requestCameraPermissionsAsync()
-    : ImagePicker.requestMediaLibraryPermissionsAsync());
-  if (!permission.granted) return null;
+  if (!(await requestPermission(source))) return null;
 
   const launch =
     source === 'camera' ? ImagePicker.launchCameraAsync : ImagePicker.launchImageLibraryAsync;

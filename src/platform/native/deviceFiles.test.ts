@@ -25,6 +25,10 @@ it.each(['Zeznanie żółć 税.pdf', 'Fund #2 100%.pdf'])('keeps the name "%s"'
   expect(new File(await downloadFile(fileName)).name).toBe(fileName);
 });
 
+it('replaces the characters that Android refuses in a file URI', async () => {
+  expect(new File(await downloadFile('K-1 [amended] ^2.pdf')).name).toBe('K-1 (amended) _2.pdf');
+});
+
 it('keeps two downloads of one name apart', async () => {
   const firstUri = await downloadFile('K-1.pdf');
   const secondUri = await downloadFile('K-1.pdf');

@@ -13,13 +13,19 @@ function deleteIfPresent(entry: Directory | File) {
   if (entry.exists) entry.delete();
 }
 
+/** Android parses a file's URI with java.net.URI, which refuses these characters unescaped. */
+function toUriSafeName(fileName: string): string {
+  return fileName.replaceAll('[', '(').replaceAll(']', ')').replace(/[\^|]/g, '_');
+}
+
 export const deviceFiles: DeviceFiles = {
   async downloadFile({ url, fileName, signal, onProgress }) {
     // A directory for each download lets two files have the same name.
     const directory = new Directory(Paths.cache, DOWNLOAD_DIRECTORY_NAME, randomUUID());
     directory.create({ intermediates: true });
     try {
-      const file = await File.downloadFileAsync(url, new File(directory, fileName), {
+      const destination = new File(directory, toUriSafeName(fileName));
+      const file = await File.downloadFileAsync(url, destination, {
         signal,
         onProgress: ({ bytesWritten }) => onProgress(bytesWritten),
       });
