@@ -7,8 +7,15 @@ const DEFAULT_FRACTION_DIGITS = 2;
 // The package also lists withdrawn currencies, metals and units of account. The server refuses them.
 const UNSUPPORTED_CODE_PATTERN = /^(ANG|BGN|CUC|X(AG|AU|B[A-D]|DR|PD|PT|SU|TS|UA|XX))$/;
 
+// ISO 4217 added these after the package's last release.
+const RECENT_CURRENCIES = [
+  { code: 'XAD', currency: 'Arab Accounting Dinar', digits: 2, countries: [] },
+  { code: 'XCG', currency: 'Caribbean Guilder', digits: 2, countries: ['Curaçao', 'Sint Maarten'] },
+];
+
 const currenciesByCode = new Map(
-  isoCurrencies
+  [...isoCurrencies, ...RECENT_CURRENCIES]
+    .sort((left, right) => (left.code < right.code ? -1 : 1))
     .filter(({ code }) => !UNSUPPORTED_CODE_PATTERN.test(code))
     .map(({ code, currency, digits, countries }) => [
       code,
