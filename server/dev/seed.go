@@ -20,6 +20,7 @@ var seedSteps = []func(ctx context.Context, s *seeder) error{
 	seedPlans,
 	seedValuations,
 	seedDocuments,
+	seedReports,
 	seedAccount,
 }
 
