@@ -2489,7 +2489,7 @@ components:
       type: object
       required: [accessToken]
       properties:
-        accessToken: { type: string }
+        accessToken: { type: string, maxLength: 1024 }
     SendMessageFrame:
       type: object
       required: [type, data]

@@ -36,16 +36,14 @@ func (m *member) uploadLargeDocument() string {
 	return key
 }
 
-// startStalledUpload sends the start of a file and nothing more. The channel receives the outcome.
-func (m *member) startStalledUpload() <-chan error {
+// startStalledUpload sends the start of a file and nothing more.
+func (m *member) startStalledUpload() {
 	content, contentWriter := io.Pipe()
 	m.server.t.Cleanup(func() { contentWriter.CloseWithError(io.ErrClosedPipe) })
-	outcome := make(chan error, 1)
 	go func() {
-		_, err := m.tryUpload("document", io.MultiReader(bytes.NewReader(createRandomPDF(100<<10)), content))
-		outcome <- err
+		// The upload ends with an error, at the latest when the test does.
+		_, _ = m.tryUpload("document", io.MultiReader(bytes.NewReader(createRandomPDF(100<<10)), content))
 	}()
-	return outcome
 }
 
 func TestFault_StalledDownloadsBlockNoOtherMember(t *testing.T) {

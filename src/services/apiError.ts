@@ -38,6 +38,7 @@ const COMMON_MESSAGES: ErrorMessages = {
   account_suspended:
     'This account is suspended for breaking the terms of use. We emailed you how to appeal.',
   daily_limit_reached: getDailyLimitMessage,
+  disk_full: 'Covestly can’t save anything new right now. Please try again later.',
   forbidden: 'This action is not allowed.',
   not_found: 'This is no longer available.',
   rate_limited: 'Too many attempts. Wait a moment, then try again.',

@@ -34,7 +34,11 @@ func normalizeParameters(c *gin.Context, operation operation) error {
 		c.Params[index].Value = value
 	}
 
-	receivedQuery, query := c.Request.URL.Query(), url.Values{}
+	receivedQuery, err := url.ParseQuery(c.Request.URL.RawQuery)
+	if err != nil {
+		return apperror.ErrValidation.WithMessage("query string must be percent-encoded: %v", err)
+	}
+	query := url.Values{}
 	for _, reference := range operation.parameters {
 		definition := reference.Value
 		if definition.In != openapi3.ParameterInQuery {

@@ -12,6 +12,7 @@ import (
 	"time"
 
 	"github.com/hibiken/asynq"
+	"github.com/redis/go-redis/v9"
 )
 
 const (
@@ -20,6 +21,8 @@ const (
 	bufferedTaskCount = 1024
 	// asynq polls an empty queue, so this interval is the typical delay before a task starts.
 	pollInterval = 100 * time.Millisecond
+	// shutdownTimeout bounds the wait for a Redis that hangs.
+	shutdownTimeout = 3 * time.Second
 )
 
 // Handler processes one task. Its context is canceled at shutdown. Its error is logged, not retried.
@@ -62,9 +65,34 @@ func (q *Queue) Enqueue(taskType string, payload []byte) {
 	}
 }
 
-// Run sends and processes tasks until ctx ends, then waits for the running handlers.
+// Run sends and processes tasks until ctx ends, then waits up to shutdownTimeout for the running
+// handlers and for Redis.
 func (q *Queue) Run(ctx context.Context) error {
-	server := asynq.NewServer(q.redisOptions, asynq.Config{
+	result := make(chan error, 1)
+	go func() { result <- q.runWorkers(ctx) }()
+	select {
+	case err := <-result:
+		return err
+	case <-ctx.Done():
+	}
+	select {
+	case err := <-result:
+		return err
+	case <-time.After(shutdownTimeout):
+		q.logger.Warn("queue did not stop within its shutdown timeout")
+		return nil
+	}
+}
+
+func (q *Queue) runWorkers(ctx context.Context) error {
+	client, ok := q.redisOptions.MakeRedisClient().(redis.UniversalClient)
+	if !ok {
+		return fmt.Errorf("options of type %T must make a redis.UniversalClient", q.redisOptions)
+	}
+	defer client.Close()
+	client.AddHook(errorDelayHook{})
+
+	server := asynq.NewServerFromRedisClient(client, asynq.Config{
 		Concurrency:       workerCount,
 		Queues:            map[string]int{queueName: 1},
 		TaskCheckInterval: pollInterval,

@@ -10,6 +10,7 @@ import (
 	"net/mail"
 	"strconv"
 	"strings"
+	"unicode/utf8"
 
 	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/oapi-codegen/runtime"
@@ -53,6 +54,10 @@ func (v *Validator) DecodeJSON(schemaName string, data []byte, target any) error
 
 // ParseJSON returns the normalized value of data, provided that it satisfies schema.
 func ParseJSON(schema *openapi3.Schema, data []byte) (any, error) {
+	// encoding/json would replace each invalid byte with U+FFFD.
+	if !utf8.Valid(data) {
+		return nil, apperror.ErrValidation.WithMessage("body must be encoded in UTF-8")
+	}
 	var value any
 	if err := json.Unmarshal(bytes.TrimPrefix(data, []byte(string(byteOrderMark))), &value); err != nil {
 		return nil, apperror.ErrValidation.WithMessage("body must be valid JSON: %v", err)
@@ -63,6 +68,9 @@ func ParseJSON(schema *openapi3.Schema, data []byte) (any, error) {
 // ParseParameter returns the normalized text of a query or path parameter, provided that it
 // satisfies the parameter's schema.
 func ParseParameter(parameter *openapi3.Parameter, text string) (string, error) {
+	if !utf8.ValidString(text) {
+		return "", apperror.NewFieldError(parameter.Name, apperror.FieldInvalid, "%s must be encoded in UTF-8", parameter.Name)
+	}
 	schema := parameter.Schema.Value
 	if schema.Items != nil {
 		schema = schema.Items.Value
