@@ -44,6 +44,8 @@ type App struct {
 	logger  *slog.Logger
 	handler http.Handler
 	workers []worker
+	// unlock releases the data directory.
+	unlock func() error
 }
 
 // New opens and migrates the database and builds every service. Nothing runs until Serve.
@@ -52,11 +54,15 @@ func New(ctx context.Context, cfg config.Config, dependencies Dependencies) (*Ap
 	if err := cfg.Validate(); err != nil {
 		return nil, err
 	}
-	db, err := database.Open(ctx, cfg.DataDirectory, dependencies.Clock)
+	unlock, err := lockDataDirectory(cfg.DataDirectory)
 	if err != nil {
 		return nil, err
 	}
-	a := &App{DB: db, config: cfg, metrics: newMetrics(), clock: dependencies.Clock, logger: dependencies.Logger}
+	db, err := database.Open(ctx, cfg.DataDirectory, dependencies.Clock)
+	if err != nil {
+		return nil, errors.Join(err, unlock())
+	}
+	a := &App{DB: db, config: cfg, metrics: newMetrics(), clock: dependencies.Clock, logger: dependencies.Logger, unlock: unlock}
 
 	limiters := ratelimit.Factory{Clock: a.clock, Multiplier: dependencies.RateLimitMultiplier}
 	if err := a.buildServices(cfg, dependencies, limiters); err != nil {
@@ -66,7 +72,6 @@ func New(ctx context.Context, cfg config.Config, dependencies Dependencies) (*Ap
 	a.handler, err = httpapi.NewHandler(cfg, httpapi.Dependencies{
 		Services:   a.Services,
 		DB:         db,
-		Clock:      a.clock,
 		Logger:     a.logger,
 		Limiters:   limiters,
 		Metrics:    a.metrics.registry,
@@ -78,7 +83,7 @@ func New(ctx context.Context, cfg config.Config, dependencies Dependencies) (*Ap
 	return a, nil
 }
 
-// Close releases the database. Call it after Serve has returned.
+// Close releases the database and the data directory. Call it after Serve has returned.
 func (a *App) Close() error {
-	return a.DB.Close()
+	return errors.Join(a.DB.Close(), a.unlock())
 }

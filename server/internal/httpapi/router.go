@@ -7,7 +7,6 @@ import (
 	"sync"
 
 	"github.com/gin-gonic/gin"
-	"github.com/jonboulle/clockwork"
 	"github.com/prometheus/client_golang/prometheus"
 
 	"covestly/internal/apperror"
@@ -22,7 +21,6 @@ import (
 type Dependencies struct {
 	Services Services
 	DB       *database.DB
-	Clock    clockwork.Clock
 	Logger   *slog.Logger
 	Limiters ratelimit.Factory
 	Metrics  prometheus.Registerer
@@ -46,7 +44,6 @@ func NewHandler(cfg config.Config, dependencies Dependencies) (http.Handler, err
 	server := &Server{
 		Services:           dependencies.Services,
 		db:                 dependencies.DB,
-		clock:              dependencies.Clock,
 		logger:             dependencies.Logger,
 		validator:          validation.NewValidator(specification),
 		operations:         indexOperations(specification),

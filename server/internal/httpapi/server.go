@@ -5,8 +5,6 @@ package httpapi
 import (
 	"log/slog"
 
-	"github.com/jonboulle/clockwork"
-
 	"covestly/internal/account"
 	"covestly/internal/auth"
 	"covestly/internal/chat"
@@ -18,7 +16,6 @@ import (
 	"covestly/internal/group"
 	"covestly/internal/moderation"
 	"covestly/internal/notification"
-	"covestly/internal/openapi"
 	"covestly/internal/plan"
 	"covestly/internal/ratelimit"
 	"covestly/internal/realtime"
@@ -49,11 +46,9 @@ type Services struct {
 
 // Server implements the operations of openapi.yaml.
 type Server struct {
-	openapi.StrictServerInterface
 	Services
 
 	db        *database.DB
-	clock     clockwork.Clock
 	logger    *slog.Logger
 	validator *validation.Validator
 
