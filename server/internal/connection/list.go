@@ -95,10 +95,10 @@ func (s *Service) CountIncomingRequests(ctx context.Context, userID string) (int
 
 func selectRequests(tx *gorm.DB, userID string, direction Direction) *gorm.DB {
 	pending := tx.Model(&Connection{}).Where("status = ?", StatusPending)
-	if direction == DirectionIncoming {
-		return pending.Where("addressee_id = ?", userID).Scopes(user.ExcludeSuspended("requester_id"))
+	if direction == DirectionOutgoing {
+		return pending.Where("requester_id = ?", userID).Scopes(user.ExcludeSuspended("addressee_id"))
 	}
-	return pending.Where("requester_id = ?", userID).Scopes(user.ExcludeSuspended("addressee_id"))
+	return pending.Where("addressee_id = ?", userID).Scopes(user.ExcludeSuspended("requester_id"))
 }
 
 func (s *Service) loadViews(tx *gorm.DB, viewerID string, connections []Connection) ([]View, error) {

@@ -13,10 +13,7 @@ import (
 
 // ChangePassword implements PUT /users/me/password.
 func (s *Server) ChangePassword(ctx context.Context, request openapi.ChangePasswordRequestObject) (openapi.ChangePasswordResponseObject, error) {
-	if err := s.Auth.ChangePassword(ctx, getIdentity(ctx), request.Body.CurrentPassword, request.Body.NewPassword); err != nil {
-		return nil, err
-	}
-	return openapi.ChangePassword204Response{}, nil
+	return openapi.ChangePassword204Response{}, s.Auth.ChangePassword(ctx, getIdentity(ctx), request.Body.CurrentPassword, request.Body.NewPassword)
 }
 
 // ListSessions implements GET /sessions.
@@ -40,10 +37,7 @@ func (s *Server) ListSessions(ctx context.Context, request openapi.ListSessionsR
 
 // EndSession implements DELETE /sessions/{id}.
 func (s *Server) EndSession(ctx context.Context, request openapi.EndSessionRequestObject) (openapi.EndSessionResponseObject, error) {
-	if err := s.Auth.EndSession(ctx, getUserID(ctx), request.ID); err != nil {
-		return nil, err
-	}
-	return openapi.EndSession204Response{}, nil
+	return openapi.EndSession204Response{}, s.Auth.EndSession(ctx, getUserID(ctx), request.ID)
 }
 
 // GetAccountExportURL implements GET /users/me/export-url.
@@ -87,10 +81,7 @@ func (s *Server) GetDeletionPreview(ctx context.Context, _ openapi.GetDeletionPr
 
 // DeleteAccount implements DELETE /users/me.
 func (s *Server) DeleteAccount(ctx context.Context, request openapi.DeleteAccountRequestObject) (openapi.DeleteAccountResponseObject, error) {
-	if err := s.Accounts.Delete(ctx, getUserID(ctx), request.Body.Password); err != nil {
-		return nil, err
-	}
-	return openapi.DeleteAccount204Response{}, nil
+	return openapi.DeleteAccount204Response{}, s.Accounts.Delete(ctx, getUserID(ctx), request.Body.Password)
 }
 
 func toOwnedGroup(owned group.Group) openapi.OwnedGroup {

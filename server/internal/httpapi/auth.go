@@ -38,18 +38,12 @@ func (s *Server) RefreshSession(ctx context.Context, request openapi.RefreshSess
 
 // SignOut implements POST /auth/logout.
 func (s *Server) SignOut(ctx context.Context, request openapi.SignOutRequestObject) (openapi.SignOutResponseObject, error) {
-	if err := s.Auth.SignOut(ctx, request.Body.RefreshToken); err != nil {
-		return nil, err
-	}
-	return openapi.SignOut204Response{}, nil
+	return openapi.SignOut204Response{}, s.Auth.SignOut(ctx, request.Body.RefreshToken)
 }
 
 // RequestPasswordReset implements POST /auth/password-reset.
 func (s *Server) RequestPasswordReset(ctx context.Context, request openapi.RequestPasswordResetRequestObject) (openapi.RequestPasswordResetResponseObject, error) {
-	if err := s.Auth.RequestPasswordReset(ctx, request.Body.Email); err != nil {
-		return nil, err
-	}
-	return openapi.RequestPasswordReset202Response{}, nil
+	return openapi.RequestPasswordReset202Response{}, s.Auth.RequestPasswordReset(ctx, request.Body.Email)
 }
 
 // ConfirmPasswordReset implements POST /auth/password-reset/confirm.

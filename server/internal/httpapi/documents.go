@@ -72,10 +72,7 @@ func (s *Server) UpdateDocument(ctx context.Context, request openapi.UpdateDocum
 
 // DeleteDocument implements DELETE /documents/{id}.
 func (s *Server) DeleteDocument(ctx context.Context, request openapi.DeleteDocumentRequestObject) (openapi.DeleteDocumentResponseObject, error) {
-	if err := s.Documents.Delete(ctx, request.ID); err != nil {
-		return nil, err
-	}
-	return openapi.DeleteDocument204Response{}, nil
+	return openapi.DeleteDocument204Response{}, s.Documents.Delete(ctx, request.ID)
 }
 
 func toVaultDocument(record document.Document) openapi.VaultDocument {

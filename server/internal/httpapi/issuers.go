@@ -42,10 +42,7 @@ func (s *Server) UpdateIssuer(ctx context.Context, request openapi.UpdateIssuerR
 
 // DeleteIssuer implements DELETE /issuers/{id}.
 func (s *Server) DeleteIssuer(ctx context.Context, request openapi.DeleteIssuerRequestObject) (openapi.DeleteIssuerResponseObject, error) {
-	if err := s.Documents.DeleteIssuer(ctx, request.ID); err != nil {
-		return nil, err
-	}
-	return openapi.DeleteIssuer204Response{}, nil
+	return openapi.DeleteIssuer204Response{}, s.Documents.DeleteIssuer(ctx, request.ID)
 }
 
 func toIssuer(issuer document.Issuer) openapi.Issuer {

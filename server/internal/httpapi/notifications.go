@@ -12,10 +12,7 @@ import (
 func (s *Server) RegisterDeviceToken(ctx context.Context, request openapi.RegisterDeviceTokenRequestObject) (openapi.RegisterDeviceTokenResponseObject, error) {
 	identity := getIdentity(ctx)
 	device := push.Device{UserID: identity.UserID, Token: request.Body.Token, Platform: push.Platform(request.Body.Platform)}
-	if err := s.Notifications.RegisterDevice(ctx, identity.SessionID, device); err != nil {
-		return nil, err
-	}
-	return openapi.RegisterDeviceToken204Response{}, nil
+	return openapi.RegisterDeviceToken204Response{}, s.Notifications.RegisterDevice(ctx, identity.SessionID, device)
 }
 
 // GetNotificationPreferences implements GET /notification-preferences.
