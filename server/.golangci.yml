@@ -29,6 +29,7 @@ linters:
             - '!$test'
           deny:
             - { pkg: covestly/test, desc: the release contains no stand-in }
+            - { pkg: covestly/benchmark, desc: the release contains no generated data }
         below-httpapi:
           files:
             - '**/server/internal/**'
@@ -148,9 +149,9 @@ linters:
       # when it names an owner-only table.
       - linters: [forbidigo]
         text: row-level rules
-        path: ^(dev|test|internal/(account|auth|chat|connection|database|deal|file|group|moderation|notification|search|support|user))/
+        path: ^(benchmark|dev|test|internal/(account|auth|chat|connection|database|deal|file|group|moderation|notification|search|support|user))/
       - linters: [gosec]
-        path: ^(dev|test)/|_test\.go$
+        path: ^(benchmark|dev|test)/|_test\.go$
 
 formatters:
   enable:
