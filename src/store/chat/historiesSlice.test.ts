@@ -1,6 +1,6 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
 
-import { ALEX, buildMessage, CONVERSATION_ID } from '../../../test/chatBuilders';
+import { ALEX, buildMessage, CONVERSATION_ID, MARCUS } from '../../../test/chatBuilders';
 import type { Message } from '../../services/generated/schema';
 import { messageReceived, newestPageReceived, olderPageReceived } from './chatEvents';
 import { getLoadedMessages, historiesSlice } from './historiesSlice';
@@ -54,4 +54,16 @@ it('keeps a quote cleared when a delayed copy of the reply still has it', () => 
   ]);
 
   expect(messages[0]?.replyTo).toMatchObject(DELETED_FIELDS);
+});
+
+it.each([false, true])('removes a deleted account from a quote (isDeleted: %s)', (isDeleted) => {
+  const quote = { id: 'message-1', sequenceNumber: 1, text: '', hasImage: false, isDeleted };
+  const message = buildMessage(1, { ...DELETED_FIELDS, revision: 4, sender: undefined });
+
+  const messages = reduceToMessages([
+    receiveNewestPage(3, buildMessage(2, { replyTo: { ...quote, sender: MARCUS } })),
+    messageReceived({ ...CONTEXT, message }),
+  ]);
+
+  expect(messages[0]?.replyTo).toEqual({ ...quote, isDeleted: true });
 });

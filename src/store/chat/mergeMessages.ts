@@ -1,19 +1,27 @@
-import type { Message } from '../../services/generated/schema';
+import type { Message, MessageQuote } from '../../services/generated/schema';
 
-function collectDeletedIds(messages: Message[]): Set<string> {
-  const deletedIds = new Set<string>();
-  for (const { id, isDeleted, replyTo } of messages) {
-    if (isDeleted) deletedIds.add(id);
-    if (replyTo?.isDeleted) deletedIds.add(replyTo.id);
+/** Maps each deleted message's id to whether its sender's account was deleted too. */
+function collectDeletions(messages: Message[]): Map<string, boolean> {
+  const deletions = new Map<string, boolean>();
+  function addDeletion({ id, isDeleted, sender }: Message | MessageQuote) {
+    if (isDeleted) deletions.set(id, deletions.get(id) === true || sender === undefined);
   }
-  return deletedIds;
+
+  for (const message of messages) {
+    addDeletion(message);
+    if (message.replyTo) addDeletion(message.replyTo);
+  }
+  return deletions;
 }
 
 /** Deleting a message does not change the revision of its replies, so the client clears quotes. */
-function clearDeletedQuote(message: Message, deletedIds: Set<string>): Message {
+function clearDeletedQuote(message: Message, deletions: Map<string, boolean>): Message {
   const { replyTo } = message;
-  if (!replyTo || replyTo.isDeleted || !deletedIds.has(replyTo.id)) return message;
-  const { id, sequenceNumber, sender } = replyTo;
+  if (!replyTo || !deletions.has(replyTo.id)) return message;
+
+  const { id, sequenceNumber } = replyTo;
+  const sender = deletions.get(id) ? undefined : replyTo.sender;
+  if (replyTo.isDeleted && sender === replyTo.sender) return message;
   return {
     ...message,
     replyTo: { id, sequenceNumber, sender, text: '', hasImage: false, isDeleted: true },
@@ -32,8 +40,8 @@ export function mergeMessages(heldMessages: Message[], incomingMessages: Message
     if (message.revision >= heldRevision) messagesById.set(message.id, message);
   }
 
-  const deletedIds = collectDeletedIds(allMessages);
+  const deletions = collectDeletions(allMessages);
   return [...messagesById.values()]
-    .map((message) => clearDeletedQuote(message, deletedIds))
+    .map((message) => clearDeletedQuote(message, deletions))
     .sort((first, second) => first.sequenceNumber - second.sequenceNumber);
 }
