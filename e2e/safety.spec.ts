@@ -39,6 +39,7 @@ test('a reported scam is removed, and its sender is suspended', async ({
   await pressButton(adaPage, /^Ben Carter, 1 unread/);
   await adaPage.getByRole('article', { name: `Ben Carter: ${scamText}` }).click({ delay: 600 });
   await pressButton(adaPage, 'Report');
+  await pressButton(adaPage, /^Reason/);
   await adaPage.getByRole('radio', { name: 'Scam or fraud' }).click();
   await pressButton(adaPage, 'Send report');
   await expect(adaPage.getByText(/^Report sent/)).toBeVisible();

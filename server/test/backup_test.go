@@ -145,6 +145,15 @@ func TestRestore_OfADamagedBackupLeavesTheDirectoryEmpty(t *testing.T) {
 	assert.Empty(t, entries)
 }
 
+func TestBackup_RefusesADirectoryInsideTheDataDirectory(t *testing.T) {
+	t.Parallel()
+	dataDirectory := startServer(t).environment["DATA_DIRECTORY"]
+
+	err := backup.Create(t.Context(), dataDirectory, filepath.Join(dataDirectory, blob.DirectoryName, "backup"))
+
+	assert.ErrorContains(t, err, "must be outside")
+}
+
 func TestBackup_HasTheFileOfEveryRowWhileFilesComeAndGo(t *testing.T) {
 	t.Parallel()
 	server := startServer(t)

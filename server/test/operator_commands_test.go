@@ -178,6 +178,15 @@ func TestActions_NameTheCauseOfARefusalAndRecordNothing(t *testing.T) {
 	assert.Equal(t, "No actions.\n", server.runCommand("actions", "list"))
 }
 
+func TestActions_RequireANote(t *testing.T) {
+	t.Parallel()
+	server := startServer(t)
+
+	_, err := server.tryCommand("members", "suspend", server.signUp("Alex Rivera").handle, "--operator", "dana", "--note", " ")
+
+	assert.ErrorContains(t, err, "must not be blank")
+}
+
 func TestTicketsList_ShowsTheSenderAndTheText(t *testing.T) {
 	t.Parallel()
 	server := startServer(t)

@@ -9,6 +9,7 @@ import (
 	"io/fs"
 	"os"
 	"path/filepath"
+	"strings"
 
 	"github.com/jonboulle/clockwork"
 
@@ -54,7 +55,7 @@ func Restore(ctx context.Context, backupDirectory, dataDirectory string, clock c
 
 // copyData calls editDatabase on the staged database. After an error, targetDirectory is empty again.
 func copyData(ctx context.Context, sourceDirectory, targetDirectory string, editDatabase func(stagingDirectory string) error) (err error) {
-	if err := checkIsEmpty(targetDirectory); err != nil {
+	if err := errors.Join(checkIsEmpty(targetDirectory), checkIsOutside(targetDirectory, sourceDirectory)); err != nil {
 		return err
 	}
 	stagingDirectory := filepath.Join(targetDirectory, stagingDirectoryName)
@@ -96,6 +97,21 @@ func checkIsEmpty(directory string) error {
 	}
 	if len(entries) > 0 {
 		return fmt.Errorf("directory %q must be empty or absent, but it contains %q", directory, entries[0].Name())
+	}
+	return nil
+}
+
+func checkIsOutside(directory, sourceDirectory string) error {
+	path, err := filepath.Abs(directory)
+	if err != nil {
+		return err
+	}
+	sourcePath, err := filepath.Abs(sourceDirectory)
+	if err != nil {
+		return err
+	}
+	if strings.HasPrefix(path, sourcePath+string(filepath.Separator)) {
+		return fmt.Errorf("directory %q must be outside %q, which is being copied", directory, sourceDirectory)
 	}
 	return nil
 }

@@ -3,6 +3,7 @@ package moderation
 import (
 	"context"
 	"fmt"
+	"strings"
 	"time"
 
 	"gorm.io/gorm"
@@ -47,6 +48,9 @@ func (Action) TableName() string { return "moderation_actions" }
 
 // ApplyAction takes and records the action of the given kind, and returns that action's errors.
 func (s *Service) ApplyAction(ctx context.Context, kind ActionKind, target Target, annotation Annotation) error {
+	if strings.TrimSpace(annotation.Operator) == "" || strings.TrimSpace(annotation.Note) == "" {
+		return apperror.ErrValidation.WithMessage("operator and note must not be blank, got %q and %q", annotation.Operator, annotation.Note)
+	}
 	switch kind {
 	case ActionResolve:
 		return s.ResolveReport(ctx, target.TargetID, annotation)

@@ -33,6 +33,7 @@ async function openProfileReport() {
 }
 
 async function sendReport(reasonLabel: string) {
+  await userEvent.press(screen.getByRole('button', { name: /^Reason/ }));
   await userEvent.press(screen.getByRole('radio', { name: reasonLabel }));
   await pressButton('Send report');
 }

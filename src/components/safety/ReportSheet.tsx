@@ -1,5 +1,5 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { useController, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { object, string } from 'yup';
 
 import { useFormSubmission } from '../../hooks/useFormSubmission';
@@ -7,14 +7,12 @@ import { useDiscardConfirmation } from '../../hooks/useUnsavedChangesGuard';
 import { apiLimits } from '../../services/generated/apiLimits';
 import type { ReportReason, ReportTargetType } from '../../services/generated/schema';
 import { createOptionalTextSchema } from '../../utils/fieldSchemas';
-import { Chip } from '../common/Chip';
-import { ChipRow } from '../common/ChipRow';
 import { NoticeLine } from '../common/NoticeLine';
-import { FieldFrame } from '../forms/FieldFrame';
+import { SelectField } from '../forms/SelectField';
 import { SubmitButton } from '../forms/SubmitButton';
 import { TextField } from '../forms/TextField';
 import { BottomSheet } from '../modals/BottomSheet';
-import { REASON_LABELS, REPORT_TEXTS } from './reportText';
+import { REASON_OPTIONS, REPORT_TEXTS } from './reportText';
 
 const detailsLimits = apiLimits.CreateReportRequest.details;
 
@@ -33,7 +31,6 @@ interface ReportSheetProps {
 export function ReportSheet({ targetType, onSubmit, onClose }: ReportSheetProps) {
   const confirmDiscard = useDiscardConfirmation();
   const form = useForm({ defaultValues: { details: '' }, resolver: yupResolver(reportSchema) });
-  const { field, fieldState } = useController({ control: form.control, name: 'reason' });
   const submission = useFormSubmission(form, async (values) => {
     await onSubmit(values);
     onClose();
@@ -50,18 +47,14 @@ export function ReportSheet({ targetType, onSubmit, onClose }: ReportSheetProps)
       onClose={handleClose}
       footer={<SubmitButton label="Send report" submission={submission} />}
     >
-      <FieldFrame label="What’s wrong?" errorMessage={fieldState.error?.message}>
-        <ChipRow wraps>
-          {reasons.map((reason) => (
-            <Chip
-              key={reason}
-              label={REASON_LABELS[reason]}
-              isSelected={reason === field.value}
-              onPress={() => field.onChange(reason)}
-            />
-          ))}
-        </ChipRow>
-      </FieldFrame>
+      <NoticeLine icon="shield-checkmark-outline" text={notice} />
+      <SelectField
+        control={form.control}
+        name="reason"
+        label="Reason"
+        placeholder="What’s wrong?"
+        options={reasons.map((value) => ({ value, ...REASON_OPTIONS[value] }))}
+      />
       <TextField
         control={form.control}
         name="details"
@@ -70,7 +63,6 @@ export function ReportSheet({ targetType, onSubmit, onClose }: ReportSheetProps)
         multiline
         characterLimit={detailsLimits.maxLength}
       />
-      <NoticeLine icon="shield-checkmark-outline" text={notice} />
     </BottomSheet>
   );
 }

@@ -1,4 +1,5 @@
 import type { ReportReason, ReportTargetType } from '../../services/generated/schema';
+import type { IconName } from '../common/Icon';
 
 interface ReportText {
   title: string;
@@ -6,14 +7,14 @@ interface ReportText {
   notice: string;
 }
 
-export const REASON_LABELS: Record<ReportReason, string> = {
-  scam: 'Scam or fraud',
-  spam: 'Spam',
-  harassment: 'Harassment',
-  impersonation: 'Impersonation',
-  offensive: 'Offensive or harmful',
-  misleading: 'Wrong or misleading',
-  other: 'Something else',
+export const REASON_OPTIONS: Record<ReportReason, { label: string; icon: IconName }> = {
+  scam: { label: 'Scam or fraud', icon: 'warning' },
+  spam: { label: 'Spam', icon: 'megaphone' },
+  harassment: { label: 'Harassment', icon: 'hand-left' },
+  impersonation: { label: 'Impersonation', icon: 'people' },
+  offensive: { label: 'Offensive or harmful', icon: 'eye-off' },
+  misleading: { label: 'Wrong or misleading', icon: 'alert-circle' },
+  other: { label: 'Something else', icon: 'ellipsis-horizontal' },
 };
 
 const CONDUCT_REASONS: ReportReason[] = [
