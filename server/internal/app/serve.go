@@ -91,9 +91,11 @@ func (a *App) serveUntilCanceled(ctx context.Context, listener net.Listener, han
 	case err := <-serveResult:
 		return fmt.Errorf("serve HTTP: %w", err)
 	case <-ctx.Done():
-		err := a.shutDownServer(context.WithoutCancel(ctx), server)
-		<-serveResult
-		return err
+		shutdownError := a.shutDownServer(context.WithoutCancel(ctx), server)
+		if err := <-serveResult; !errors.Is(err, http.ErrServerClosed) {
+			return errors.Join(err, shutdownError)
+		}
+		return shutdownError
 	}
 }
 
