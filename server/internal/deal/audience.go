@@ -5,6 +5,8 @@ import (
 	"fmt"
 
 	"gorm.io/gorm"
+
+	"covestly/internal/user"
 )
 
 // isInAudienceExpression is true while @viewer belongs to the audience of the row "deals". A block
@@ -20,13 +22,11 @@ const audienceIDsQuery = `
 	UNION ALL SELECT peer_id FROM connection_edges WHERE user_id = @viewer
 	UNION ALL SELECT group_id FROM group_members WHERE user_id = @viewer`
 
-const suspendedIDsQuery = "SELECT id FROM users WHERE suspended_at IS NOT NULL"
-
 // keepVisible returns a GORM scope that keeps the deals that viewerID may read.
 func keepVisible(viewerID string) func(*gorm.DB) *gorm.DB {
 	return func(query *gorm.DB) *gorm.DB {
 		return query.Where("(deals.poster_id = @viewer OR "+isInAudienceExpression+")", sql.Named("viewer", viewerID)).
-			Where("deals.poster_id NOT IN (" + suspendedIDsQuery + ")")
+			Scopes(user.ExcludeSuspended("deals.poster_id"))
 	}
 }
 
@@ -34,7 +34,8 @@ func keepVisible(viewerID string) func(*gorm.DB) *gorm.DB {
 // suspended or whom viewerID blocked. column is trusted SQL.
 func excludeHiddenMembers(column, viewerID string) func(*gorm.DB) *gorm.DB {
 	return func(query *gorm.DB) *gorm.DB {
-		return query.Where(column+" NOT IN ("+suspendedIDsQuery+" UNION ALL SELECT blocked_id FROM blocks WHERE blocker_id = ?)", viewerID)
+		return query.Where(column+" NOT IN (SELECT blocked_id FROM blocks WHERE blocker_id = ?)", viewerID).
+			Scopes(user.ExcludeSuspended(column))
 	}
 }
 

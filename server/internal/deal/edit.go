@@ -38,18 +38,18 @@ func (s *Service) Create(ctx context.Context, posterID string, draft Draft) (Vie
 		ID: cmp.Or(draft.ID, database.NewID()), PosterID: posterID,
 		GroupID: draft.GroupID, AudienceID: *cmp.Or(draft.GroupID, &posterID),
 	}
-	return s.changeDeal(ctx, posterID, deal.ID, func(tx *gorm.DB) (change, error) {
-		isRepeated, err := database.Exists(tx.Model(&Deal{}).Where("id = ? AND poster_id = ?", deal.ID, posterID))
-		if err != nil || isRepeated {
-			return change{}, err
-		}
-		if err := s.applyTerms(tx, &deal, draft.Terms); err != nil {
-			return change{}, err
-		}
-		if err := s.createLimiter.Allow(posterID); err != nil {
-			return change{}, err
-		}
-		return s.insertDeal(tx, deal)
+	return s.changeDeal(ctx, posterID, deal.ID, func(tx *gorm.DB) (created change, err error) {
+		err = database.CreateOnce(tx.Model(&Deal{}).Where("poster_id = ?", posterID), deal.ID, func() error {
+			if err := s.applyTerms(tx, &deal, draft.Terms); err != nil {
+				return err
+			}
+			if err := s.createLimiter.Allow(posterID); err != nil {
+				return err
+			}
+			created, err = s.insertDeal(tx, deal)
+			return err
+		})
+		return created, err
 	})
 }
 
@@ -63,11 +63,7 @@ func (s *Service) insertDeal(tx *gorm.DB, deal Deal) (change, error) {
 			return change{}, err
 		}
 	}
-	err = tx.Create(&deal).Error
-	if errors.Is(err, gorm.ErrDuplicatedKey) {
-		return change{}, apperror.NewFieldError("id", apperror.FieldTaken, "id %s is in use", deal.ID)
-	}
-	return created, err
+	return created, tx.Create(&deal).Error
 }
 
 func (s *Service) insertCard(tx *gorm.DB, deal Deal) (*chat.Change, error) {

@@ -3,14 +3,12 @@ package support
 import (
 	"cmp"
 	"context"
-	"errors"
 	"fmt"
 	"strings"
 	"time"
 
 	"gorm.io/gorm"
 
-	"covestly/internal/apperror"
 	"covestly/internal/database"
 	"covestly/internal/user"
 )
@@ -51,19 +49,18 @@ func (s *Service) CreateTicket(ctx context.Context, userID string, draft Draft) 
 	id := cmp.Or(draft.ID, database.NewID())
 	var ticket Ticket
 	err := s.db.Write(ctx, func(tx *gorm.DB) (err error) {
-		ticket, err = database.FindOne[Ticket](tx.Where("id = ? AND user_id = ?", id, userID))
-		if !errors.Is(err, apperror.ErrNotFound) {
+		err = database.CreateOnce(tx.Model(&Ticket{}).Where("user_id = ?", userID), id, func() error {
+			if err := s.ticketLimiter.Allow(userID); err != nil {
+				return err
+			}
+			return tx.Create(&Ticket{ID: id, UserID: userID, Subject: draft.Subject, Body: draft.Body, NextMailAt: s.clock.Now()}).Error
+		})
+		if err != nil {
 			return err
 		}
-		if err := s.ticketLimiter.Allow(userID); err != nil {
-			return err
-		}
-		ticket = Ticket{ID: id, UserID: userID, Subject: draft.Subject, Body: draft.Body, NextMailAt: s.clock.Now()}
-		return tx.Create(&ticket).Error
+		ticket, err = database.FindOne[Ticket](tx.Where("id = ?", id))
+		return err
 	})
-	if errors.Is(err, gorm.ErrDuplicatedKey) {
-		return Ticket{}, apperror.NewFieldError("id", apperror.FieldTaken, "id %s is in use", id)
-	}
 	if err != nil {
 		return Ticket{}, fmt.Errorf("create ticket: %w", err)
 	}
