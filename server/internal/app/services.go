@@ -57,13 +57,29 @@ func (a *App) buildServices(cfg config.Config, dependencies Dependencies, limite
 	a.addPeriodicJob("orphan scan", file.OrphanScanInterval, files.RemoveOrphanedBlobs)
 	a.Services.Documents = document.NewService(a.DB, files, signer, a.clock)
 
-	a.Services.Connections = connection.NewService(a.DB, a.clock, hub, notifications,
-		limiters.New(cfg.RateLimits.ConnectionRequestsPerMember))
-	a.Services.Groups = group.NewService(a.DB, a.clock, hub, notifications, a.Services.Connections, group.Limiters{
-		Groups:  limiters.New(cfg.RateLimits.GroupsPerMember),
-		Invites: limiters.New(cfg.RateLimits.GroupInvitesPerMember),
+	a.Services.Connections = connection.NewService(connection.Dependencies{
+		DB:             a.DB,
+		Clock:          a.clock,
+		Hub:            hub,
+		Notifications:  notifications,
+		RequestLimiter: limiters.New(cfg.RateLimits.ConnectionRequestsPerMember),
 	})
-	a.Services.Chat = chat.NewService(a.DB, hub, notifications, limiters.New(cfg.RateLimits.MessagesPerMember), a.clock)
+	a.Services.Chat = chat.NewService(chat.Dependencies{
+		DB:             a.DB,
+		Clock:          a.clock,
+		Hub:            hub,
+		Notifications:  notifications,
+		MessageLimiter: limiters.New(cfg.RateLimits.MessagesPerMember),
+	})
+	a.Services.Groups = group.NewService(group.Dependencies{
+		DB:            a.DB,
+		Clock:         a.clock,
+		Hub:           hub,
+		Notifications: notifications,
+		Connections:   a.Services.Connections,
+		CreateLimiter: limiters.New(cfg.RateLimits.GroupsPerMember),
+		InviteLimiter: limiters.New(cfg.RateLimits.GroupInvitesPerMember),
+	})
 	a.Services.Deals = deal.NewService(deal.Dependencies{
 		DB:            a.DB,
 		Clock:         a.clock,

@@ -15,6 +15,16 @@ import (
 // connected. A block gives the same error, so the blocked member cannot detect it.
 var ErrConnectionRequired = apperror.New(apperror.Forbidden, "connection_required", "a direct conversation requires an accepted connection")
 
+// Dependencies are the collaborators of a Service.
+type Dependencies struct {
+	DB            *database.DB
+	Clock         clockwork.Clock
+	Hub           *realtime.Hub
+	Notifications *notification.Service
+	// MessageLimiter counts by sender.
+	MessageLimiter *ratelimit.Limiter
+}
+
 // Service implements the chat operations.
 type Service struct {
 	db             *database.DB
@@ -26,21 +36,15 @@ type Service struct {
 	changeListener func(Change)
 }
 
-// NewService returns a service whose messageLimiter bounds the messages of each sender.
-func NewService(
-	db *database.DB,
-	hub *realtime.Hub,
-	notifications *notification.Service,
-	messageLimiter *ratelimit.Limiter,
-	clock clockwork.Clock,
-) *Service {
+// NewService returns a Service.
+func NewService(dependencies Dependencies) *Service {
 	return &Service{
-		db:             db,
-		batchWriter:    &batchWriter{db: db},
-		hub:            hub,
-		notifications:  notifications,
-		messageLimiter: messageLimiter,
-		clock:          clock,
+		db:             dependencies.DB,
+		clock:          dependencies.Clock,
+		hub:            dependencies.Hub,
+		notifications:  dependencies.Notifications,
+		messageLimiter: dependencies.MessageLimiter,
+		batchWriter:    &batchWriter{db: dependencies.DB},
 		changeListener: func(Change) {},
 	}
 }

@@ -71,6 +71,16 @@ type connectionEdge struct {
 	ConnectionID string
 }
 
+// Dependencies are the collaborators of a Service.
+type Dependencies struct {
+	DB            *database.DB
+	Clock         clockwork.Clock
+	Hub           *realtime.Hub
+	Notifications *notification.Service
+	// RequestLimiter counts each member's new requests.
+	RequestLimiter *ratelimit.Limiter
+}
+
 // Service implements the rules of connections and blocks.
 type Service struct {
 	db             *database.DB
@@ -80,12 +90,15 @@ type Service struct {
 	requestLimiter *ratelimit.Limiter
 }
 
-// NewService returns a Service. requestLimiter counts each member's new requests.
-func NewService(
-	db *database.DB, clock clockwork.Clock, hub *realtime.Hub,
-	notifications *notification.Service, requestLimiter *ratelimit.Limiter,
-) *Service {
-	return &Service{db: db, clock: clock, hub: hub, notifications: notifications, requestLimiter: requestLimiter}
+// NewService returns a Service.
+func NewService(dependencies Dependencies) *Service {
+	return &Service{
+		db:             dependencies.DB,
+		clock:          dependencies.Clock,
+		hub:            dependencies.Hub,
+		notifications:  dependencies.Notifications,
+		requestLimiter: dependencies.RequestLimiter,
+	}
 }
 
 // AreConnected reports whether two members have an accepted connection, and so

@@ -20,5 +20,8 @@ func newService(t testing.TB, clock clockwork.Clock) (*connection.Service, *data
 	db := testdb.Open(t, clock)
 	logger := slog.New(slog.DiscardHandler)
 	limiter := ratelimit.Factory{Clock: clock}.New(ratelimit.Rule{Count: 1000, Period: time.Minute})
-	return connection.NewService(db, clock, realtime.NewHub(clock, logger), notification.NewService(db, nil, logger), limiter), db
+	return connection.NewService(connection.Dependencies{
+		DB: db, Clock: clock, Hub: realtime.NewHub(clock, logger),
+		Notifications: notification.NewService(db, nil, logger), RequestLimiter: limiter,
+	}), db
 }

@@ -41,7 +41,7 @@ func (s *Service) Create(ctx context.Context, ownerID string, draft Draft) (View
 	}
 	return s.changeGroup(ctx, ownerID, group.ID, func(tx *gorm.DB) error {
 		return database.CreateOnce(tx.Model(&Group{}).Where("owner_id = ?", ownerID), group.ID, func() error {
-			if err := s.limiters.Groups.Allow(ownerID); err != nil {
+			if err := s.createLimiter.Allow(ownerID); err != nil {
 				return err
 			}
 			return s.insertGroup(tx, group)
@@ -70,8 +70,8 @@ func (s *Service) insertGroup(tx *gorm.DB, group Group) error {
 	return updateSearchIndex(tx, group)
 }
 
-// checkIDNamesNoUser keeps the ids of groups and users disjoint. One column names a deal's audience
-// by either, so the members of a group with a user's id would read that user's deals.
+// checkIDNamesNoUser keeps the ids of groups and users disjoint. The index of the deal feed names an
+// audience by either, so a group with a user's id would share that user's range.
 func checkIDNamesNoUser(tx *gorm.DB, groupID string) error {
 	isUserID, err := database.Exists(tx.Model(&user.User{}).Where("id = ?", groupID))
 	if isUserID {

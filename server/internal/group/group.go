@@ -50,10 +50,16 @@ type Group struct {
 	CreatedAt   time.Time
 }
 
-// Limiters count each member's new groups and invites.
-type Limiters struct {
-	Groups  *ratelimit.Limiter
-	Invites *ratelimit.Limiter
+// Dependencies are the collaborators of a Service.
+type Dependencies struct {
+	DB            *database.DB
+	Clock         clockwork.Clock
+	Hub           *realtime.Hub
+	Notifications *notification.Service
+	Connections   *connection.Service
+	// CreateLimiter and InviteLimiter count by owner.
+	CreateLimiter *ratelimit.Limiter
+	InviteLimiter *ratelimit.Limiter
 }
 
 // Service implements the rules of groups. To anyone but its members and
@@ -65,13 +71,19 @@ type Service struct {
 	hub           *realtime.Hub
 	notifications *notification.Service
 	connections   *connection.Service
-	limiters      Limiters
+	createLimiter *ratelimit.Limiter
+	inviteLimiter *ratelimit.Limiter
 }
 
 // NewService returns a Service.
-func NewService(
-	db *database.DB, clock clockwork.Clock, hub *realtime.Hub,
-	notifications *notification.Service, connections *connection.Service, limiters Limiters,
-) *Service {
-	return &Service{db: db, clock: clock, hub: hub, notifications: notifications, connections: connections, limiters: limiters}
+func NewService(dependencies Dependencies) *Service {
+	return &Service{
+		db:            dependencies.DB,
+		clock:         dependencies.Clock,
+		hub:           dependencies.Hub,
+		notifications: dependencies.Notifications,
+		connections:   dependencies.Connections,
+		createLimiter: dependencies.CreateLimiter,
+		inviteLimiter: dependencies.InviteLimiter,
+	}
 }

@@ -90,7 +90,7 @@ func (s *Service) insertInvite(tx *gorm.DB, group Group, inviteeID string) (isCr
 	case group.MemberCount >= MaxMemberCount:
 		return false, ErrFull
 	}
-	if err := s.limiters.Invites.Allow(group.OwnerID); err != nil {
+	if err := s.inviteLimiter.Allow(group.OwnerID); err != nil {
 		return false, err
 	}
 	invite := Invite{ID: database.NewID(), GroupID: group.ID, InviterID: group.OwnerID, InviteeID: inviteeID, Status: InvitePending}

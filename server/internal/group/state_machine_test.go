@@ -51,8 +51,13 @@ func newService(db *database.DB, clock clockwork.Clock) *group.Service {
 	logger := slog.New(slog.DiscardHandler)
 	hub, notifications := realtime.NewHub(clock, logger), notification.NewService(db, nil, logger)
 	limiter := ratelimit.Factory{Clock: clock}.New(ratelimit.Rule{Count: 1_000_000, Period: time.Minute})
-	connections := connection.NewService(db, clock, hub, notifications, limiter)
-	return group.NewService(db, clock, hub, notifications, connections, group.Limiters{Groups: limiter, Invites: limiter})
+	connections := connection.NewService(connection.Dependencies{
+		DB: db, Clock: clock, Hub: hub, Notifications: notifications, RequestLimiter: limiter,
+	})
+	return group.NewService(group.Dependencies{
+		DB: db, Clock: clock, Hub: hub, Notifications: notifications, Connections: connections,
+		CreateLimiter: limiter, InviteLimiter: limiter,
+	})
 }
 
 func TestGroupStateMachine_MatchesTheModel(t *testing.T) {
