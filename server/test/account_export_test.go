@@ -2,7 +2,6 @@ package test
 
 import (
 	"archive/zip"
-	"bytes"
 	"crypto/sha256"
 	"encoding/json"
 	"fmt"
@@ -26,10 +25,7 @@ func (m *member) getExportURL() openapi.AccountExportURL {
 
 func (m *member) downloadExport() *zip.Reader {
 	m.server.t.Helper()
-	content := m.server.downloadFile(m.getExportURL().URL)
-	archive, err := zip.NewReader(bytes.NewReader(content), int64(len(content)))
-	require.NoError(m.server.t, err)
-	return archive
+	return m.server.downloadArchive(m.getExportURL().URL)
 }
 
 // readExportRecords returns the records of each JSON file, by file name.

@@ -3,7 +3,6 @@ package test
 import (
 	"context"
 	"errors"
-	"maps"
 	"net/http"
 
 	"covestly/internal/llm"
@@ -58,7 +57,7 @@ func buildPlanRequest(overrides ...object) object {
 	return mergeObjects(object{
 		"title": "Retire at 60", "scenario": "I own a duplex and rent it out", "goals": []string{"Retire early"},
 		"horizonYears": 20, "risk": "medium",
-	}, overrides)
+	}, overrides...)
 }
 
 func buildSavings() object {
@@ -67,14 +66,7 @@ func buildSavings() object {
 
 // buildValuationRequest returns a valid request with overrides applied.
 func buildValuationRequest(overrides ...object) object {
-	return mergeObjects(object{"category": "watch", "currency": "USD", "description": "A steel dive watch"}, overrides)
-}
-
-func mergeObjects(base object, overrides []object) object {
-	for _, override := range overrides {
-		maps.Copy(base, override)
-	}
-	return base
+	return mergeObjects(object{"category": "watch", "currency": "USD", "description": "A steel dive watch"}, overrides...)
 }
 
 func (m *member) createPlan(overrides ...object) openapi.Plan {

@@ -7,11 +7,9 @@ import (
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
-	"gorm.io/gorm"
 
 	"covestly/internal/openapi"
 	"covestly/internal/signedurl"
-	"covestly/internal/user"
 	"covestly/test/testfile"
 )
 
@@ -176,9 +174,7 @@ func TestDeal_IsHiddenWhilePosterIsSuspended(t *testing.T) {
 	a := startConnectionAudience(t)
 	deal := a.viewer.addDealInterest(a.poster.createDealWithPDF(nil).ID)
 
-	require.NoError(t, a.server.app.DB.Write(t.Context(), func(tx *gorm.DB) error {
-		return tx.Model(&user.User{ID: a.poster.id}).Update("suspended_at", a.server.clock.Now()).Error
-	}))
+	a.server.setSuspendedAt(a.poster.id)
 
 	a.viewer.requireDealHidden(deal)
 }

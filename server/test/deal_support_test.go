@@ -1,7 +1,6 @@
 package test
 
 import (
-	"maps"
 	"net/http"
 	"testing"
 
@@ -39,14 +38,10 @@ func startGroupAudience(t testing.TB, options ...serverOption) dealAudience {
 }
 
 func buildDealRequest(overrides ...object) object {
-	request := object{
+	return mergeObjects(object{
 		"title": "Maple Court Apartments", "sponsor": "Northgate Partners", "category": "real_estate",
 		"summary": "A 96-unit garden complex.", "relation": "investor",
-	}
-	for _, override := range overrides {
-		maps.Copy(request, override)
-	}
-	return request
+	}, overrides...)
 }
 
 func (m *member) createDeal(overrides ...object) openapi.Deal {

@@ -17,7 +17,7 @@ import (
 const supportMailRetryDelay = 5 * time.Minute
 
 func (m *member) sendTicket(overrides ...object) *response {
-	return m.post("/support/tickets", mergeObjects(object{"subject": "Missing K-1", "body": "It is not in the checklist."}, overrides))
+	return m.post("/support/tickets", mergeObjects(object{"subject": "Missing K-1", "body": "It is not in the checklist."}, overrides...))
 }
 
 func (m *member) createTicket(overrides ...object) openapi.SupportTicket {

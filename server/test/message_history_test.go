@@ -11,7 +11,6 @@ import (
 	"covestly/internal/chat"
 	"covestly/internal/database"
 	"covestly/internal/openapi"
-	"covestly/internal/user"
 )
 
 func TestListMessages_PagesFromTheNewest(t *testing.T) {
@@ -182,21 +181,13 @@ func TestInsertMessage_PublishesADealFromTheCallersTransaction(t *testing.T) {
 	assert.Equal(t, draft.DealID, readEvent[openapi.Message](group.priya.socket, "message.new").DealID)
 }
 
-func deleteUserRow(m *member) {
-	t := m.server.t
-	t.Helper()
-	require.NoError(t, m.server.app.DB.Write(t.Context(), func(tx *gorm.DB) error {
-		return tx.Delete(&user.User{ID: m.id}).Error
-	}))
-}
-
 func TestDeletedAccount_MessagesAreClearedAtTheNextCatchUp(t *testing.T) {
 	t.Parallel()
 	direct := startDirectChat(t)
 	direct.marcus.socket.sendText(direct.id, "kept")
 	message := direct.alex.socket.sendText(direct.id, "cleared")
 
-	deleteUserRow(direct.alex.member)
+	direct.alex.deleteAccount()
 
 	expected := message
 	expected.Text, expected.SenderID, expected.Sender, expected.IsDeleted, expected.Revision = "", nil, nil, true, 3
@@ -207,7 +198,7 @@ func TestDeletedAccount_LeavesAReadOnlyConversationWithoutAPeer(t *testing.T) {
 	t.Parallel()
 	direct := startDirectChat(t)
 
-	deleteUserRow(direct.alex.member)
+	direct.alex.deleteAccount()
 
 	conversation := direct.marcus.getConversation(direct.id)
 	assert.Nil(t, conversation.Peer)
@@ -219,8 +210,8 @@ func TestDeletedAccount_LastParticipantTakesTheConversationAlong(t *testing.T) {
 	direct := startDirectChat(t)
 	direct.alex.socket.sendText(direct.id, "hello")
 
-	deleteUserRow(direct.alex.member)
-	deleteUserRow(direct.marcus.member)
+	direct.alex.deleteAccount()
+	direct.marcus.deleteAccount()
 
 	hasMessages, err := database.Exists(direct.server.app.DB.Read(t.Context()).Model(&chat.Message{}))
 	require.NoError(t, err)

@@ -79,27 +79,3 @@ func (m *member) listGroupMemberNames(groupID string) []string {
 	return mapItems(decodeBody[openapi.GroupMemberPage](m.get("/groups/"+groupID+"/members"), http.StatusOK).Items,
 		func(listed openapi.GroupMember) string { return listed.User.DisplayName })
 }
-
-// listAllPages follows nextCursor from path, which must have a query string.
-func listAllPages[Item any](m *member, path string) []Item {
-	var items []Item
-	for cursor := ""; ; {
-		page := decodeBody[struct {
-			Items      []Item `json:"items"`
-			NextCursor string `json:"nextCursor"`
-		}](m.get(path+cursor), http.StatusOK)
-		items = append(items, page.Items...)
-		if page.NextCursor == "" {
-			return items
-		}
-		cursor = "&cursor=" + page.NextCursor
-	}
-}
-
-func mapItems[Item, Result any](items []Item, convert func(Item) Result) []Result {
-	results := make([]Result, len(items))
-	for index, item := range items {
-		results[index] = convert(item)
-	}
-	return results
-}

@@ -234,7 +234,7 @@ func TestRetryPlan_LeavesReadyPlanUnchanged(t *testing.T) {
 func TestCreateProjection_MatchesReferenceValues(t *testing.T) {
 	t.Parallel()
 	alex := startServer(t).signUp("Alex Rivera")
-	body := mergeObjects(buildSavings(), []object{{"horizonYears": 20, "risk": "medium"}})
+	body := mergeObjects(buildSavings(), object{"horizonYears": 20, "risk": "medium"})
 
 	result := decodeBody[openapi.Projection](alex.post("/projections", body), http.StatusOK)
 

@@ -13,7 +13,7 @@ import (
 )
 
 func (m *member) sendReport(targetType, targetID string, overrides ...object) *response {
-	return m.post("/reports", mergeObjects(object{"targetType": targetType, "targetId": targetID, "reason": "scam"}, overrides))
+	return m.post("/reports", mergeObjects(object{"targetType": targetType, "targetId": targetID, "reason": "scam"}, overrides...))
 }
 
 // createReport returns the id of the report.

@@ -11,11 +11,7 @@ import (
 )
 
 func newSignUpBody(overrides object) object {
-	body := object{"email": "alex@example.com", "password": testPassword, "displayName": "Alex Rivera"}
-	for name, value := range overrides {
-		body[name] = value
-	}
-	return body
+	return mergeObjects(object{"email": "alex@example.com", "password": testPassword, "displayName": "Alex Rivera"}, overrides)
 }
 
 func TestSignUp_StartsSessionWithEmptyProfile(t *testing.T) {

@@ -25,9 +25,14 @@ func (m *member) getTaxPackageURL() openapi.TaxPackageURL {
 
 func (m *member) downloadTaxPackage() *zip.Reader {
 	m.server.t.Helper()
-	content := m.server.downloadFile(m.getTaxPackageURL().URL)
+	return m.server.downloadArchive(m.getTaxPackageURL().URL)
+}
+
+func (s *testServer) downloadArchive(signedURL string) *zip.Reader {
+	s.t.Helper()
+	content := s.downloadFile(signedURL)
 	archive, err := zip.NewReader(bytes.NewReader(content), int64(len(content)))
-	require.NoError(m.server.t, err)
+	require.NoError(s.t, err)
 	return archive
 }
 
