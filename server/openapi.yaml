@@ -2646,7 +2646,12 @@ components:
       type: object
       required: [token, platform]
       properties:
-        token: { type: string, minLength: 1, maxLength: 512 }
+        token:
+          description: gorush appends an APNs token to a URL without escaping it.
+          type: string
+          minLength: 1
+          maxLength: 512
+          pattern: '^[A-Za-z0-9_:.-]+$'
         platform: { $ref: '#/components/schemas/DevicePlatform' }
     NotificationPreferences:
       type: object
