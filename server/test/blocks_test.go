@@ -135,6 +135,18 @@ func TestUnblockMember_AllowsRequestsButRestoresNoConnection(t *testing.T) {
 	assert.Equal(t, openapi.ConnectionStatusPending, dana.requestConnection(alex).Status)
 }
 
+func TestUnblockMember_KeepsTheCooldownOfADeclinedRequest(t *testing.T) {
+	t.Parallel()
+	server := startServer(t)
+	alex, dana := server.signUp("Alex Rivera"), server.signUp("Dana Kim")
+	declineRequest(alex, dana)
+
+	alex.blockMember(dana)
+	alex.unblockMember(dana)
+
+	alex.sendConnectionRequest(dana).requireProblem(http.StatusConflict, "request_declined_recently")
+}
+
 func TestListBlocks_PagesEachBlockOnceNewestFirst(t *testing.T) {
 	t.Parallel()
 	server := startServer(t)

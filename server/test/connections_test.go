@@ -90,6 +90,15 @@ func TestRequestConnection_RefusesUnknownMember(t *testing.T) {
 	alex.post("/connections", object{"addresseeId": uuid.NewString()}).requireProblem(http.StatusNotFound, "not_found")
 }
 
+func TestRequestConnection_RefusesSuspendedMember(t *testing.T) {
+	t.Parallel()
+	server := startServer(t)
+	alex, dana := server.signUp("Alex Rivera"), server.signUp("Dana Kim")
+	server.setSuspendedAt(dana.id)
+
+	alex.sendConnectionRequest(dana).requireProblem(http.StatusForbidden, "member_unavailable")
+}
+
 func TestRequestConnection_IsRateLimited(t *testing.T) {
 	t.Parallel()
 	server := startServer(t, withVariable("RATE_LIMIT_CONNECTION_REQUESTS_PER_MEMBER", "1/1h"))

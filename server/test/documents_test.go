@@ -1,7 +1,6 @@
 package test
 
 import (
-	"maps"
 	"net/http"
 	"net/url"
 	"testing"
@@ -17,8 +16,7 @@ import (
 // postDocument uploads a unique PDF file and sends fields over those of a K-1 for 2025.
 func (m *member) postDocument(fields object) *response {
 	m.server.t.Helper()
-	body := object{"name": "Schedule K-1", "docType": "k1", "taxYear": 2025}
-	maps.Copy(body, fields)
+	body := mergeObjects(object{"name": "Schedule K-1", "docType": "k1", "taxYear": 2025}, fields)
 	if body["fileKey"] == nil {
 		body["fileKey"] = m.uploadFile("document", testfile.CreatePDF(uuid.NewString())).Key
 	}

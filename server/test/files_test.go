@@ -212,6 +212,17 @@ func TestDownloadFile_ServesRange(t *testing.T) {
 	require.Equal(t, content[200_000:200_100], response.body)
 }
 
+func TestDownloadFile_ServesDocumentAsAttachment(t *testing.T) {
+	t.Parallel()
+	server := startServer(t)
+	alex := server.signUp("Alex Rivera")
+	signedURL := alex.getFileURL(alex.uploadFile("document", testfile.CreatePDF("K-1")).Key)
+
+	response := server.visitor().get(signedURL).requireStatus(http.StatusOK)
+
+	require.Equal(t, "attachment", response.header.Get("Content-Disposition"))
+}
+
 func TestDownloadFile_ServesThumbnailOfProfilePhoto(t *testing.T) {
 	server := startServer(t)
 	alex := server.signUp("Alex Rivera")

@@ -71,6 +71,16 @@ func TestCreateGroupInvite_RefusesAMember(t *testing.T) {
 	s.owner.sendGroupInvite(s.groupID, s.invitee).requireProblem(http.StatusConflict, "already_group_member")
 }
 
+func TestCreateGroupInvite_RefusesAFullGroup(t *testing.T) {
+	t.Parallel()
+	server := startServer(t)
+	alex, dana := server.signUp("Alex Rivera"), server.signUp("Dana Kim")
+	groupID := createGroup(alex, "Index Investors", "public").ID
+	growPublicGroup(t, server, groupID, 250)
+
+	alex.sendGroupInvite(groupID, dana).requireProblem(http.StatusConflict, "group_full")
+}
+
 func TestCreateGroupInvite_IsRateLimited(t *testing.T) {
 	t.Parallel()
 	s := startInviteScenario(t, withVariable("RATE_LIMIT_GROUP_INVITES_PER_MEMBER", "1/1h"))

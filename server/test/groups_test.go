@@ -236,6 +236,19 @@ func TestUpdateGroup_StaysPrivateOnceAnotherMemberPosted(t *testing.T) {
 	alex.patch("/groups/"+group.ID, object{"visibility": "public"}).requireProblem(http.StatusConflict, "group_history_private")
 }
 
+func TestUpdateGroup_StaysPrivateAfterThePosterDeletedTheirAccount(t *testing.T) {
+	t.Parallel()
+	server := startServer(t)
+	alex, dana := server.signUp("Alex Rivera"), server.signUp("Dana Kim")
+	group := createGroup(alex, "Multifamily Club", "private")
+	addGroupMember(alex, group.ID, dana)
+	dana.insertMessages(*group.ConversationID, 1)
+
+	dana.deleteAccount()
+
+	alex.patch("/groups/"+group.ID, object{"visibility": "public"}).requireProblem(http.StatusConflict, "group_history_private")
+}
+
 func TestDeleteGroup_RemovesItsConversationAndInvites(t *testing.T) {
 	t.Parallel()
 	server := startServer(t)

@@ -5,6 +5,7 @@ import (
 	"net/http"
 	"testing"
 
+	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
 
 	"covestly/internal/openapi"
@@ -198,6 +199,17 @@ func TestIssuers_AreHiddenFromAnotherMember(t *testing.T) {
 	require.Empty(t, maya.describeChecklist(2025))
 	maya.patch("/issuers/"+issuer.ID, object{"name": "Mine"}).requireProblem(http.StatusNotFound, "not_found")
 	maya.delete("/issuers/"+issuer.ID).requireProblem(http.StatusNotFound, "not_found")
+}
+
+func TestCreateIssuer_ReturnsExistingIssuerForRepeatedID(t *testing.T) {
+	t.Parallel()
+	alex := startServer(t).signUp("Alex Rivera")
+	body := object{"id": uuid.NewString(), "name": "Maple Court LP", "firstTaxYear": 2024}
+	first := decodeBody[openapi.Issuer](alex.post("/issuers", body), http.StatusCreated)
+
+	second := decodeBody[openapi.Issuer](alex.post("/issuers", body), http.StatusCreated)
+
+	require.Equal(t, first, second)
 }
 
 func TestCreateIssuer_RejectsIssuerOverLimit(t *testing.T) {

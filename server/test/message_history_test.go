@@ -100,14 +100,31 @@ func TestListChanges_IncludesTheDeletionOfAnOlderMessage(t *testing.T) {
 	assert.Equal(t, []openapi.Message{deleted}, direct.marcus.listChanges(direct.id, second.Revision).Items)
 }
 
-func TestListChanges_RequiresAReloadWhenFarBehindOrAhead(t *testing.T) {
+func TestListChanges_RequiresAReloadWhenFarBehind(t *testing.T) {
 	t.Parallel()
 	direct := startDirectChat(t)
 	direct.alex.insertMessages(direct.id, chat.MaxChangeCount+1)
 
 	assert.Len(t, direct.marcus.listChanges(direct.id, 1).Items, chat.MaxChangeCount)
 	assert.True(t, direct.marcus.listChanges(direct.id, 0).RequiresReload)
-	assert.True(t, direct.marcus.listChanges(direct.id, chat.MaxChangeCount+2).RequiresReload)
+}
+
+func TestListChanges_RequiresAReloadWhenAheadOfTheServer(t *testing.T) {
+	t.Parallel()
+	direct := startDirectChat(t)
+
+	assert.True(t, direct.marcus.listChanges(direct.id, 1).RequiresReload)
+}
+
+func TestListChanges_RequiresAReloadWhenOneRevisionClearedTooManyMessages(t *testing.T) {
+	t.Parallel()
+	direct := startDirectChat(t)
+	const messageCount = chat.MaxChangeCount + 2
+	direct.alex.insertMessages(direct.id, messageCount)
+
+	direct.alex.deleteAccount()
+
+	assert.True(t, direct.marcus.listChanges(direct.id, messageCount).RequiresReload)
 }
 
 func TestDeleteMessage_ClearsTheContentForEveryone(t *testing.T) {

@@ -111,6 +111,31 @@ func TestPush_SkipsARecipientWho(t *testing.T) {
 	}
 }
 
+func TestPush_NeedsOnlyItsOwnToggle(t *testing.T) {
+	t.Parallel()
+	triggerByToggle := map[string]func(recipient, other *member){
+		"requests": func(recipient, other *member) { other.requestConnection(recipient) },
+		"invites": func(recipient, other *member) {
+			other.inviteToGroup(createGroup(other, "Multifamily Club", "private").ID, recipient)
+		},
+		"aiReady": func(recipient, _ *member) { recipient.createPlan() },
+	}
+	for toggle, trigger := range triggerByToggle {
+		t.Run(toggle, func(t *testing.T) {
+			server := startServer(t)
+			alex, dana := server.signUp("Alex Rivera"), server.signUp("Dana Kim")
+			token := alex.registerDevice()
+			preferences := object{"messages": false, "invites": false, "requests": false, "aiReady": false}
+			preferences[toggle] = true
+			alex.patch("/notification-preferences", preferences).requireStatus(http.StatusOK)
+
+			trigger(alex, dana)
+
+			assert.Equal(t, []string{token}, server.waitForPushes(1)[0].tokens)
+		})
+	}
+}
+
 func TestPush_IgnoresThePreferencesOfOtherCategories(t *testing.T) {
 	t.Parallel()
 	group := startGroupChat(t)
@@ -153,6 +178,13 @@ func TestRegisterDeviceToken_TakesTheTokenFromThePreviousAccount(t *testing.T) {
 	group.server.signUp("Tom Okafor").put("/device-token", object{"token": sharedToken, "platform": "ios"}).requireStatus(http.StatusNoContent)
 
 	assert.Equal(t, []string{otherToken}, group.getNextPushTokens())
+}
+
+func TestRegisterDeviceToken_RefusesCharactersOfAURLPath(t *testing.T) {
+	t.Parallel()
+	alex := startServer(t).signUp("Alex Rivera")
+
+	alex.put("/device-token", object{"token": "a1/b2?c3", "platform": "ios"}).requireFieldError("token", "invalid")
 }
 
 func TestPush_RemovesADeadToken(t *testing.T) {

@@ -118,6 +118,15 @@ func TestSearchMembers_RefusesMalformedCursor(t *testing.T) {
 	startServer(t).signUp("Alex Rivera").get("/users?query=dana&cursor=-1").requireFieldError("cursor", "invalid")
 }
 
+func TestGetMemberProfile_HidesSuspendedMember(t *testing.T) {
+	t.Parallel()
+	server := startServer(t)
+	alex, dana := server.signUp("Alex Rivera"), server.signUp("Dana Kim")
+	server.setSuspendedAt(dana.id)
+
+	alex.get("/users/"+dana.id).requireProblem(http.StatusNotFound, "not_found")
+}
+
 func TestListSuggestedMembers_RanksMutualConnectionsThenInterests(t *testing.T) {
 	t.Parallel()
 	server := startServer(t)

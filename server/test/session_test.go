@@ -116,6 +116,14 @@ func TestRefresh_RevokesSessionOnOlderToken(t *testing.T) {
 	server.newClient(third.AccessToken).get("/users/me").requireStatus(http.StatusUnauthorized)
 }
 
+func TestRefresh_IsRateLimited(t *testing.T) {
+	t.Parallel()
+	server := startServer(t, withVariable("RATE_LIMIT_REFRESH_PER_SESSION", "1/1m"))
+	session := server.rotateSession(server.signUp("Alex Rivera").getSession())
+
+	server.refreshSession(session.RefreshToken).requireProblem(http.StatusTooManyRequests, "rate_limited")
+}
+
 func TestRefresh_ExpiresAfter60IdleDays(t *testing.T) {
 	t.Parallel()
 	server := startServer(t)
