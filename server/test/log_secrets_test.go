@@ -48,6 +48,7 @@ func TestLog_HoldsNoSecretOrMemberText(t *testing.T) {
 	account.addMessages()
 	account.addPrivateRecords()
 	account.addDeals()
+	server.waitForMailCount(2) // The reset code and the ticket of the profile records.
 	alex := account.alex
 	secrets := []string{
 		markerText, testPassword, alex.email, alex.getSession().AccessToken, alex.getSession().RefreshToken,
