@@ -1,7 +1,7 @@
 import { useActionSheet, useConfirmation } from '../../contexts/DialogContext';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { useReportAction } from '../../hooks/useReportAction';
 import { useMutationFeedback } from '../../hooks/useMutationFeedback';
+import { useReportAction } from '../../hooks/useReportAction';
 import type { Plan, PlanStep } from '../../services/generated/schema';
 import {
   useDeletePlanMutation,
