@@ -12,6 +12,7 @@ import type { ThunkServices } from '../services/thunkServices';
 import { addChatListeners } from './chat/chatListeners';
 import { connectivityChanged, selectIsOnline } from './connectivitySlice';
 import { addNotificationListeners } from './notifications/notificationListeners';
+import { keepUnsubscribedQueries } from './queryRefetching';
 import { addRefetchListeners } from './refetchListeners';
 import { createRootReducer } from './rootReducer';
 import { sessionRefreshed, sessionRejected } from './sessionSlice';
@@ -65,7 +66,7 @@ export function createAppStore(
         immutableCheck: false,
       })
         .prepend(listeners.middleware)
-        .concat(baseApi.middleware),
+        .concat(keepUnsubscribedQueries, baseApi.middleware),
   });
 
   const whenRestored = new Promise<void>((resolve) => {

@@ -1,7 +1,8 @@
 import { createAction } from '@reduxjs/toolkit';
 
-import { baseApi, TAG_TYPES } from '../services/baseApi';
+import { baseApi } from '../services/baseApi';
 import { selectIsOnline } from './connectivitySlice';
+import { refetchSubscribedQueries } from './queryRefetching';
 import { revokePendingSessions } from './sessionThunks';
 import type { StartAppListening } from './types';
 
@@ -43,7 +44,6 @@ export function addRefetchListeners(startListening: StartAppListening) {
   startListening({
     actionCreator: appForegrounded,
     effect: async (_action, { dispatch, getState }) => {
-      // A refetch also evicts the entries that no screen shows, which are needed offline.
       if (!selectIsOnline(getState())) return;
       dispatch(baseApi.internalActions.onFocus());
       await dispatch(revokePendingSessions());
@@ -56,7 +56,7 @@ export function addRefetchListeners(startListening: StartAppListening) {
     effect: async (_action, { delay, dispatch, getState, subscribe, unsubscribe }) => {
       if (!selectIsOnline(getState())) return;
       unsubscribe();
-      dispatch(baseApi.util.invalidateTags([...TAG_TYPES]));
+      await dispatch(refetchSubscribedQueries());
       await delay(MIN_URL_RENEWAL_INTERVAL_MS);
       subscribe();
     },

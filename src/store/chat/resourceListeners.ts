@@ -1,5 +1,6 @@
 import { baseApi, type TAG_TYPES } from '../../services/baseApi';
 import type { ChangedResource } from '../../services/generated/schema';
+import { refetchSubscribedQueries } from '../queryRefetching';
 import type { StartAppListening } from '../types';
 import { resourceChanged, socketReady } from './chatEvents';
 import { selectConversations } from './conversationsSlice';
@@ -37,8 +38,6 @@ export function addResourceListeners(startListening: StartAppListening) {
   // These events are not replayed, so any of them may have been missed.
   startListening({
     actionCreator: socketReady,
-    effect: (_action, { dispatch }) => {
-      dispatch(baseApi.util.invalidateTags(Object.values(TAGS_BY_RESOURCE).flat()));
-    },
+    effect: (_action, { dispatch }) => dispatch(refetchSubscribedQueries()),
   });
 }
