@@ -1,3 +1,4 @@
+import { getLocales } from 'expo-localization';
 import { string } from 'yup';
 
 import { getFractionDigits } from './currencies';
@@ -52,6 +53,15 @@ function removeCurrencyMarks(text: string, currency: string, locale: string): st
 
 function getDecimalSeparator(locale: string): string {
   return normalizeCharacters((1.5).toLocaleString(locale)).charAt(1);
+}
+
+/**
+ * Returns whether the decimal keypad has the separator that parsing expects. The keypad follows the
+ * device's region, and Intl its language, as with US English in Brazil.
+ */
+export function hasUsableDecimalKeypad(): boolean {
+  const { decimalSeparator, languageTag } = getLocales()[0];
+  return normalizeCharacters(decimalSeparator ?? '') === getDecimalSeparator(languageTag);
 }
 
 /** Parses typed or pasted text by the locale's conventions. It never guesses and never rounds. */

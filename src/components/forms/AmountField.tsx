@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 
-import { parseAmountText } from '../../utils/amountParsing';
+import { hasUsableDecimalKeypad, parseAmountText } from '../../utils/amountParsing';
 import { formatMoney } from '../../utils/money';
 import { FieldFrame, type FieldProps } from './FieldFrame';
 import { FramedInput } from './FramedInput';
@@ -46,7 +46,7 @@ export function AmountField<Values extends FieldValues, Output>({
       <FramedInput
         ref={ref}
         aria-label={label}
-        inputMode="decimal"
+        inputMode={hasUsableDecimalKeypad() ? 'decimal' : 'text'}
         placeholder={formatMoney(0, currency)}
         selectTextOnFocus
         value={isEditing ? text : (formattedAmount ?? text)}
