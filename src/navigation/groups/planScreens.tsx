@@ -1,15 +1,10 @@
 import { PlanCreateScreen } from '../../screens/plans/PlanCreateScreen';
 import { PlanDetailScreen } from '../../screens/plans/PlanDetailScreen';
-import { AppStack } from '../AppStack';
+import { AppStack, EDGE_SWIPE_OPTIONS } from '../AppStack';
 
 export const planScreens = (
   <AppStack.Group>
     <AppStack.Screen name="PlanCreate" component={PlanCreateScreen} />
-    <AppStack.Screen
-      name="PlanDetail"
-      component={PlanDetailScreen}
-      // The chart and the slider take horizontal drags, so only the screen's edge swipes back.
-      options={{ fullScreenGestureEnabled: false }}
-    />
+    <AppStack.Screen name="PlanDetail" component={PlanDetailScreen} options={EDGE_SWIPE_OPTIONS} />
   </AppStack.Group>
 );
