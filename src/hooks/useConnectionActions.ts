@@ -20,7 +20,7 @@ export const CONNECTION_ERROR_MESSAGES: ErrorMessages = {
 
 /** The actions that change the relation to `user`, each with its confirmation and feedback. */
 export function useConnectionActions({ id: userId, displayName }: UserSummary) {
-  const confirm = useConfirmation();
+  const requestConfirmation = useConfirmation();
   const reportMutation = useMutationFeedback(CONNECTION_ERROR_MESSAGES);
   const [requestConnection] = useRequestConnectionMutation();
   const [acceptConnection] = useAcceptConnectionMutation();
@@ -31,7 +31,7 @@ export function useConnectionActions({ id: userId, displayName }: UserSummary) {
   const connectedMessage = `You and ${displayName} are now connected.`;
 
   async function confirmRemoval(connectionId: string) {
-    const isConfirmed = await confirm({
+    const isConfirmed = await requestConfirmation({
       title: `Remove ${displayName}?`,
       message:
         'Your chat stays readable, but neither of you can send messages until you connect again.',
@@ -42,7 +42,7 @@ export function useConnectionActions({ id: userId, displayName }: UserSummary) {
   }
 
   async function confirmBlock() {
-    const isConfirmed = await confirm({
+    const isConfirmed = await requestConfirmation({
       title: `Block ${displayName}?`,
       message:
         'This ends any connection. They can’t find you in search, message you or invite you, and they won’t be told.',

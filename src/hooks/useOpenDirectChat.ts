@@ -6,7 +6,7 @@ import { getErrorMessage, type ErrorMessages } from '../services/apiError';
 import { resolveDirectConversation } from '../store/chat/conversationThunks';
 import { useAppDispatch } from '../store/hooks';
 
-const ERROR_MESSAGES: ErrorMessages = {
+const DIRECT_CHAT_ERROR_MESSAGES: ErrorMessages = {
   connection_required: 'You can message someone once you’re connected.',
 };
 
@@ -22,7 +22,7 @@ export function useOpenDirectChat({ replacesScreen = false } = {}) {
     const { data: conversation, error } = await dispatch(resolveDirectConversation(userId));
     setIsOpening(false);
     if (error) {
-      showSnackbar({ kind: 'error', message: getErrorMessage(error, ERROR_MESSAGES) });
+      showSnackbar({ kind: 'error', message: getErrorMessage(error, DIRECT_CHAT_ERROR_MESSAGES) });
       return;
     }
     // The member may have left, or an earlier press may have opened the conversation.

@@ -7,12 +7,12 @@ import { useSnackbar } from '../contexts/SnackbarContext';
 import type { CreateReportRequest, ReportTargetType } from '../services/generated/schema';
 import { reportApi } from '../services/reportApi';
 import { useAppDispatch } from '../store/hooks';
-import { useIsOnline } from './useIsOnline';
+import { useOnlineActionState } from './useOnlineActionState';
 
 /** Returns a function that builds the Report entry of a record's menu. */
 export function useReportAction() {
   const dispatch = useAppDispatch();
-  const isOnline = useIsOnline();
+  const onlineState = useOnlineActionState();
   const showSheet = useSheet();
   const showSnackbar = useSnackbar();
 
@@ -38,8 +38,7 @@ export function useReportAction() {
     return {
       label: 'Report',
       icon: 'flag',
-      disabled: !isOnline,
-      description: isOnline ? undefined : 'Available when you’re online',
+      ...onlineState,
       onPress: () => showReportSheet(targetType, targetId),
     };
   };

@@ -2,6 +2,7 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 
 import { useConfirmation } from '../contexts/DialogContext';
+import { useLeaveScreen } from './useLeaveScreen';
 
 /** Returns a function that asks whether to discard what the member typed. */
 export function useDiscardConfirmation(): () => Promise<boolean> {
@@ -19,10 +20,11 @@ export function useDiscardConfirmation(): () => Promise<boolean> {
 
 /**
  * Asks for confirmation before the screen is removed while `hasUnsavedChanges` is true.
- * Call the returned function after a successful save, before navigating.
+ * Returns the function of useLeaveScreen, which leaves without asking: call it after a save.
  */
-export function useUnsavedChangesGuard(hasUnsavedChanges: boolean): () => void {
+export function useUnsavedChangesGuard(hasUnsavedChanges: boolean) {
   const navigation = useNavigation();
+  const leaveScreen = useLeaveScreen();
   const confirmDiscard = useDiscardConfirmation();
   const isLeavingAllowedRef = useRef(false);
 
@@ -32,7 +34,8 @@ export function useUnsavedChangesGuard(hasUnsavedChanges: boolean): () => void {
     }
   });
 
-  return function allowLeaving() {
+  return function leaveWithoutAsking(navigate?: () => void) {
     isLeavingAllowedRef.current = true;
+    leaveScreen(navigate);
   };
 }

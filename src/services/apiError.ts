@@ -1,3 +1,4 @@
+import { countCalendarDays, formatTime } from '../utils/dates';
 import type { FieldError, StorageUsage } from './generated/schema';
 
 /** A failed request. It is a plain object because RTK Query keeps it in the store. */
@@ -28,10 +29,8 @@ const FALLBACK_MESSAGE = 'Something went wrong. Please try again.';
 
 function getDailyLimitMessage({ retryAt }: ApiError): string {
   if (!retryAt) return 'Daily limit reached. Try again tomorrow.';
-  const retryDate = new Date(retryAt);
-  const day = retryDate.toDateString() === new Date().toDateString() ? 'today' : 'tomorrow';
-  const time = retryDate.toLocaleTimeString(undefined, { hour: 'numeric', minute: '2-digit' });
-  return `Daily limit reached. You can try again ${day} at ${time}.`;
+  const day = countCalendarDays(Date.now(), retryAt) === 0 ? 'today' : 'tomorrow';
+  return `Daily limit reached. You can try again ${day} at ${formatTime(retryAt)}.`;
 }
 
 const COMMON_MESSAGES: ErrorMessages = {

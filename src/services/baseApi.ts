@@ -5,6 +5,8 @@ import type { HttpRequest } from './httpClient';
 import type { ThunkServices } from './thunkServices';
 
 const UNUSED_DATA_RETENTION_SECONDS = 24 * 60 * 60;
+/** The `keepUnusedDataFor` of a search, which has an entry for each text that was typed. */
+export const SEARCH_RETENTION_SECONDS = 60;
 
 export const TAG_TYPES = [
   'Block',

@@ -1,4 +1,4 @@
-import { baseApi } from './baseApi';
+import { baseApi, SEARCH_RETENTION_SECONDS } from './baseApi';
 import type {
   CreateGroupRequest,
   Group,
@@ -10,8 +10,6 @@ import type {
   UpdateGroupRequest,
 } from './generated/schema';
 import { CURSOR_PAGINATION, type Cursor } from './pagination';
-
-const SEARCH_RETENTION_SECONDS = 60;
 
 // A refusal usually means that the screen was stale, so failed mutations refetch too.
 const GROUP_TAGS = ['Group', 'GroupMember', 'Invitation'] as const;

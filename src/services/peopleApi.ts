@@ -1,4 +1,4 @@
-import { baseApi } from './baseApi';
+import { baseApi, SEARCH_RETENTION_SECONDS } from './baseApi';
 import type {
   BlockPage,
   Connection,
@@ -9,8 +9,6 @@ import type {
   RequestDirection,
 } from './generated/schema';
 import { CURSOR_PAGINATION, type Cursor } from './pagination';
-
-const SEARCH_RETENTION_SECONDS = 60;
 
 // A refusal usually means that the screen was stale, so failed mutations refetch too.
 const CONNECTION_TAGS = ['Connection', 'Invitation', 'User'] as const;

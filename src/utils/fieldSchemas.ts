@@ -1,5 +1,6 @@
 import { string } from 'yup';
 
+import { formatDecimal } from './formatting';
 import { countCharacters, normalizeText } from './textLength';
 
 interface TextLimits {
@@ -20,7 +21,7 @@ function createTextSchema(requiredMessage: string | undefined, limits: TextLimit
         return createError({ message: `Use at least ${minLength} characters.` });
       }
       if (length > maxLength) {
-        return createError({ message: `Use at most ${maxLength.toLocaleString()} characters.` });
+        return createError({ message: `Use at most ${formatDecimal(maxLength)} characters.` });
       }
       return true;
     });

@@ -1,6 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
 import { FakeServer } from '../../../test/fakeServer';
+import { pressButton } from '../../../test/interactions';
 import { renderApp } from '../../../test/render';
 import { createProblem } from '../../../test/responses';
 import { selectCurrentUser } from '../../store/sessionSlice';
@@ -18,10 +19,6 @@ function renderDeleteScreen() {
   server.on(PREVIEW_ROUTE, () => ({ ownedGroups: buildOwnedGroups('Multifamily Club') }));
   server.on(DELETE_ROUTE, () => ({}));
   return renderApp({ server, route: { name: 'AccountDelete' } });
-}
-
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function submitPassword() {

@@ -1,13 +1,10 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { FakeServer } from '../../../test/fakeServer';
+import { pressButton } from '../../../test/interactions';
 import { renderApp } from '../../../test/render';
 import { createProblem } from '../../../test/responses';
 import type { DeviceSession } from '../../services/generated/schema';
-
-function pressButton(name: string | RegExp) {
-  return userEvent.press(screen.getByRole('button', { name }));
-}
 
 describe('changing the password', () => {
   async function submitPasswordChange(response: unknown) {

@@ -10,25 +10,23 @@ import { useSnackbar } from '../../contexts/SnackbarContext';
 import { useFormSubmission } from '../../hooks/useFormSubmission';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import { useChangePasswordMutation } from '../../services/accountApi';
-import type { AppScreenProps } from '../../types/routes/appRoutes';
 import { NEW_PASSWORD_HINT, passwordChangeSchema } from '../auth/authSchemas';
 import { PASSWORD_ERROR_MESSAGES } from './accountErrors';
 
-export function PasswordChangeScreen({ navigation }: AppScreenProps<'PasswordChange'>) {
+export function PasswordChangeScreen() {
   const showSnackbar = useSnackbar();
   const [changePassword] = useChangePasswordMutation();
   const form = useForm({
     resolver: yupResolver(passwordChangeSchema),
     defaultValues: { currentPassword: '', newPassword: '' },
   });
-  const allowLeaving = useUnsavedChangesGuard(form.formState.isDirty);
+  const leaveScreen = useUnsavedChangesGuard(form.formState.isDirty);
   const submission = useFormSubmission(
     form,
     async (values) => {
       await changePassword(values).unwrap();
       showSnackbar({ kind: 'success', message: 'Password changed' });
-      allowLeaving();
-      navigation.goBack();
+      leaveScreen();
     },
     PASSWORD_ERROR_MESSAGES,
   );

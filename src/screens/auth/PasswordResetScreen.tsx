@@ -9,20 +9,21 @@ import { FormScreen } from '../../components/layout/FormScreen';
 import { StackHeader } from '../../components/layout/StackHeader';
 import { useSnackbar } from '../../contexts/SnackbarContext';
 import { useFormSubmission } from '../../hooks/useFormSubmission';
-import { getErrorMessage } from '../../services/apiError';
+import { useMutationFeedback } from '../../hooks/useMutationFeedback';
 import { confirmPasswordReset, requestPasswordReset } from '../../store/authThunks';
 import { useAppDispatch } from '../../store/hooks';
 import type { AppScreenProps } from '../../types/routes/appRoutes';
 import { NEW_PASSWORD_HINT, passwordResetSchema, RESET_CODE_LENGTH } from './authSchemas';
 import { FormIntroduction } from './FormIntroduction';
 
-const ERROR_MESSAGES = {
+const RESET_ERROR_MESSAGES = {
   invalid_reset_code: 'That code is wrong or has expired. Check it, or send a new one.',
 };
 
 export function PasswordResetScreen({ route }: AppScreenProps<'PasswordReset'>) {
   const { email } = route.params;
   const dispatch = useAppDispatch();
+  const reportMutation = useMutationFeedback();
   const showSnackbar = useSnackbar();
   const form = useForm({
     resolver: yupResolver(passwordResetSchema),
@@ -34,16 +35,13 @@ export function PasswordResetScreen({ route }: AppScreenProps<'PasswordReset'>) 
       await dispatch(confirmPasswordReset({ ...values, email })).unwrap();
       showSnackbar({ kind: 'success', message: 'Password changed. Other devices are signed out.' });
     },
-    ERROR_MESSAGES,
+    RESET_ERROR_MESSAGES,
   );
 
   async function resendCode() {
-    try {
-      await dispatch(requestPasswordReset({ email })).unwrap();
+    const request = dispatch(requestPasswordReset({ email }));
+    if (await reportMutation(request, 'New code sent. Earlier ones no longer work.')) {
       form.resetField('code');
-      showSnackbar({ kind: 'success', message: 'New code sent. Earlier ones no longer work.' });
-    } catch (error) {
-      showSnackbar({ kind: 'error', message: getErrorMessage(error) });
     }
   }
 

@@ -14,7 +14,7 @@ import { signInSchema } from './authSchemas';
 import { EmailField } from './EmailField';
 import { FormIntroduction } from './FormIntroduction';
 
-const ERROR_MESSAGES = { invalid_credentials: 'That email and password don’t match.' };
+const SIGN_IN_ERROR_MESSAGES = { invalid_credentials: 'That email and password don’t match.' };
 
 export function SignInScreen({ navigation, route }: AppScreenProps<'SignIn'>) {
   const dispatch = useAppDispatch();
@@ -25,7 +25,7 @@ export function SignInScreen({ navigation, route }: AppScreenProps<'SignIn'>) {
   const submission = useFormSubmission(
     form,
     (values) => dispatch(signIn(values)).unwrap(),
-    ERROR_MESSAGES,
+    SIGN_IN_ERROR_MESSAGES,
   );
 
   function openPasswordReset() {

@@ -17,7 +17,9 @@ import { EmailField } from './EmailField';
 import { FormIntroduction } from './FormIntroduction';
 import { LegalNotice } from './LegalNotice';
 
-const ERROR_MESSAGES = { email_taken: 'This email already has an account. Sign in instead.' };
+const SIGN_UP_ERROR_MESSAGES = {
+  email_taken: 'This email already has an account. Sign in instead.',
+};
 
 export function SignUpScreen({ navigation }: AppScreenProps<'SignUp'>) {
   const dispatch = useAppDispatch();
@@ -25,16 +27,15 @@ export function SignUpScreen({ navigation }: AppScreenProps<'SignUp'>) {
     resolver: yupResolver(signUpSchema),
     defaultValues: { displayName: '', email: '', password: '' },
   });
-  const allowLeaving = useUnsavedChangesGuard(form.formState.isDirty);
+  const leaveScreen = useUnsavedChangesGuard(form.formState.isDirty);
   const submission = useFormSubmission(
     form,
     (values) => dispatch(signUp(values)).unwrap(),
-    ERROR_MESSAGES,
+    SIGN_UP_ERROR_MESSAGES,
   );
 
   function openSignIn() {
-    allowLeaving();
-    navigation.replace('SignIn', { email: form.getValues('email') });
+    leaveScreen(() => navigation.replace('SignIn', { email: form.getValues('email') }));
   }
 
   return (

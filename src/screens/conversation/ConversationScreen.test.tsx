@@ -11,6 +11,7 @@ import {
 } from '../../../test/chatBuilders';
 import { FakeConversation } from '../../../test/fakeConversation';
 import { FakeServer } from '../../../test/fakeServer';
+import { pressButton } from '../../../test/interactions';
 import { advanceTime } from '../../../test/render';
 import { renderChat } from '../../../test/renderChat';
 import { createProblem } from '../../../test/responses';
@@ -28,10 +29,6 @@ async function openConversation(messages: Partial<Message>[] = [], fields?: Conv
 
 function typeText(text: string) {
   fireEvent.changeText(screen.getByLabelText('Message'), text);
-}
-
-function pressButton(name: string) {
-  return userEvent.press(screen.getByRole('button', { name }));
 }
 
 function openMessageActions(text: string) {

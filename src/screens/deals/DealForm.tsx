@@ -1,5 +1,4 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { useNavigation } from '@react-navigation/native';
 import { useForm, useWatch } from 'react-hook-form';
 
 import { NoticeLine } from '../../components/common/NoticeLine';
@@ -45,7 +44,6 @@ interface DealFormProps {
 }
 
 export function DealForm({ deal, initialGroupId, onSave, onSaved }: DealFormProps) {
-  const navigation = useNavigation();
   const isOnline = useIsOnline();
   const showSnackbar = useSnackbar();
   const upload = useFileUpload('deal_attachment');
@@ -56,15 +54,12 @@ export function DealForm({ deal, initialGroupId, onSave, onSaved }: DealFormProp
   const { control, formState } = form;
   const currency = useWatch({ control, name: 'currency' });
   const isUploading = upload.progress !== null;
-  const allowLeaving = useUnsavedChangesGuard(formState.isDirty || isUploading);
+  const leaveScreen = useUnsavedChangesGuard(formState.isDirty || isUploading);
 
   async function saveDeal(values: DealFormValues) {
     await onSave(buildDealRequest(values));
     showSnackbar({ kind: 'success', message: deal ? 'Changes saved.' : 'Deal shared.' });
-    if (navigation.isFocused()) {
-      allowLeaving();
-      onSaved();
-    }
+    leaveScreen(onSaved);
   }
   const submission = useFormSubmission(form, saveDeal, DEAL_ERROR_MESSAGES);
 

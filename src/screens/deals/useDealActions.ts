@@ -1,9 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
-
 import type { SheetAction } from '../../components/modals/ActionSheet';
 import { useConfirmation } from '../../contexts/DialogContext';
-import { useIsOnline } from '../../hooks/useIsOnline';
+import { useLeaveScreen } from '../../hooks/useLeaveScreen';
 import { useMutationFeedback } from '../../hooks/useMutationFeedback';
+import { useOnlineActionState } from '../../hooks/useOnlineActionState';
 import { useReportAction } from '../../hooks/useReportAction';
 import { useCurrentUser } from '../../hooks/useSession';
 import { useCloseDealMutation, useDeleteDealMutation } from '../../services/dealsApi';
@@ -12,17 +11,17 @@ import { DEAL_ERROR_MESSAGES } from './dealText';
 
 /** Returns the entries of a deal's menu that apply to the member. */
 export function useDealActions(deal: Deal): SheetAction[] {
-  const navigation = useNavigation();
+  const leaveScreen = useLeaveScreen();
   const currentUser = useCurrentUser();
-  const isOnline = useIsOnline();
-  const confirm = useConfirmation();
+  const onlineState = useOnlineActionState();
+  const requestConfirmation = useConfirmation();
   const reportMutation = useMutationFeedback(DEAL_ERROR_MESSAGES);
   const createReportAction = useReportAction();
   const [closeDeal] = useCloseDealMutation();
   const [deleteDeal] = useDeleteDealMutation();
 
   async function confirmClosing() {
-    const isConfirmed = await confirm({
+    const isConfirmed = await requestConfirmation({
       title: `Close ${deal.title}?`,
       message: 'It stays visible, marked as closed. You can’t edit or reopen it afterwards.',
       confirmLabel: 'Close deal',
@@ -31,15 +30,14 @@ export function useDealActions(deal: Deal): SheetAction[] {
   }
 
   async function confirmDeletion() {
-    const isConfirmed = await confirm({
+    const isConfirmed = await requestConfirmation({
       title: `Delete ${deal.title}?`,
       message:
         'It’s deleted for everyone, with its list of who is interested. This can’t be undone.',
       confirmLabel: 'Delete',
       isDestructive: true,
     });
-    if (!isConfirmed || !(await reportMutation(deleteDeal(deal.id), 'Deal deleted.'))) return;
-    if (navigation.isFocused()) navigation.goBack();
+    if (isConfirmed && (await reportMutation(deleteDeal(deal.id), 'Deal deleted.'))) leaveScreen();
   }
 
   if (deal.poster.id !== currentUser.id) return [createReportAction('deal', deal.id)];
@@ -48,14 +46,14 @@ export function useDealActions(deal: Deal): SheetAction[] {
     label: 'Close deal',
     description: 'Stop taking interest',
     icon: 'lock-closed',
-    disabled: !isOnline,
+    ...onlineState,
     onPress: confirmClosing,
   };
   const deleteAction: SheetAction = {
     label: 'Delete deal',
     icon: 'trash',
     isDestructive: true,
-    disabled: !isOnline,
+    ...onlineState,
     onPress: confirmDeletion,
   };
   return deal.closedAt ? [deleteAction] : [closeAction, deleteAction];

@@ -17,7 +17,7 @@ import {
   type DocumentValues,
 } from './documentSchemas';
 
-export function DocumentEditScreen({ navigation, route }: AppScreenProps<'DocumentEdit'>) {
+export function DocumentEditScreen({ route }: AppScreenProps<'DocumentEdit'>) {
   const { document } = route.params;
   const showSnackbar = useSnackbar();
   const [updateDocument] = useUpdateDocumentMutation();
@@ -33,14 +33,13 @@ export function DocumentEditScreen({ navigation, route }: AppScreenProps<'Docume
       isFinal: document.isFinal,
     },
   });
-  const allowLeaving = useUnsavedChangesGuard(form.formState.isDirty);
+  const leaveScreen = useUnsavedChangesGuard(form.formState.isDirty);
   const submission = useFormSubmission(form, saveDetails, VAULT_ERROR_MESSAGES);
 
   async function saveDetails(values: DocumentValues) {
     await updateDocument({ id: document.id, changes: omitHiddenValues(values) }).unwrap();
     showSnackbar({ kind: 'success', message: 'Details saved' });
-    allowLeaving();
-    navigation.goBack();
+    leaveScreen();
   }
 
   return (

@@ -23,7 +23,7 @@ export function DocumentUploadScreen({ navigation, route }: AppScreenProps<'Docu
     handleSaved,
   );
   // The picked file is unsaved input too, and a photo cannot be picked again.
-  const allowLeaving = useUnsavedChangesGuard(!duplicate);
+  const leaveScreen = useUnsavedChangesGuard(!duplicate);
   const isPdf = file.mimeType === 'application/pdf';
 
   function openDocument(documentId: string) {
@@ -32,8 +32,7 @@ export function DocumentUploadScreen({ navigation, route }: AppScreenProps<'Docu
 
   function handleSaved() {
     showSnackbar({ kind: 'success', message: 'Document saved' });
-    allowLeaving();
-    navigation.goBack();
+    leaveScreen();
   }
 
   const submitControls = (

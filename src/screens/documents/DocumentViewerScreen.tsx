@@ -6,6 +6,7 @@ import { isRecordUnavailable, RecordFallback } from '../../components/layout/Rec
 import { Screen } from '../../components/layout/Screen';
 import { StackHeader } from '../../components/layout/StackHeader';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { useLeaveScreen } from '../../hooks/useLeaveScreen';
 import { useGetDocumentQuery } from '../../services/documentsApi';
 import { signFileUrl } from '../../services/filesApi';
 import { useAppDispatch } from '../../store/hooks';
@@ -15,10 +16,11 @@ import { describeDocument } from './documentLabels';
 import { useDocumentActions } from './useDocumentActions';
 
 export function DocumentViewerScreen({ navigation, route }: AppScreenProps<'DocumentViewer'>) {
+  const leaveScreen = useLeaveScreen();
   const dispatch = useAppDispatch();
   const isOnline = useIsOnline();
   const query = useGetDocumentQuery(route.params.documentId);
-  const { shareDocument, showActions, sheets } = useDocumentActions(navigation.goBack);
+  const { shareDocument, showActions, sheets } = useDocumentActions(leaveScreen);
   const document = query.currentData;
 
   if (!document || isRecordUnavailable(query.error)) {

@@ -13,8 +13,8 @@ import { StackHeader } from '../../components/layout/StackHeader';
 import { useConfirmation } from '../../contexts/DialogContext';
 import { useSnackbar } from '../../contexts/SnackbarContext';
 import { useFormSubmission } from '../../hooks/useFormSubmission';
+import { useMutationFeedback } from '../../hooks/useMutationFeedback';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
-import { getErrorMessage } from '../../services/apiError';
 import type { Issuer } from '../../services/generated/schema';
 import {
   useCreateIssuerMutation,
@@ -25,9 +25,10 @@ import type { AppScreenProps } from '../../types/routes/appRoutes';
 import { issuerSchema, VAULT_ERROR_MESSAGES } from './documentSchemas';
 import { getFilingTaxYear, getTaxYearOptions } from './taxYears';
 
-export function IssuerFormScreen({ navigation, route }: AppScreenProps<'IssuerForm'>) {
+export function IssuerFormScreen({ route }: AppScreenProps<'IssuerForm'>) {
   const { issuer, firstTaxYear = issuer?.firstTaxYear ?? getFilingTaxYear() } = route.params;
   const requestConfirmation = useConfirmation();
+  const reportMutation = useMutationFeedback();
   const showSnackbar = useSnackbar();
   const [createIssuer] = useCreateIssuerMutation();
   const [updateIssuer] = useUpdateIssuerMutation();
@@ -41,21 +42,16 @@ export function IssuerFormScreen({ navigation, route }: AppScreenProps<'IssuerFo
       lastTaxYear: issuer?.lastTaxYear ?? null,
     },
   });
-  const allowLeaving = useUnsavedChangesGuard(form.formState.isDirty);
+  const leaveScreen = useUnsavedChangesGuard(form.formState.isDirty);
   const submission = useFormSubmission(form, saveIssuer, VAULT_ERROR_MESSAGES);
-
-  function closeForm(message: string) {
-    showSnackbar({ kind: 'success', message });
-    allowLeaving();
-    navigation.goBack();
-  }
 
   async function saveIssuer(values: InferType<typeof issuerSchema>) {
     const request = issuer
       ? updateIssuer({ id: issuer.id, changes: values })
       : createIssuer({ id: newIssuerId, ...values });
     await request.unwrap();
-    closeForm('Issuer saved');
+    showSnackbar({ kind: 'success', message: 'Issuer saved' });
+    leaveScreen();
   }
 
   async function confirmDeletion({ id, name }: Issuer) {
@@ -65,11 +61,7 @@ export function IssuerFormScreen({ navigation, route }: AppScreenProps<'IssuerFo
       confirmLabel: 'Delete',
       isDestructive: true,
     });
-    if (!isConfirmed) return;
-
-    const { error } = await deleteIssuer(id);
-    if (error) showSnackbar({ kind: 'error', message: getErrorMessage(error) });
-    else closeForm('Issuer deleted');
+    if (isConfirmed && (await reportMutation(deleteIssuer(id), 'Issuer deleted'))) leaveScreen();
   }
 
   return (

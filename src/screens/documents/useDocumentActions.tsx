@@ -5,10 +5,9 @@ import { DownloadSheet } from '../../components/files/DownloadSheet';
 import type { SheetAction } from '../../components/modals/ActionSheet';
 import { TextPromptSheet } from '../../components/modals/TextPromptSheet';
 import { useActionSheet, useConfirmation } from '../../contexts/DialogContext';
-import { useSnackbar } from '../../contexts/SnackbarContext';
 import { useFileSharing } from '../../hooks/useFileSharing';
-import { useIsOnline } from '../../hooks/useIsOnline';
-import { getErrorMessage } from '../../services/apiError';
+import { useMutationFeedback } from '../../hooks/useMutationFeedback';
+import { useOnlineActionState } from '../../hooks/useOnlineActionState';
 import { useDeleteDocumentMutation, useUpdateDocumentMutation } from '../../services/documentsApi';
 import { signFileUrl } from '../../services/filesApi';
 import type { VaultDocument } from '../../services/generated/schema';
@@ -20,12 +19,12 @@ import { useUploadLauncher } from './useUploadLauncher';
 export function useDocumentActions(onDeleted?: () => void) {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
-  const isOnline = useIsOnline();
+  const onlineState = useOnlineActionState();
   const launchUpload = useUploadLauncher();
   const requestConfirmation = useConfirmation();
   const sharing = useFileSharing();
   const showActionSheet = useActionSheet();
-  const showSnackbar = useSnackbar();
+  const reportMutation = useMutationFeedback();
   const [updateDocument] = useUpdateDocumentMutation();
   const [deleteDocument] = useDeleteDocumentMutation();
   const [documentToRename, setDocumentToRename] = useState<VaultDocument>();
@@ -57,12 +56,9 @@ export function useDocumentActions(onDeleted?: () => void) {
       confirmLabel: 'Delete',
       isDestructive: true,
     });
-    if (!isConfirmed) return;
-
-    const { error } = await deleteDocument(document.id);
-    if (error) return showSnackbar({ kind: 'error', message: getErrorMessage(error) });
-    showSnackbar({ kind: 'success', message: 'Document deleted' });
-    onDeleted?.();
+    if (isConfirmed && (await reportMutation(deleteDocument(document.id), 'Document deleted'))) {
+      onDeleted?.();
+    }
   }
 
   function showActions(document: VaultDocument) {
@@ -88,10 +84,9 @@ export function useDocumentActions(onDeleted?: () => void) {
         onPress: () => confirmDeletion(document),
       },
     ];
-    const offlineState = { disabled: true, description: 'Needs a connection' };
     showActionSheet({
       title: document.name,
-      actions: isOnline ? actions : actions.map((action) => ({ ...action, ...offlineState })),
+      actions: actions.map((action) => ({ ...action, ...onlineState })),
     });
   }
 

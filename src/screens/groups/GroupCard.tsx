@@ -9,6 +9,7 @@ import { Card } from '../../components/common/Card';
 import { NoticeLine } from '../../components/common/NoticeLine';
 import { spacing } from '../../constants/tokens';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { useLeaveScreen } from '../../hooks/useLeaveScreen';
 import type { Group } from '../../services/generated/schema';
 import { formatGroupSummary, getJoinRestriction } from './groupText';
 import { useGroupActions } from './useGroupActions';
@@ -63,14 +64,14 @@ function MemberButtons({ group, conversationId }: { group: Group; conversationId
 }
 
 function JoinButtons({ group }: { group: Group }) {
-  const navigation = useNavigation();
+  const leaveScreen = useLeaveScreen();
   const isOnline = useIsOnline();
   const { joinPublicGroup, acceptInvite, declineInvite } = useGroupActions(group);
   const { inviteId } = group;
   const restriction = getJoinRestriction(group);
 
   async function handleDecline(id: string) {
-    if (await declineInvite(id)) navigation.goBack();
+    if (await declineInvite(id)) leaveScreen();
   }
 
   return (

@@ -63,12 +63,11 @@ export function GroupForm({ title, submitLabel, group, onSave, onSaved }: GroupF
     },
   });
   const { control, formState } = form;
-  const allowLeaving = useUnsavedChangesGuard(formState.isDirty || photoEditor.isDirty);
+  const leaveScreen = useUnsavedChangesGuard(formState.isDirty || photoEditor.isDirty);
 
   async function saveGroup(fields: GroupFields) {
     const savedGroup = await onSave(fields, photoEditor.photoKey);
-    allowLeaving();
-    onSaved(savedGroup);
+    leaveScreen(() => onSaved(savedGroup));
   }
   const submission = useFormSubmission(form, saveGroup, GROUP_ERROR_MESSAGES);
 

@@ -90,13 +90,13 @@ export function OwnerRoster({ group, refetchGroup }: RosterProps) {
 }
 
 function GroupMemberRow({ group, member: { user, role } }: { group: Group; member: GroupMember }) {
-  const confirm = useConfirmation();
+  const requestConfirmation = useConfirmation();
   const isOnline = useIsOnline();
   const reportMutation = useMutationFeedback(GROUP_ERROR_MESSAGES);
   const [removeGroupMember] = useRemoveGroupMemberMutation();
 
   async function confirmRemoval() {
-    const isConfirmed = await confirm({
+    const isConfirmed = await requestConfirmation({
       title: `Remove ${user.displayName}?`,
       message: `They lose access to the messages of ${group.name}, and can return only if you invite them.`,
       confirmLabel: 'Remove',

@@ -28,7 +28,7 @@ export const GROUP_ERROR_MESSAGES: ErrorMessages = {
 /** The actions on the member's own relation to `group`, each with its confirmation and feedback. */
 export function useGroupActions({ id: groupId, name, visibility }: Group) {
   const navigation = useNavigation();
-  const confirm = useConfirmation();
+  const requestConfirmation = useConfirmation();
   const reportMutation = useMutationFeedback(GROUP_ERROR_MESSAGES);
   const [joinGroup] = useJoinGroupMutation();
   const [acceptGroupInvite] = useAcceptGroupInviteMutation();
@@ -40,7 +40,7 @@ export function useGroupActions({ id: groupId, name, visibility }: Group) {
   async function confirmLeaving() {
     const returnNotice =
       visibility === 'public' ? 'You can join again later.' : 'You’ll need a new invite to return.';
-    const isConfirmed = await confirm({
+    const isConfirmed = await requestConfirmation({
       title: `Leave ${name}?`,
       message: `You’ll no longer see its messages. ${returnNotice}`,
       confirmLabel: 'Leave',
@@ -52,7 +52,7 @@ export function useGroupActions({ id: groupId, name, visibility }: Group) {
   }
 
   async function confirmDeletion() {
-    const isConfirmed = await confirm({
+    const isConfirmed = await requestConfirmation({
       title: `Delete ${name}?`,
       message: 'The group and its messages are deleted for every member. This can’t be undone.',
       confirmLabel: 'Delete',

@@ -8,8 +8,8 @@ import { ListSkeleton } from '../../components/lists/ListSkeleton';
 import { RowGroup } from '../../components/lists/RowGroup';
 import { SwitchRow } from '../../components/lists/SwitchRow';
 import type { Tone } from '../../constants/palettes';
-import { useSnackbar } from '../../contexts/SnackbarContext';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { useMutationFeedback } from '../../hooks/useMutationFeedback';
 import { getErrorMessage } from '../../services/apiError';
 import type { NotificationPreferences } from '../../services/generated/schema';
 import {
@@ -59,15 +59,10 @@ const PREFERENCE_ROWS: PreferenceRow[] = [
 
 export function NotificationSettingsScreen() {
   const isOnline = useIsOnline();
-  const showSnackbar = useSnackbar();
+  const reportMutation = useMutationFeedback();
   const query = useGetNotificationPreferencesQuery();
   const [updatePreferences] = useUpdateNotificationPreferencesMutation();
   const preferences = query.data;
-
-  async function handleChange({ name }: PreferenceRow, isEnabled: boolean) {
-    const { error } = await updatePreferences({ [name]: isEnabled });
-    if (error) showSnackbar({ kind: 'error', message: getErrorMessage(error) });
-  }
 
   return (
     <ScrollScreen
@@ -89,7 +84,9 @@ export function NotificationSettingsScreen() {
                 tone={row.tone}
                 value={preferences[row.name]}
                 disabled={!isOnline}
-                onValueChange={(isEnabled) => handleChange(row, isEnabled)}
+                onValueChange={(isEnabled) =>
+                  reportMutation(updatePreferences({ [row.name]: isEnabled }))
+                }
               />
             ))}
           </RowGroup>

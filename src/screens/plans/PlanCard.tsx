@@ -12,9 +12,9 @@ import { Touchable } from '../../components/common/Touchable';
 import { spacing } from '../../constants/tokens';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import type { Plan } from '../../services/generated/schema';
-import { formatCount } from '../../utils/formatting';
+import { formatCount, formatPercentage } from '../../utils/formatting';
 import { formatMoney } from '../../utils/money';
-import { countDoneSteps, formatChance, formatPlanSubtitle, getChanceTone } from './planText';
+import { countDoneSteps, formatPlanSubtitle, getChanceTone } from './planText';
 import { usePlanActions } from './usePlanActions';
 
 const statusStyles = {
@@ -74,7 +74,10 @@ export function PlanCard({ plan }: { plan: Plan }) {
           </View>
           {plan.status === 'pending' && <Pill label="In progress" tone="highlight" />}
           {plan.status === 'ready' && probability !== undefined && (
-            <Pill label={`${formatChance(probability)} chance`} tone={getChanceTone(probability)} />
+            <Pill
+              label={`${formatPercentage(probability)} chance`}
+              tone={getChanceTone(probability)}
+            />
           )}
         </View>
         {plan.status === 'pending' && <IndeterminateBar />}

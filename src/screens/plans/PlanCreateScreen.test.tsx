@@ -1,16 +1,13 @@
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { FakeServer } from '../../../test/fakeServer';
+import { pressButton } from '../../../test/interactions';
 import { buildPlanWithoutResult } from '../../../test/planBuilders';
 import { renderApp } from '../../../test/render';
 import { createProblem } from '../../../test/responses';
 import { aiConsentGranted } from '../../store/aiConsentSlice';
 
 const SCENARIO = 'I own a duplex and rent a unit';
-
-function pressButton(name: string | RegExp) {
-  return userEvent.press(screen.getByRole('button', { name }));
-}
 
 function enterText(label: string, text: string) {
   return act(async () => fireEvent.changeText(screen.getByLabelText(label), text));

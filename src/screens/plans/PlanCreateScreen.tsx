@@ -55,16 +55,13 @@ export function PlanCreateScreen({ navigation, route }: AppScreenProps<'PlanCrea
     },
   });
   const { control, formState } = form;
-  const allowLeaving = useUnsavedChangesGuard(formState.isDirty);
+  const leaveScreen = useUnsavedChangesGuard(formState.isDirty);
 
   const submission = useFormSubmission(form, async (values) => {
     if (!(await requestAiConsent())) return;
     await createPlan(buildPlanRequest(planId, values)).unwrap();
     playHaptic('success');
-    if (navigation.isFocused()) {
-      allowLeaving();
-      navigation.replace('PlanDetail', { planId });
-    }
+    leaveScreen(() => navigation.replace('PlanDetail', { planId }));
   });
 
   return (

@@ -1,6 +1,7 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { FakeServer } from '../../../test/fakeServer';
+import { pressButton } from '../../../test/interactions';
 import {
   buildPlan,
   buildPlanWithoutResult,
@@ -17,10 +18,6 @@ function renderPlan(plan?: Plan) {
   const server = new FakeServer();
   if (plan) server.on('GET /plans/plan-1', () => plan);
   return renderApp({ server, route: { name: 'PlanDetail', params: { planId: 'plan-1' } } });
-}
-
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function adjustControl(name: string, actionName: 'increment' | 'decrement') {

@@ -6,6 +6,7 @@ import { NoticeLine } from '../../components/common/NoticeLine';
 import { isRecordUnavailable, RecordFallback } from '../../components/layout/RecordFallback';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
 import { StackHeader } from '../../components/layout/StackHeader';
+import { useLeaveScreen } from '../../hooks/useLeaveScreen';
 import { usePendingPolling } from '../../hooks/usePendingPolling';
 import { getPageItems } from '../../services/pagination';
 import { planApi, useGetPlanQuery } from '../../services/planApi';
@@ -18,8 +19,9 @@ import { ADVICE_NOTICE, formatPlanSubtitle } from './planText';
 import { usePlanActions } from './usePlanActions';
 import { hasProjection } from './useWhatIfProjection';
 
-export function PlanDetailScreen({ navigation, route }: AppScreenProps<'PlanDetail'>) {
+export function PlanDetailScreen({ route }: AppScreenProps<'PlanDetail'>) {
   const { planId } = route.params;
+  const leaveScreen = useLeaveScreen();
   const { retryPlan, showPlanMenu } = usePlanActions();
   const query = useGetPlanQuery(planId);
   // The list holds whole plans, so a listed plan opens at once, and offline too.
@@ -72,7 +74,7 @@ export function PlanDetailScreen({ navigation, route }: AppScreenProps<'PlanDeta
               icon="ellipsis-horizontal"
               label="Plan options"
               variant="headerPlain"
-              onPress={() => showPlanMenu(plan, navigation.goBack)}
+              onPress={() => showPlanMenu(plan, leaveScreen)}
             />
           }
         />

@@ -8,8 +8,9 @@ import { NoticeLine } from '../../components/common/NoticeLine';
 import { Pill } from '../../components/common/Pill';
 import { radii, spacing } from '../../constants/tokens';
 import { usePalette } from '../../contexts/PaletteContext';
+import { formatPercentage } from '../../utils/formatting';
 import { formatCompactMoney } from '../../utils/money';
-import { formatChance, getChanceTone } from './planText';
+import { getChanceTone } from './planText';
 import { useWhatIfProjection, type ProjectedPlan } from './useWhatIfProjection';
 import { WhatIfControls } from './WhatIfControls';
 
@@ -45,7 +46,7 @@ export function PlanProjection({ plan }: { plan: ProjectedPlan }) {
           </AppText>
           {successProbability !== undefined && (
             <Pill
-              label={`${formatChance(successProbability)} chance of goal`}
+              label={`${formatPercentage(successProbability)} chance of goal`}
               tone={getChanceTone(successProbability)}
             />
           )}

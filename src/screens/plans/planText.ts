@@ -18,13 +18,6 @@ export function countDoneSteps({ steps }: Plan): number {
   return steps.filter((step) => step.isDone).length;
 }
 
-/** Formats a probability as a percentage. A simulation cannot show certainty, so never 0 or 100. */
-export function formatChance(probability: number): string {
-  if (probability < 0.01) return '<1%';
-  if (probability > 0.99) return '>99%';
-  return `${Math.round(probability * 100)}%`;
-}
-
 export function getChanceTone(probability: number): Tone {
   if (probability >= 0.75) return 'success';
   return probability >= 0.5 ? 'warning' : 'danger';

@@ -1,6 +1,6 @@
 import { useActionSheet, useConfirmation } from '../../contexts/DialogContext';
-import { useIsOnline } from '../../hooks/useIsOnline';
 import { useMutationFeedback } from '../../hooks/useMutationFeedback';
+import { useOnlineActionState } from '../../hooks/useOnlineActionState';
 import { useReportAction } from '../../hooks/useReportAction';
 import type { Plan, PlanStep } from '../../services/generated/schema';
 import {
@@ -12,7 +12,7 @@ import { playHaptic } from '../../utils/haptics';
 
 /** The actions that the list and the detail screen share. Each reports its own failure. */
 export function usePlanActions() {
-  const isOnline = useIsOnline();
+  const onlineState = useOnlineActionState();
   const reportMutation = useMutationFeedback();
   const showActionSheet = useActionSheet();
   const requestConfirmation = useConfirmation();
@@ -52,18 +52,14 @@ export function usePlanActions() {
   }
 
   function showPlanMenu(plan: Plan, onDeleted?: () => void) {
-    const availability = {
-      disabled: !isOnline,
-      description: isOnline ? undefined : 'Available when you’re online',
-    };
     const regenerateAction = {
-      ...availability,
+      ...onlineState,
       label: 'Regenerate',
       icon: 'sparkles',
       onPress: () => confirmRegeneration(plan),
     } as const;
     const deleteAction = {
-      ...availability,
+      ...onlineState,
       label: 'Delete',
       icon: 'trash',
       isDestructive: true,

@@ -1,18 +1,14 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { buildCurrentUser, buildSignedImage } from '../../../test/builders';
+import { pressButton } from '../../../test/interactions';
 import { mockDeniedPhotoPermission, mockPickedPhoto } from '../../../test/photoMocks';
-import { advanceTime, renderApp } from '../../../test/render';
+import { renderApp } from '../../../test/render';
 import { createDeferredResponse, createProblem } from '../../../test/responses';
 
 const UPDATE_ROUTE = 'PATCH /users/me';
 const UPLOAD_ROUTE = 'POST /files';
-
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-  await advanceTime(0);
-}
 
 async function renderProfileEdit(user = buildCurrentUser()) {
   const app = await renderApp({ user, route: { name: 'MyProfile' } });

@@ -3,19 +3,17 @@ import { FormScreen } from '../../components/layout/FormScreen';
 import { StackHeader } from '../../components/layout/StackHeader';
 import { useSnackbar } from '../../contexts/SnackbarContext';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
-import type { AppScreenProps } from '../../types/routes/appRoutes';
 import { ProfileFields } from './ProfileFields';
 import { useProfileEditor } from './useProfileEditor';
 
-export function ProfileEditScreen({ navigation }: AppScreenProps<'ProfileEdit'>) {
+export function ProfileEditScreen() {
   const showSnackbar = useSnackbar();
   const editor = useProfileEditor(handleSaved);
-  const allowLeaving = useUnsavedChangesGuard(editor.isDirty);
+  const leaveScreen = useUnsavedChangesGuard(editor.isDirty);
 
   function handleSaved() {
     showSnackbar({ kind: 'success', message: 'Profile saved' });
-    allowLeaving();
-    navigation.goBack();
+    leaveScreen();
   }
 
   return (

@@ -8,7 +8,7 @@ import { UPLOAD_ERROR_MESSAGES } from '../../services/fileUpload';
 import { useUpdateCurrentUserMutation } from '../../services/profileApi';
 import { profileSchema } from './profileSchema';
 
-const ERROR_MESSAGES = {
+const PROFILE_ERROR_MESSAGES = {
   ...UPLOAD_ERROR_MESSAGES,
   handle_taken: 'That handle is taken. Try another.',
 };
@@ -28,7 +28,7 @@ export function useProfileEditor(onSaved: () => void) {
       await updateCurrentUser({ ...values, photoKey: photoEditor.photoKey }).unwrap();
       onSaved();
     },
-    ERROR_MESSAGES,
+    PROFILE_ERROR_MESSAGES,
   );
 
   return { form, photoEditor, submission, isDirty: form.formState.isDirty || photoEditor.isDirty };

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { FormProvider, type UseFormReturn } from 'react-hook-form';
 
@@ -14,7 +13,7 @@ import { playHaptic } from '../../utils/haptics';
 import { usePhotoUploads } from './usePhotoUploads';
 import type { AssetValues } from './valuationForm';
 
-const ERROR_MESSAGES: ErrorMessages = {
+const VALUATION_ERROR_MESSAGES: ErrorMessages = {
   ...UPLOAD_ERROR_MESSAGES,
   request_in_progress: 'An estimate is already on its way. Try again once it’s ready.',
 };
@@ -37,10 +36,9 @@ export function AssetForm<Values extends AssetValues>({
   onSent,
   children,
 }: AssetFormProps<Values>) {
-  const navigation = useNavigation();
   const { requestAiConsent, aiConsentSheet } = useAiConsent();
   const { uploadPhotos, cancelUpload, progress } = usePhotoUploads();
-  const allowLeaving = useUnsavedChangesGuard(form.formState.isDirty);
+  const leaveScreen = useUnsavedChangesGuard(form.formState.isDirty);
 
   async function submitRequest(values: Values) {
     if (!(await requestAiConsent())) return;
@@ -48,13 +46,10 @@ export function AssetForm<Values extends AssetValues>({
     if (!photoKeys) return;
     await sendRequest(values, photoKeys);
     playHaptic('success');
-    if (navigation.isFocused()) {
-      allowLeaving();
-      onSent();
-    }
+    leaveScreen(onSent);
   }
 
-  const { submit, errorMessage } = useFormSubmission(form, submitRequest, ERROR_MESSAGES);
+  const { submit, errorMessage } = useFormSubmission(form, submitRequest, VALUATION_ERROR_MESSAGES);
 
   return (
     <FormScreen

@@ -6,14 +6,9 @@ import { Divider } from '../../components/common/Divider';
 import { radii, spacing } from '../../constants/tokens';
 import { usePalette } from '../../contexts/PaletteContext';
 import type { ValuationCurrencyTotal } from '../../services/generated/schema';
-import { formatCount } from '../../utils/formatting';
+import { formatCount, formatPercentage } from '../../utils/formatting';
 import { formatMoney } from '../../utils/money';
 import { categoryStyles, formatRange } from './valuationText';
-
-function formatShare(share: number): string {
-  if (share < 0.01) return '<1%';
-  return share > 0.99 ? '>99%' : `${Math.round(share * 100)}%`;
-}
 
 /** A bar split by category, with a legend in the same order. */
 function CategoryShares({ total }: { total: ValuationCurrencyTotal }) {
@@ -40,7 +35,7 @@ function CategoryShares({ total }: { total: ValuationCurrencyTotal }) {
           <View key={label} style={styles.legendEntry}>
             <View style={[styles.segment, { backgroundColor: color }]} />
             <AppText variant="caption" color="secondaryText">
-              {label} {formatShare(share)}
+              {label} {formatPercentage(share)}
             </AppText>
           </View>
         ))}

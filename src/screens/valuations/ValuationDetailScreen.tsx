@@ -9,6 +9,7 @@ import { RecordFallback } from '../../components/layout/RecordFallback';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
 import { StackHeader } from '../../components/layout/StackHeader';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { useLeaveScreen } from '../../hooks/useLeaveScreen';
 import { usePendingPolling } from '../../hooks/usePendingPolling';
 import type { AppScreenProps } from '../../types/routes/appRoutes';
 import { EstimateCard } from './EstimateCard';
@@ -32,6 +33,7 @@ function TextCard({ title, text }: { title: string; text: string }) {
 }
 
 export function ValuationDetailScreen({ navigation, route }: AppScreenProps<'ValuationDetail'>) {
+  const leaveScreen = useLeaveScreen();
   const isOnline = useIsOnline();
   const { query, valuation, lastUpdatedAt } = useValuation(route.params.valuationId);
   const { retryValuation, openRerunForm, showValuationMenu, renameSheet } = useValuationActions();
@@ -105,7 +107,7 @@ export function ValuationDetailScreen({ navigation, route }: AppScreenProps<'Val
               icon="ellipsis-horizontal"
               label="Valuation options"
               variant="headerPlain"
-              onPress={() => showValuationMenu(valuation, navigation.goBack)}
+              onPress={() => showValuationMenu(valuation, leaveScreen)}
             />
           }
         />

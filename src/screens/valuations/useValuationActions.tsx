@@ -3,8 +3,8 @@ import { useState } from 'react';
 
 import { TextPromptSheet } from '../../components/modals/TextPromptSheet';
 import { useActionSheet, useConfirmation } from '../../contexts/DialogContext';
-import { useIsOnline } from '../../hooks/useIsOnline';
 import { useMutationFeedback } from '../../hooks/useMutationFeedback';
+import { useOnlineActionState } from '../../hooks/useOnlineActionState';
 import { useReportAction } from '../../hooks/useReportAction';
 import type { Valuation } from '../../services/generated/schema';
 import {
@@ -18,7 +18,7 @@ import { getValuationTitle } from './valuationText';
 /** The actions that the list and the detail screen share. Render `renameSheet` in the screen. */
 export function useValuationActions() {
   const navigation = useNavigation();
-  const isOnline = useIsOnline();
+  const onlineState = useOnlineActionState();
   const showActionSheet = useActionSheet();
   const requestConfirmation = useConfirmation();
   const reportMutation = useMutationFeedback();
@@ -49,21 +49,17 @@ export function useValuationActions() {
   }
 
   function showValuationMenu(valuation: Valuation, onDeleted?: () => void) {
-    const availability = {
-      disabled: !isOnline,
-      description: isOnline ? undefined : 'Available when you’re online',
-    };
     showActionSheet({
       title: getValuationTitle(valuation),
       actions: [
         {
-          ...availability,
+          ...onlineState,
           label: 'Rename',
           icon: 'pencil',
           onPress: () => setRenamedValuation(valuation),
         },
         {
-          ...availability,
+          ...onlineState,
           ...(valuation.status === 'pending' && {
             disabled: true,
             description: 'An estimate is on its way',
@@ -74,7 +70,7 @@ export function useValuationActions() {
         },
         ...(valuation.reasoning ? [createReportAction('valuation', valuation.id)] : []),
         {
-          ...availability,
+          ...onlineState,
           label: 'Delete',
           icon: 'trash',
           isDestructive: true,
