@@ -1,12 +1,32 @@
-/** Fails if an exported phone bundle contains a development or test module. Prints each size. */
+/** Fails if a phone export holds a development module, a test module or an unused font. */
 import { readdirSync, readFileSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 
-const BUNDLE_DIRECTORY = 'build/export/_expo/static/js';
+const EXPORT_DIRECTORY = 'build/export';
+const BUNDLE_DIRECTORY = join(EXPORT_DIRECTORY, '_expo/static/js');
+/** Four weights of Inter, and Ionicons. */
+const EXPECTED_FONT_COUNT = 5;
 const FORBIDDEN_SOURCE =
   /^\/?(dev|test|e2e)\/|\.test\.tsx?$|node_modules\/(react-native-web|pdfjs-dist)\//;
 
+interface ExportMetadata {
+  fileMetadata: Record<string, { assets: { ext: string }[] }>;
+}
+
+function checkFonts(platform: string) {
+  const metadataPath = join(EXPORT_DIRECTORY, 'metadata.json');
+  const { fileMetadata } = JSON.parse(readFileSync(metadataPath, 'utf8')) as ExportMetadata;
+  const fontCount = fileMetadata[platform]?.assets.filter(({ ext }) => ext === 'ttf').length;
+  if (fontCount !== EXPECTED_FONT_COUNT) {
+    throw new Error(
+      `the ${platform} export has ${fontCount} fonts, expected ${EXPECTED_FONT_COUNT}`,
+    );
+  }
+}
+
 function checkBundle(platform: string) {
+  checkFonts(platform);
+
   const directory = join(BUNDLE_DIRECTORY, platform);
   const sourceMapName = readdirSync(directory).find((name) => name.endsWith('.map'));
   if (!sourceMapName) throw new Error(`${directory} contains no source map`);
