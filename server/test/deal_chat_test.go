@@ -5,7 +5,6 @@ import (
 	"testing"
 
 	"github.com/stretchr/testify/assert"
-	"github.com/stretchr/testify/require"
 
 	"covestly/internal/database"
 	"covestly/internal/openapi"
@@ -82,16 +81,6 @@ func TestDeleteGroup_DeletesItsDeals(t *testing.T) {
 	a.owner.delete("/groups/" + a.groupID).requireStatus(http.StatusNoContent)
 
 	a.poster.requireDealHidden(deal)
-}
-
-func TestRemoveDeal_DeletesDealAndCardWithoutPermissionCheck(t *testing.T) {
-	a := startGroupAudience(t)
-	deal := a.poster.createDeal(a.request)
-
-	require.NoError(t, a.server.app.Services.Deals.Remove(t.Context(), deal.ID))
-
-	a.poster.requireDealHidden(deal)
-	assert.True(t, a.viewer.listMessages(a.conversationID, "").Items[0].IsDeleted)
 }
 
 func TestDealChange_InformsAudience(t *testing.T) {

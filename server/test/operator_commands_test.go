@@ -10,6 +10,7 @@ import (
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
+	"gorm.io/gorm"
 
 	"covestly/internal/admin"
 	"covestly/internal/openapi"
@@ -65,16 +66,42 @@ func TestContentRemove_ClearsAMessageOnOpenSockets(t *testing.T) {
 	assert.Nil(t, updated.Image)
 }
 
-func TestContentRemove_DeletesADealOrGroup(t *testing.T) {
+func TestContentRemove_DeletesADealWithItsCard(t *testing.T) {
 	t.Parallel()
 	audience := startGroupAudience(t)
 	deal := audience.poster.createDeal(audience.request)
 
 	audience.server.runAction("content", "remove", "deal", deal.ID)
-	audience.poster.get("/deals/"+deal.ID).requireProblem(http.StatusNotFound, "not_found")
+
+	audience.poster.requireDealHidden(deal)
+	assert.True(t, audience.viewer.listMessages(audience.conversationID, "").Items[0].IsDeleted)
+}
+
+func TestContentRemove_DeletesAGroup(t *testing.T) {
+	t.Parallel()
+	audience := startGroupAudience(t)
 
 	audience.server.runAction("content", "remove", "group", audience.groupID)
+
 	audience.owner.get("/groups/"+audience.groupID).requireProblem(http.StatusNotFound, "not_found")
+}
+
+func TestContentRemove_RemovesNothingWithoutItsRecord(t *testing.T) {
+	t.Parallel()
+	audience := startGroupAudience(t)
+	deal := audience.poster.createDeal(audience.request)
+	cardID := audience.viewer.listMessages(audience.conversationID, "").Items[0].ID
+	require.NoError(t, audience.server.app.DB.Write(t.Context(), func(tx *gorm.DB) error {
+		return tx.Exec("CREATE TRIGGER fail_actions BEFORE INSERT ON moderation_actions BEGIN SELECT RAISE(ABORT, 'failed'); END").Error
+	}))
+
+	targetIDs := map[string]string{"deal": deal.ID, "message": cardID, "group": audience.groupID, "member": audience.poster.id}
+	for targetType, id := range targetIDs {
+		require.Error(t, audience.server.tryAction("content", "remove", targetType, id))
+	}
+
+	// Removing any of the four would delete or change the deal.
+	assert.Equal(t, deal, audience.poster.getDeal(deal.ID))
 }
 
 func TestContentRemove_ClearsAProfile(t *testing.T) {

@@ -179,5 +179,5 @@ func TestReport_ExpiryKeepsTheFileOfALiveMessage(t *testing.T) {
 	require.NoError(t, server.app.Services.Moderation.DeleteExpiredReports(t.Context()))
 	server.runFileCleanup()
 
-	assert.NotEmpty(t, server.downloadFile(server.app.Services.Files.SignContent(reported.message.Image.Key).Path))
+	assert.NotEmpty(t, server.downloadFile(server.app.Services.Files.SignImage(reported.message.Image.Key).URL))
 }

@@ -119,7 +119,6 @@ func (a *App) buildServices(cfg config.Config, dependencies Dependencies, limite
 		Clock:         a.clock,
 		Hub:           hub,
 		Outbox:        outbox,
-		Users:         a.Services.Users,
 		Connections:   a.Services.Connections,
 		Chat:          a.Services.Chat,
 		Groups:        a.Services.Groups,

@@ -144,11 +144,14 @@ func (s *Service) Delete(ctx context.Context, posterID, dealID string) error {
 	})
 }
 
-// Remove is Delete for an operator: it checks no permission.
-func (s *Service) Remove(ctx context.Context, dealID string) error {
+// Remove is Delete for an operator: it checks no permission, and runs recordAction in its transaction.
+func (s *Service) Remove(ctx context.Context, dealID string, recordAction func(*gorm.DB) error) error {
 	return s.writeAndPublish(ctx, func(tx *gorm.DB) (change, error) {
 		deal, err := database.FindOne[Deal](tx.Where("id = ?", dealID))
 		if err != nil {
+			return change{}, err
+		}
+		if err := recordAction(tx); err != nil {
 			return change{}, err
 		}
 		return deleteDeal(tx, deal)

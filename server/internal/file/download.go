@@ -37,15 +37,14 @@ type Download struct {
 	Content  io.ReadSeekCloser
 }
 
-// SignContent signs a URL without a query of the database. The caller has checked that the
-// recipient may read the record that references key.
-func (s *Service) SignContent(key string) signedurl.URL {
+func (s *Service) signContent(key string) signedurl.URL {
 	return s.signer.Sign(getURLPath(key, VariantContent))
 }
 
-// SignImage is SignContent for a photo, with the URL of its thumbnail.
+// SignImage signs the URLs of a photo and its thumbnail without a query of the database. The caller
+// has checked that the recipient may read the record that references key.
 func (s *Service) SignImage(key string) SignedImage {
-	content := s.SignContent(key)
+	content := s.signContent(key)
 	thumbnail := s.signer.Sign(getURLPath(key, VariantThumbnail))
 	return SignedImage{Key: key, URL: content.Path, ThumbnailURL: thumbnail.Path, ExpiresAt: content.ExpiresAt}
 }
@@ -56,7 +55,7 @@ func (s *Service) SignOwnUpload(ctx context.Context, uploaderID, key string) (si
 	if err != nil {
 		return signedurl.URL{}, err
 	}
-	return s.SignContent(upload.Key), nil
+	return s.signContent(upload.Key), nil
 }
 
 // OpenSigned opens the file of a signed URL. It returns the errors of signedurl.Signer.Verify, and

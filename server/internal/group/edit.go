@@ -131,6 +131,16 @@ func (s *Service) Delete(ctx context.Context, ownerID, groupID string) error {
 	})
 }
 
+// Remove is Delete for an operator: it checks no permission, and runs recordAction in its transaction.
+func (s *Service) Remove(ctx context.Context, group Group, recordAction func(*gorm.DB) error) error {
+	return s.writeAndPublish(ctx, group.OwnerID, group.ID, func(tx *gorm.DB) error {
+		if err := recordAction(tx); err != nil {
+			return err
+		}
+		return tx.Delete(&group).Error
+	})
+}
+
 // changeGroup is writeAndPublish for a write after which actorID still sees the group.
 func (s *Service) changeGroup(ctx context.Context, actorID, groupID string, write func(*gorm.DB) error) (view View, err error) {
 	err = s.writeAndPublish(ctx, actorID, groupID, func(tx *gorm.DB) error {

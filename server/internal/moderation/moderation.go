@@ -15,7 +15,6 @@ import (
 	"covestly/internal/plan"
 	"covestly/internal/ratelimit"
 	"covestly/internal/realtime"
-	"covestly/internal/user"
 	"covestly/internal/valuation"
 )
 
@@ -53,7 +52,6 @@ type Dependencies struct {
 	Clock       clockwork.Clock
 	Hub         *realtime.Hub
 	Outbox      *mail.Outbox
-	Users       *user.Service
 	Connections *connection.Service
 	Chat        *chat.Service
 	Groups      *group.Service

@@ -15,26 +15,24 @@ import (
 // removedDisplayName replaces the name in a cleared profile.
 const removedDisplayName = "Covestly member"
 
+// recordFunc writes the action's record, in the transaction of the removal.
+type recordFunc = func(tx *gorm.DB) error
+
 // removal is a pending removal of authorID's content.
 type removal struct {
 	authorID string
 	target   Target
-	run      func() error
+	run      func(record recordFunc) error
 }
 
 // RemoveContent deletes a message, group or deal, or clears a member's profile. It returns
 // apperror.ErrNotFound, and a field error for any other target type.
 func (s *Service) RemoveContent(ctx context.Context, target Target, annotation Annotation) error {
-	// A client that disconnects must not separate a removal from its record.
-	ctx = context.WithoutCancel(ctx)
 	pending, err := s.prepareRemoval(ctx, target)
 	if err != nil {
 		return err
 	}
-	if err := pending.run(); err != nil {
-		return err
-	}
-	return s.db.Write(ctx, func(tx *gorm.DB) error {
+	return pending.run(func(tx *gorm.DB) error {
 		return recordAction(tx, ActionRemove, pending.authorID, pending.target, annotation)
 	})
 }
@@ -45,37 +43,44 @@ func (s *Service) prepareRemoval(ctx context.Context, target Target) (removal, e
 	switch target.TargetType {
 	case TargetMember:
 		member, err := findMember(s.db.Read(ctx), id)
-		return removal{member.ID, Target{TargetMember, member.ID}, func() error { return s.clearProfile(ctx, member.ID) }}, err
+		return removal{member.ID, Target{TargetMember, member.ID}, func(record recordFunc) error {
+			return s.clearProfile(ctx, member.ID, record)
+		}}, err
 	case TargetMessage:
 		message, err := findNamed[chat.Message](byID.Where("NOT is_deleted"), TargetMessage, id)
 		if err != nil {
 			return removal{}, err
 		}
-		return removal{*message.SenderID, target, func() error { return s.clearMessage(ctx, id) }}, nil
+		return removal{*message.SenderID, target, func(record recordFunc) error { return s.clearMessage(ctx, id, record) }}, nil
 	case TargetGroup:
-		record, err := findNamed[group.Group](byID, TargetGroup, id)
-		return removal{record.OwnerID, target, func() error { return s.dependencies.Groups.Delete(ctx, record.OwnerID, id) }}, err
+		found, err := findNamed[group.Group](byID, TargetGroup, id)
+		return removal{found.OwnerID, target, func(record recordFunc) error { return s.dependencies.Groups.Remove(ctx, found, record) }}, err
 	case TargetDeal:
-		record, err := findNamed[deal.Deal](byID, TargetDeal, id)
-		return removal{record.PosterID, target, func() error { return s.dependencies.Deals.Remove(ctx, id) }}, err
+		found, err := findNamed[deal.Deal](byID, TargetDeal, id)
+		return removal{found.PosterID, target, func(record recordFunc) error { return s.dependencies.Deals.Remove(ctx, id, record) }}, err
 	default:
 		return removal{}, apperror.NewFieldError("type", apperror.FieldInvalid,
 			"type must be member, message, group or deal, got %q", target.TargetType)
 	}
 }
 
-func (s *Service) clearProfile(ctx context.Context, userID string) error {
-	_, err := s.dependencies.Users.UpdateProfile(ctx, userID, user.ProfileChanges{
-		DisplayName: new(removedDisplayName), AboutMe: new(""), Interests: &[]string{}, PhotoKey: new(""),
+func (s *Service) clearProfile(ctx context.Context, userID string, record recordFunc) error {
+	changes := user.ProfileChanges{DisplayName: new(removedDisplayName), AboutMe: new(""), Interests: &[]string{}, PhotoKey: new("")}
+	return s.db.Write(ctx, func(tx *gorm.DB) error {
+		if _, err := user.ApplyProfileChanges(tx, userID, changes); err != nil {
+			return err
+		}
+		return record(tx)
 	})
-	return err
 }
 
-func (s *Service) clearMessage(ctx context.Context, messageID string) error {
+func (s *Service) clearMessage(ctx context.Context, messageID string, record recordFunc) error {
 	var change chat.Change
 	err := s.db.Write(ctx, func(tx *gorm.DB) (err error) {
-		change, err = chat.ClearMessage(tx, messageID)
-		return err
+		if change, err = chat.ClearMessage(tx, messageID); err != nil {
+			return err
+		}
+		return record(tx)
 	})
 	if err != nil {
 		return err

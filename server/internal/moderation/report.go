@@ -49,6 +49,7 @@ type Draft struct {
 // see, ErrOwnContent and apperror.ErrRateLimited.
 func (s *Service) CreateReport(ctx context.Context, reporterID string, draft Draft) (Report, error) {
 	id := cmp.Or(draft.ID, database.NewID())
+	// A repetition is answered first, because the target may be gone by now.
 	report, err := database.FindOne[Report](s.db.Read(ctx).Where("id = ? AND reporter_id = ?", id, reporterID))
 	if !errors.Is(err, apperror.ErrNotFound) {
 		return report, err
@@ -69,15 +70,17 @@ func (s *Service) CreateReport(ctx context.Context, reporterID string, draft Dra
 		Reason: draft.Reason, Details: draft.Details, Fields: removeEmptyFields(content.fields),
 	}
 	err = s.db.Write(ctx, func(tx *gorm.DB) error {
-		if err := tx.Create(&report).Error; err != nil {
-			return err
-		}
-		return file.CreateHolds(tx, id, content.fileKeys)
+		return database.CreateOnce(tx.Model(&Report{}).Where("reporter_id = ?", reporterID), id, func() error {
+			if err := tx.Create(&report).Error; err != nil {
+				return err
+			}
+			return file.CreateHolds(tx, id, content.fileKeys)
+		})
 	})
-	if errors.Is(err, gorm.ErrDuplicatedKey) {
-		return Report{}, apperror.NewFieldError("id", apperror.FieldTaken, "id %s is in use", id)
+	if err != nil {
+		return Report{}, err
 	}
-	return report, err
+	return findReport(s.db.Read(ctx), id)
 }
 
 // ListReports returns the open or the resolved reports, oldest first.

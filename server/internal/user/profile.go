@@ -43,29 +43,35 @@ func (s *Service) Get(ctx context.Context, userID string) (User, error) {
 	return database.FindOne[User](s.db.Read(ctx).Where("id = ?", userID))
 }
 
-// UpdateProfile applies changes. It returns ErrHandleTaken, and the errors of file.Attach.
+// UpdateProfile runs ApplyProfileChanges in its own transaction.
 func (s *Service) UpdateProfile(ctx context.Context, userID string, changes ProfileChanges) (User, error) {
 	var member User
 	err := s.db.Write(ctx, func(tx *gorm.DB) (err error) {
-		if member, err = database.FindOne[User](tx.Where("id = ?", userID)); err != nil {
-			return err
-		}
-		applyTextChanges(&member, changes)
-		member.PhotoKey, err = file.ReplaceAttachment(tx, member.ID, member.PhotoKey, changes.PhotoKey, file.PurposeProfilePhoto)
-		if err != nil {
-			return err
-		}
-
-		err = tx.Select("display_name", "handle", "about_me", "interests", "photo_key").Updates(&member).Error
-		if errors.Is(err, gorm.ErrDuplicatedKey) {
-			return ErrHandleTaken
-		}
-		if err != nil {
-			return fmt.Errorf("update profile: %w", err)
-		}
-		return indexUser(tx, member)
+		member, err = ApplyProfileChanges(tx, userID, changes)
+		return err
 	})
 	return member, err
+}
+
+// ApplyProfileChanges returns the changed user, ErrHandleTaken, or the errors of file.Attach.
+func ApplyProfileChanges(tx *gorm.DB, userID string, changes ProfileChanges) (User, error) {
+	member, err := database.FindOne[User](tx.Where("id = ?", userID))
+	if err != nil {
+		return User{}, err
+	}
+	applyTextChanges(&member, changes)
+	member.PhotoKey, err = file.ReplaceAttachment(tx, member.ID, member.PhotoKey, changes.PhotoKey, file.PurposeProfilePhoto)
+	if err != nil {
+		return User{}, err
+	}
+	err = tx.Select("display_name", "handle", "about_me", "interests", "photo_key").Updates(&member).Error
+	if errors.Is(err, gorm.ErrDuplicatedKey) {
+		return User{}, ErrHandleTaken
+	}
+	if err != nil {
+		return User{}, fmt.Errorf("update profile: %w", err)
+	}
+	return member, indexUser(tx, member)
 }
 
 func applyTextChanges(member *User, changes ProfileChanges) {
