@@ -31,7 +31,9 @@ CREATE TABLE documents (
 CREATE INDEX documents_by_owner ON documents (owner_id, uploaded_at, id, doc_type, search_text);
 CREATE INDEX documents_by_tax_year ON documents (owner_id, tax_year, uploaded_at, id, doc_type, search_text);
 CREATE INDEX documents_by_content ON documents (owner_id, content_hash);
-CREATE INDEX documents_by_issuer ON documents (issuer_id);
+-- Every statement names the owner. Without that column here, SQLite reads all the owner's documents.
+CREATE INDEX documents_by_issuer ON documents (issuer_id, owner_id, uploaded_at, id) WHERE issuer_id IS NOT NULL;
+CREATE INDEX documents_by_replaced ON documents (owner_id, replaces_document_id) WHERE replaces_document_id IS NOT NULL;
 
 -- +goose StatementBegin
 CREATE TRIGGER documents_release_file_on_delete AFTER DELETE ON documents

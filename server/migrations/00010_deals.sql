@@ -26,6 +26,8 @@ CREATE TABLE deals (
 );
 -- The columns after id let the feed and its filters read the index alone.
 CREATE INDEX deals_by_audience ON deals (audience_id, created_at, id, poster_id, category, closing_date, closed_at);
+-- A search reads each audience's texts in one range. The feed keeps the narrower index.
+CREATE INDEX deals_by_audience_with_text ON deals (audience_id, created_at, id, poster_id, category, closing_date, closed_at, search_text);
 CREATE INDEX deals_by_poster ON deals (poster_id, created_at, id);
 CREATE INDEX deals_by_group ON deals (group_id) WHERE group_id IS NOT NULL;
 
