@@ -20,6 +20,11 @@ const (
 	maxSourcePixelCount = 25_000_000
 )
 
+// By default one resize occupies every processor, and chat messages wait for it.
+func init() {
+	imaging.SetMaxProcs(1)
+}
+
 // normalizedPhoto holds two upright sRGB JPEG images without metadata.
 type normalizedPhoto struct {
 	fullSize  []byte
