@@ -87,8 +87,8 @@ func TestFault_AllSocketsReconnectAtOnce(t *testing.T) {
 	for index := range members {
 		members[index] = server.signUp("Alex Rivera")
 	}
-	reconnectSockets := func() *errgroup.Group {
-		reconnects := &errgroup.Group{}
+	reconnectSockets := func() error {
+		var reconnects errgroup.Group
 		for index := range reconnectSocketCount {
 			reconnects.Go(func() error {
 				device := members[index%len(members)]
@@ -98,16 +98,24 @@ func TestFault_AllSocketsReconnectAtOnce(t *testing.T) {
 				return device.tryGet("/conversations", &openapi.ConversationPage{})
 			})
 		}
-		return reconnects
+		return reconnects.Wait()
 	}
-	require.NoError(t, reconnectSockets().Wait())
+	require.NoError(t, reconnectSockets())
 	server.kill()
 	server.start()
+	otherChat := server.createDirectChat()
 
-	startedAt := time.Now()
-	reconnects := reconnectSockets()
+	startedAt, outcome := time.Now(), make(chan error, 1)
+	go func() { outcome <- reconnectSockets() }()
+	var slowestExchange time.Duration
+	for len(outcome) == 0 {
+		exchangeStartedAt := time.Now()
+		otherChat.requireDelivery("Still here")
+		otherChat.marcus.listConversations("")
+		slowestExchange = max(slowestExchange, time.Since(exchangeStartedAt))
+	}
 
-	server.requireCoreFeatures()
-	require.NoError(t, reconnects.Wait())
-	t.Logf("%d sockets reconnected and listed their conversations in %s", reconnectSocketCount, time.Since(startedAt))
+	require.NoError(t, <-outcome)
+	t.Logf("%d sockets reconnected in %s; slowest message and list of other members: %s",
+		reconnectSocketCount, time.Since(startedAt), slowestExchange)
 }

@@ -4,6 +4,7 @@ package httpapi
 
 import (
 	"log/slog"
+	"sync"
 
 	"covestly/internal/account"
 	"covestly/internal/auth"
@@ -56,4 +57,7 @@ type Server struct {
 	addressLimiter     *ratelimit.Limiter
 	memberLimiter      *ratelimit.Limiter
 	socketFrameLimiter *ratelimit.Limiter
+	// socketStartMutex starts sockets one at a time. When all apps reconnect at once, they and the
+	// requests that follow socket.ready then wait here, and not ahead of other members in the read pool.
+	socketStartMutex sync.Mutex
 }

@@ -67,6 +67,8 @@ func (s *socketSession) startSession(socket *realtime.Socket, request any) {
 		socket.Close(realtime.CloseUnauthorized, "the first frame must be auth with an accessToken")
 		return
 	}
+	s.server.socketStartMutex.Lock()
+	defer s.server.socketStartMutex.Unlock()
 	if !s.authenticate(socket, authRequest.AccessToken) {
 		return
 	}
