@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Reducer } from '@reduxjs/toolkit';
-import { persistReducer, type PersistConfig } from 'redux-persist';
+import { persistReducer, type PersistConfig, type PersistedState } from 'redux-persist';
 
 import { sessionEnded } from './sessionSlice';
 
@@ -24,8 +24,11 @@ function persistWithPrefix<State>(
       ...options,
       keyPrefix,
       storage: AsyncStorage,
-      migrate: (state) =>
-        Promise.resolve(state?._persist.version === options.version ? state : undefined),
+      // Corrupt state may lack `_persist`, and a throw here would keep the app from ever opening.
+      migrate: (state: Partial<PersistedState>) =>
+        Promise.resolve(
+          state?._persist?.version === options.version ? (state as PersistedState) : undefined,
+        ),
       // The default gives up on a slow read after 5 s, and then overwrites the stored state.
       timeout: 0,
       // With full storage the state stays in memory, and its next change is written again.

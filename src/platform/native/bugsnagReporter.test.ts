@@ -52,6 +52,15 @@ describe('with an API key', () => {
     expect(report).toContain('https://api.test/users[REDACTED]');
   });
 
+  it('omits a thrown value that is not an Error', async () => {
+    // Bugsnag handles the reason of an unhandled rejection in the same way.
+    Bugsnag.notify({ payload: { text: 'SECRET' } } as unknown as Error);
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(mockSendEvent).toHaveBeenCalledTimes(1);
+    expect(JSON.stringify(mockSendEvent.mock.calls)).not.toContain('SECRET');
+  });
+
   it('records no console output', async () => {
     console.debug('SECRET');
 

@@ -15,6 +15,12 @@ const QUERY_STRING_PATTERN = /\?\S+/g;
 const JWT_PATTERN = /eyJ[\w-]+\.[\w-]+\.[\w-]+/g;
 // Native file errors quote the file's name.
 const QUOTED_NAME_PATTERN = /“[^”]*”/g;
+// Bugsnag attaches a thrown value that is not an Error, whatever it holds, under one of these.
+const THROWN_VALUE_SECTIONS = [
+  'ErrorUtils globalHandler',
+  'notify()',
+  'promise rejection tracking',
+];
 
 function redactText(text: string): string {
   return [LOCAL_FILE_PATTERN, QUERY_STRING_PATTERN, JWT_PATTERN, QUOTED_NAME_PATTERN].reduce(
@@ -31,6 +37,7 @@ function redactBreadcrumb(breadcrumb: Breadcrumb) {
 
 function redactEvent(event: Event) {
   for (const error of event.errors) error.errorMessage = redactText(error.errorMessage);
+  for (const section of THROWN_VALUE_SECTIONS) event.clearMetadata(section);
 }
 
 export const bugsnagReporter: CrashReporter = {
