@@ -74,6 +74,17 @@ func TestDeleteMessage_DeletesDealOfCard(t *testing.T) {
 	a.poster.requireDealHidden(deal)
 }
 
+func TestDeleteMessage_OfCardTellsTheGroupToRefetchTheDeal(t *testing.T) {
+	t.Parallel()
+	a := startGroupAudience(t)
+	deal := a.poster.createDeal(a.request)
+	socket := a.viewer.connectSocket()
+
+	a.owner.deleteMessage(a.owner.listMessages(a.conversationID, "").Items[0]).requireStatus(http.StatusOK)
+
+	assert.Equal(t, []string{"deal " + deal.ID}, socket.readChangedResources(1))
+}
+
 func TestDeleteGroup_DeletesItsDeals(t *testing.T) {
 	a := startGroupAudience(t)
 	deal := a.viewer.addDealInterest(a.poster.createDealWithPDF(a.request).ID)

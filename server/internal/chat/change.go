@@ -15,6 +15,8 @@ type Change struct {
 	Origin *realtime.Socket
 
 	notification notification.Notification
+	// deletedDealID is set when the cleared message was a card, whose deal a trigger deletes.
+	deletedDealID *string
 }
 
 // OnMessageChange sets the function that turns each committed change into socket events. It is
@@ -27,5 +29,8 @@ func (s *Service) OnMessageChange(listener func(Change)) {
 // ClearMessage calls it after its transaction commits.
 func (s *Service) PublishChange(change Change) {
 	s.changeListener(change)
+	if change.deletedDealID != nil {
+		s.hub.PublishResourceChanged(realtime.ResourceDeal, *change.deletedDealID, change.RecipientIDs...)
+	}
 	s.notifications.Notify(change.notification)
 }

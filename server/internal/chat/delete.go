@@ -43,7 +43,7 @@ func ClearMessage(tx *gorm.DB, messageID string) (Change, error) {
 	if err := clearContent(tx, message); err != nil {
 		return Change{}, fmt.Errorf("clear message %s: %w", messageID, err)
 	}
-	var change Change
+	change := Change{deletedDealID: message.DealID}
 	if change.Message, err = findMessage(tx.Where("id = ?", messageID)); err != nil {
 		return Change{}, err
 	}
