@@ -72,6 +72,27 @@ func TestUpdateDocument_UnmarkingFinalReopensIssuersRange(t *testing.T) {
 	require.Equal(t, []string{"Maple: missing"}, alex.describeChecklist(2026))
 }
 
+func TestDeleteDocument_FinalK1ReopensIssuersRange(t *testing.T) {
+	t.Parallel()
+	alex := startServer(t).signUp("Alex Rivera")
+	document := alex.createDocument(object{"issuerId": alex.createIssuer("Maple", 2020).ID, "isFinal": true})
+
+	alex.delete("/documents/" + document.ID).requireStatus(http.StatusNoContent)
+
+	require.Equal(t, []string{"Maple: missing"}, alex.describeChecklist(2026))
+}
+
+func TestDeleteDocument_KeepsIssuersRangeWhileAnotherFinalK1Remains(t *testing.T) {
+	t.Parallel()
+	alex := startServer(t).signUp("Alex Rivera")
+	original := alex.createDocument(object{"issuerId": alex.createIssuer("Maple", 2020).ID, "isFinal": true})
+	amendment := alex.createDocument(object{"replacesDocumentId": original.ID})
+
+	alex.delete("/documents/" + amendment.ID).requireStatus(http.StatusNoContent)
+
+	require.Empty(t, alex.describeChecklist(2026))
+}
+
 func TestUpdateDocument_MovesFinalMarkToCorrectedIssuer(t *testing.T) {
 	alex := startServer(t).signUp("Alex Rivera")
 	document := alex.createDocument(object{"issuerId": alex.createIssuer("Maple", 2020).ID, "isFinal": true})

@@ -7,6 +7,7 @@ import (
 	"gorm.io/gorm"
 
 	"covestly/internal/apperror"
+	"covestly/internal/database"
 )
 
 // applyK1Rules validates the change from current to details, completes an amendment's details from
@@ -79,9 +80,7 @@ func validateK1Fields(details Details) error {
 // new issuer start no later than the K-1, and end with it when it is final.
 func updateIssuerTaxYears(tx *gorm.DB, current Document, details Details) error {
 	if current.IsFinal() {
-		previousIssuer := *current.Issuer
-		previousIssuer.LastTaxYear = nil
-		if err := storeIssuer(tx, previousIssuer); err != nil {
+		if err := clearLastTaxYear(tx, *current.Issuer); err != nil {
 			return err
 		}
 	}
@@ -99,5 +98,23 @@ func updateIssuerTaxYears(tx *gorm.DB, current Document, details Details) error 
 	if details.IsFinal {
 		issuer.LastTaxYear = details.TaxYear
 	}
+	return storeIssuer(tx, issuer)
+}
+
+// withdrawFinalMark reopens the issuer's range when deleted was the only K-1 of its last tax year.
+// Otherwise a K-1 that was uploaded by mistake would keep later years off the checklist.
+func withdrawFinalMark(tx *gorm.DB, deleted Document) error {
+	if !deleted.IsFinal() {
+		return nil
+	}
+	hasOtherK1, err := database.Exists(tx.Model(&Document{}).Where("issuer_id = ? AND tax_year = ?", deleted.IssuerID, deleted.TaxYear))
+	if err != nil || hasOtherK1 {
+		return err
+	}
+	return clearLastTaxYear(tx, *deleted.Issuer)
+}
+
+func clearLastTaxYear(tx *gorm.DB, issuer Issuer) error {
+	issuer.LastTaxYear = nil
 	return storeIssuer(tx, issuer)
 }

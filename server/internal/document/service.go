@@ -105,7 +105,7 @@ func (s *Service) Delete(ctx context.Context, id string) error {
 			return fmt.Errorf("delete document: %w", err)
 		}
 		if !document.isReplaced() {
-			return nil
+			return withdrawFinalMark(tx, document)
 		}
 		return tx.Model(&Document{ID: document.Amendment.ID}).Update("replaces_document_id", document.ReplacesDocumentID).Error
 	})
