@@ -57,6 +57,7 @@ func (s *testServer) waitForIdleQueue() {
 }
 
 func TestPopulatedAccount_HasRowInEveryTable(t *testing.T) {
+	t.Parallel()
 	account := startPopulatedAccount(t)
 
 	coveredTables := append(account.server.listTablesContaining(account.listTraces()), tablesWithoutMemberData...)
@@ -66,6 +67,7 @@ func TestPopulatedAccount_HasRowInEveryTable(t *testing.T) {
 }
 
 func TestDeleteAccount_LeavesNoTraceInAnyTable(t *testing.T) {
+	t.Parallel()
 	account := startPopulatedAccount(t)
 	traces := account.listTraces()
 
@@ -76,6 +78,7 @@ func TestDeleteAccount_LeavesNoTraceInAnyTable(t *testing.T) {
 }
 
 func TestDeleteAccount_OverwritesTextInDatabaseFile(t *testing.T) {
+	t.Parallel()
 	account := startPopulatedAccount(t)
 
 	account.alex.deleteAccount()
@@ -87,6 +90,7 @@ func TestDeleteAccount_OverwritesTextInDatabaseFile(t *testing.T) {
 }
 
 func TestDeleteAccount_RemovesOnlyOwnBlobs(t *testing.T) {
+	t.Parallel()
 	account := startPopulatedAccount(t)
 	ownPaths := account.server.listBlobPaths()
 	account.marcus.createDocument(object{})
@@ -101,6 +105,7 @@ func TestDeleteAccount_RemovesOnlyOwnBlobs(t *testing.T) {
 }
 
 func TestDeleteAccount_RevokesSignedURLsAtOnce(t *testing.T) {
+	t.Parallel()
 	account := startPopulatedAccount(t)
 	signedURLs := []string{
 		account.alex.getFileURL(account.document.FileKey),
@@ -121,6 +126,7 @@ func TestDeleteAccount_RevokesSignedURLsAtOnce(t *testing.T) {
 }
 
 func TestDeleteAccount_EndsEverySessionAndSocket(t *testing.T) {
+	t.Parallel()
 	server := startServer(t)
 	phone := server.signUp("Alex Rivera").joinChat()
 	tablet := server.signIn(phone.email).joinChat()
@@ -135,6 +141,7 @@ func TestDeleteAccount_EndsEverySessionAndSocket(t *testing.T) {
 }
 
 func TestDeleteAccount_RefusesIncorrectPassword(t *testing.T) {
+	t.Parallel()
 	alex := startServer(t).signUp("Alex Rivera")
 
 	alex.sendAccountDeletion("not the password").requireProblem(http.StatusBadRequest, "incorrect_password")
@@ -143,6 +150,7 @@ func TestDeleteAccount_RefusesIncorrectPassword(t *testing.T) {
 }
 
 func TestDeleteAccount_KeepsOtherMembersMessagesInReadOnlyChat(t *testing.T) {
+	t.Parallel()
 	account := startPopulatedAccount(t)
 
 	account.alex.deleteAccount()
@@ -153,6 +161,7 @@ func TestDeleteAccount_KeepsOtherMembersMessagesInReadOnlyChat(t *testing.T) {
 }
 
 func TestDeleteAccount_DeletesOwnedGroupsAndLeavesOthers(t *testing.T) {
+	t.Parallel()
 	account := startPopulatedAccount(t)
 
 	account.alex.deleteAccount()
@@ -162,6 +171,7 @@ func TestDeleteAccount_DeletesOwnedGroupsAndLeavesOthers(t *testing.T) {
 }
 
 func TestDeleteAccount_TellsOtherMembersWhatToRefetch(t *testing.T) {
+	t.Parallel()
 	account := startPopulatedAccount(t)
 	socket := account.marcus.connectSocket()
 
@@ -176,6 +186,7 @@ func TestDeleteAccount_TellsOtherMembersWhatToRefetch(t *testing.T) {
 }
 
 func TestDeleteAccount_TellsGroupThatMemberHadLeft(t *testing.T) {
+	t.Parallel()
 	chat := startGroupChat(t)
 	chat.priya.socket.sendText(chat.id, "Goodbye")
 	chat.priya.post("/groups/"+chat.groupID+"/leave", nil).requireStatus(http.StatusNoContent)
@@ -187,6 +198,7 @@ func TestDeleteAccount_TellsGroupThatMemberHadLeft(t *testing.T) {
 }
 
 func TestDeleteAccount_DiscardsPendingPlanOfGroupOwner(t *testing.T) {
+	t.Parallel()
 	server := startServer(t)
 	alex, marcus := server.signUp("Alex Rivera"), server.signUp("Marcus Bell")
 	group := createGroup(alex, "Multifamily Club", "private")
@@ -203,6 +215,7 @@ func TestDeleteAccount_DiscardsPendingPlanOfGroupOwner(t *testing.T) {
 }
 
 func TestDeleteAccount_FreesEmailAddressAndHandle(t *testing.T) {
+	t.Parallel()
 	server := startServer(t)
 	alex := server.signUp("Alex Rivera")
 	alex.deleteAccount()
@@ -215,6 +228,7 @@ func TestDeleteAccount_FreesEmailAddressAndHandle(t *testing.T) {
 }
 
 func TestDeletionPreview_NamesOnlyOwnedGroups(t *testing.T) {
+	t.Parallel()
 	account := startPopulatedAccount(t)
 
 	preview := decodeBody[openapi.DeletionPreview](account.alex.get("/users/me/deletion-preview"), http.StatusOK)

@@ -46,6 +46,7 @@ func readExportRecords(t testing.TB, archive *zip.Reader) map[string][]object {
 }
 
 func TestAccountExport_HasRecordsInEveryFile(t *testing.T) {
+	t.Parallel()
 	account := startPopulatedAccount(t)
 
 	for name, records := range readExportRecords(t, account.alex.downloadExport()) {
@@ -54,6 +55,7 @@ func TestAccountExport_HasRecordsInEveryFile(t *testing.T) {
 }
 
 func TestAccountExport_HoldsNoRecordOfAnotherMember(t *testing.T) {
+	t.Parallel()
 	stranger := startPopulatedAccount(t).server.signUp("Sam Okafor")
 
 	archive := stranger.downloadExport()
@@ -68,6 +70,7 @@ func TestAccountExport_HoldsNoRecordOfAnotherMember(t *testing.T) {
 }
 
 func TestAccountExport_OmitsCredentialsAndOtherMembersText(t *testing.T) {
+	t.Parallel()
 	account := startPopulatedAccount(t)
 	privateValues := account.server.queryColumn("SELECT password_hash FROM users UNION SELECT token FROM device_tokens")
 
@@ -79,6 +82,7 @@ func TestAccountExport_OmitsCredentialsAndOtherMembersText(t *testing.T) {
 }
 
 func TestAccountExport_KeepsTypesOfValues(t *testing.T) {
+	t.Parallel()
 	account := startPopulatedAccount(t)
 
 	records := readExportRecords(t, account.alex.downloadExport())
@@ -90,6 +94,7 @@ func TestAccountExport_KeepsTypesOfValues(t *testing.T) {
 }
 
 func TestAccountExport_HoldsEveryFileUnchanged(t *testing.T) {
+	t.Parallel()
 	account := startPopulatedAccount(t)
 
 	archive := account.alex.downloadExport()
@@ -104,6 +109,7 @@ func TestAccountExport_HoldsEveryFileUnchanged(t *testing.T) {
 }
 
 func TestAccountExport_NamesDocumentsSafelyAndUniquely(t *testing.T) {
+	t.Parallel()
 	alex := startServer(t).signUp("Alex Rivera")
 	for _, name := range []string{"Maple", "maple", "../Zeznanie żółć"} {
 		alex.createDocument(object{"name": name})
@@ -115,6 +121,7 @@ func TestAccountExport_NamesDocumentsSafelyAndUniquely(t *testing.T) {
 }
 
 func TestAccountExport_ListsMessagesInOrderAcrossBatches(t *testing.T) {
+	t.Parallel()
 	const messageCount = 1001
 	direct := startDirectChat(t)
 	direct.alex.insertMessages(direct.id, messageCount)
@@ -128,6 +135,7 @@ func TestAccountExport_ListsMessagesInOrderAcrossBatches(t *testing.T) {
 }
 
 func TestAccountExport_URLStopsWorkingAtSignOut(t *testing.T) {
+	t.Parallel()
 	alex := startServer(t).signUp("Alex Rivera")
 	signedURL := alex.getExportURL().URL
 
@@ -137,6 +145,7 @@ func TestAccountExport_URLStopsWorkingAtSignOut(t *testing.T) {
 }
 
 func TestAccountExport_URLExpires(t *testing.T) {
+	t.Parallel()
 	server := startServer(t)
 	signedURL := server.signUp("Alex Rivera").getExportURL().URL
 
@@ -146,6 +155,7 @@ func TestAccountExport_URLExpires(t *testing.T) {
 }
 
 func TestAccountExport_SignatureCoversSession(t *testing.T) {
+	t.Parallel()
 	server := startServer(t)
 	_, ownQuery, _ := strings.Cut(server.signUp("Alex Rivera").getExportURL().URL, "?")
 	otherPath, _, _ := strings.Cut(server.signUp("Marcus Bell").getExportURL().URL, "?")
@@ -154,6 +164,7 @@ func TestAccountExport_SignatureCoversSession(t *testing.T) {
 }
 
 func TestAccountExport_IsRateLimited(t *testing.T) {
+	t.Parallel()
 	alex := startServer(t, withVariable("RATE_LIMIT_EXPORTS_PER_MEMBER", "1/1h")).signUp("Alex Rivera")
 	alex.getExportURL()
 

@@ -22,6 +22,7 @@ func (m *member) listSessions() []openapi.DeviceSession {
 }
 
 func TestChangePassword_ReplacesPassword(t *testing.T) {
+	t.Parallel()
 	alex := startServer(t).signUp("Alex Rivera")
 
 	alex.sendPasswordChange(testPassword).requireStatus(http.StatusNoContent)
@@ -32,6 +33,7 @@ func TestChangePassword_ReplacesPassword(t *testing.T) {
 }
 
 func TestChangePassword_EndsOnlyOtherSessions(t *testing.T) {
+	t.Parallel()
 	phone := startServer(t).signUp("Alex Rivera")
 	tablet := phone.server.signIn(phone.email).joinChat()
 
@@ -43,6 +45,7 @@ func TestChangePassword_EndsOnlyOtherSessions(t *testing.T) {
 }
 
 func TestChangePassword_VoidsResetCode(t *testing.T) {
+	t.Parallel()
 	alex := startServer(t).signUp("Alex Rivera")
 	code := alex.server.fetchResetCode(alex.email)
 
@@ -52,6 +55,7 @@ func TestChangePassword_VoidsResetCode(t *testing.T) {
 }
 
 func TestChangePassword_RefusesIncorrectPasswordOnItsField(t *testing.T) {
+	t.Parallel()
 	alex := startServer(t).signUp("Alex Rivera")
 
 	problem := alex.sendPasswordChange("not the password").requireProblem(http.StatusBadRequest, "incorrect_password")
@@ -60,6 +64,7 @@ func TestChangePassword_RefusesIncorrectPasswordOnItsField(t *testing.T) {
 }
 
 func TestChangePassword_LimitsGuesses(t *testing.T) {
+	t.Parallel()
 	alex := startServer(t, withVariable("RATE_LIMIT_SIGN_IN_PER_ACCOUNT", "1/10m")).signUp("Alex Rivera")
 	alex.sendPasswordChange("not the password").requireStatus(http.StatusBadRequest)
 
@@ -67,6 +72,7 @@ func TestChangePassword_LimitsGuesses(t *testing.T) {
 }
 
 func TestListSessions_MarksCurrentDeviceAmongOwnSessions(t *testing.T) {
+	t.Parallel()
 	server := startServer(t)
 	phone := server.signUp("Alex Rivera")
 	server.signUp("Marcus Bell")
@@ -81,6 +87,7 @@ func TestListSessions_MarksCurrentDeviceAmongOwnSessions(t *testing.T) {
 }
 
 func TestEndSession_SignsDeviceOutAtOnce(t *testing.T) {
+	t.Parallel()
 	phone := startServer(t).signUp("Alex Rivera")
 	tablet := phone.server.signIn(phone.email).joinChat()
 
@@ -92,6 +99,7 @@ func TestEndSession_SignsDeviceOutAtOnce(t *testing.T) {
 }
 
 func TestEndSession_HidesAnotherMembersSession(t *testing.T) {
+	t.Parallel()
 	server := startServer(t)
 	alex, marcus := server.signUp("Alex Rivera"), server.signUp("Marcus Bell")
 

@@ -48,6 +48,7 @@ func (m *member) requireDealHidden(deal openapi.Deal) {
 }
 
 func TestDeal_IsHiddenFromConnectionOfConnection(t *testing.T) {
+	t.Parallel()
 	a := startConnectionAudience(t)
 	stranger := a.server.signUp("Dana Kim")
 	connectMembers(a.viewer, stranger)
@@ -56,6 +57,7 @@ func TestDeal_IsHiddenFromConnectionOfConnection(t *testing.T) {
 }
 
 func TestDeal_IsHiddenWhileRequestIsPending(t *testing.T) {
+	t.Parallel()
 	a := startConnectionAudience(t)
 	requester := a.server.signUp("Dana Kim")
 	requester.requestConnection(a.poster)
@@ -64,6 +66,7 @@ func TestDeal_IsHiddenWhileRequestIsPending(t *testing.T) {
 }
 
 func TestDeal_IsVisibleToLaterConnection(t *testing.T) {
+	t.Parallel()
 	a := startConnectionAudience(t)
 	deal, newcomer := a.poster.createDeal(), a.server.signUp("Dana Kim")
 
@@ -73,6 +76,7 @@ func TestDeal_IsVisibleToLaterConnection(t *testing.T) {
 }
 
 func TestGroupDeal_IsHiddenFromConnectionOutsideGroup(t *testing.T) {
+	t.Parallel()
 	a := startGroupAudience(t)
 	outsider := a.server.signUp("Dana Kim")
 	connectMembers(outsider, a.poster)
@@ -81,6 +85,7 @@ func TestGroupDeal_IsHiddenFromConnectionOutsideGroup(t *testing.T) {
 }
 
 func TestDeal_IsHiddenAfterLeavingAudience(t *testing.T) {
+	t.Parallel()
 	for _, testCase := range audienceExits {
 		t.Run(testCase.name, func(t *testing.T) {
 			a := testCase.start(t)
@@ -94,6 +99,7 @@ func TestDeal_IsHiddenAfterLeavingAudience(t *testing.T) {
 }
 
 func TestDownloadDealAttachment_RejectsEarlierURLAfterLeavingAudience(t *testing.T) {
+	t.Parallel()
 	for _, testCase := range audienceExits {
 		t.Run(testCase.name, func(t *testing.T) {
 			a := testCase.start(t)
@@ -108,6 +114,7 @@ func TestDownloadDealAttachment_RejectsEarlierURLAfterLeavingAudience(t *testing
 }
 
 func TestDealInterest_IsWithdrawnAfterLeavingAudience(t *testing.T) {
+	t.Parallel()
 	for _, testCase := range audienceExits {
 		t.Run(testCase.name, func(t *testing.T) {
 			a := testCase.start(t)
@@ -121,6 +128,7 @@ func TestDealInterest_IsWithdrawnAfterLeavingAudience(t *testing.T) {
 }
 
 func TestDownloadDealAttachment_RejectsURLOfAnotherViewer(t *testing.T) {
+	t.Parallel()
 	a := startConnectionAudience(t)
 	signedURL := a.viewer.getDealAttachmentURL(a.poster.createDealWithPDF(nil).ID)
 
@@ -128,6 +136,7 @@ func TestDownloadDealAttachment_RejectsURLOfAnotherViewer(t *testing.T) {
 }
 
 func TestDownloadDealAttachment_RejectsExpiredURL(t *testing.T) {
+	t.Parallel()
 	a := startConnectionAudience(t)
 	signedURL := a.viewer.getDealAttachmentURL(a.poster.createDealWithPDF(nil).ID)
 
@@ -137,6 +146,7 @@ func TestDownloadDealAttachment_RejectsExpiredURL(t *testing.T) {
 }
 
 func TestGetFileURL_HidesDealAttachmentFromAudience(t *testing.T) {
+	t.Parallel()
 	a := startConnectionAudience(t)
 	deal := a.poster.createDealWithPDF(nil)
 
@@ -144,6 +154,7 @@ func TestGetFileURL_HidesDealAttachmentFromAudience(t *testing.T) {
 }
 
 func TestGroupDeal_LeavesFeedOfMemberWhoBlockedPoster(t *testing.T) {
+	t.Parallel()
 	a := startGroupAudience(t)
 	a.poster.createDeal(a.request)
 
@@ -153,6 +164,7 @@ func TestGroupDeal_LeavesFeedOfMemberWhoBlockedPoster(t *testing.T) {
 }
 
 func TestGroupDeal_DoesNotRevealBlockToBlockedMember(t *testing.T) {
+	t.Parallel()
 	a := startGroupAudience(t)
 	deal := a.viewer.addDealInterest(a.poster.createDeal(a.request).ID)
 
@@ -162,6 +174,7 @@ func TestGroupDeal_DoesNotRevealBlockToBlockedMember(t *testing.T) {
 }
 
 func TestListDealInterests_OmitsMemberWhomPosterBlocked(t *testing.T) {
+	t.Parallel()
 	a := startGroupAudience(t)
 	deal := a.viewer.addDealInterest(a.poster.createDeal(a.request).ID)
 
@@ -171,6 +184,7 @@ func TestListDealInterests_OmitsMemberWhomPosterBlocked(t *testing.T) {
 }
 
 func TestDeal_IsHiddenWhilePosterIsSuspended(t *testing.T) {
+	t.Parallel()
 	a := startConnectionAudience(t)
 	deal := a.viewer.addDealInterest(a.poster.createDealWithPDF(nil).ID)
 
@@ -180,6 +194,7 @@ func TestDeal_IsHiddenWhilePosterIsSuspended(t *testing.T) {
 }
 
 func TestUpdateDeal_RejectsPosterWhoLeftGroup(t *testing.T) {
+	t.Parallel()
 	a := startGroupAudience(t)
 	deal := a.poster.createDeal(a.request)
 
@@ -190,6 +205,7 @@ func TestUpdateDeal_RejectsPosterWhoLeftGroup(t *testing.T) {
 }
 
 func TestDeleteDeal_AllowsPosterWhoLeftGroup(t *testing.T) {
+	t.Parallel()
 	a := startGroupAudience(t)
 	deal := a.poster.createDeal(a.request)
 	a.poster.post("/groups/"+a.groupID+"/leave", nil).requireStatus(http.StatusNoContent)
@@ -201,6 +217,7 @@ func TestDeleteDeal_AllowsPosterWhoLeftGroup(t *testing.T) {
 }
 
 func TestUpdateDeal_KeepsAudience(t *testing.T) {
+	t.Parallel()
 	a := startGroupAudience(t)
 	deal := a.poster.createDeal()
 
@@ -210,6 +227,7 @@ func TestUpdateDeal_KeepsAudience(t *testing.T) {
 }
 
 func TestDeal_RejectsPosterOnlyOperationsFromAudience(t *testing.T) {
+	t.Parallel()
 	a := startConnectionAudience(t)
 	path := "/deals/" + a.poster.createDeal().ID
 

@@ -11,6 +11,7 @@ import (
 )
 
 func TestCreateDeal_PostsCardInGroupChat(t *testing.T) {
+	t.Parallel()
 	a := startGroupAudience(t)
 	socket := a.viewer.connectSocket()
 
@@ -20,6 +21,7 @@ func TestCreateDeal_PostsCardInGroupChat(t *testing.T) {
 }
 
 func TestCreateDeal_PushesToGroupWithoutTerms(t *testing.T) {
+	t.Parallel()
 	a := startGroupAudience(t)
 	a.viewer.registerDevice()
 
@@ -29,6 +31,7 @@ func TestCreateDeal_PushesToGroupWithoutTerms(t *testing.T) {
 }
 
 func TestCreateDeal_PostsOneCardForRepeatedID(t *testing.T) {
+	t.Parallel()
 	a := startGroupAudience(t)
 	request := object{"id": database.NewID(), "groupId": a.groupID}
 	firstDeal := a.poster.createDeal(request)
@@ -38,6 +41,7 @@ func TestCreateDeal_PostsOneCardForRepeatedID(t *testing.T) {
 }
 
 func TestCreateDeal_RejectsGroupOfOthers(t *testing.T) {
+	t.Parallel()
 	a := startGroupAudience(t)
 	outsider := a.server.signUp("Dana Kim")
 
@@ -47,6 +51,7 @@ func TestCreateDeal_RejectsGroupOfOthers(t *testing.T) {
 }
 
 func TestCreateDeal_RejectsIDOfAnotherMemberWithoutPostingCard(t *testing.T) {
+	t.Parallel()
 	a := startGroupAudience(t)
 	deal := a.owner.createDeal()
 
@@ -56,6 +61,7 @@ func TestCreateDeal_RejectsIDOfAnotherMemberWithoutPostingCard(t *testing.T) {
 }
 
 func TestDeleteDeal_ClearsCard(t *testing.T) {
+	t.Parallel()
 	a := startGroupAudience(t)
 	deal := a.poster.createDeal(a.request)
 	socket := a.viewer.connectSocket()
@@ -66,6 +72,7 @@ func TestDeleteDeal_ClearsCard(t *testing.T) {
 }
 
 func TestDeleteMessage_DeletesDealOfCard(t *testing.T) {
+	t.Parallel()
 	a := startGroupAudience(t)
 	deal := a.poster.createDeal(a.request)
 
@@ -86,6 +93,7 @@ func TestDeleteMessage_OfCardTellsTheGroupToRefetchTheDeal(t *testing.T) {
 }
 
 func TestDeleteGroup_DeletesItsDeals(t *testing.T) {
+	t.Parallel()
 	a := startGroupAudience(t)
 	deal := a.viewer.addDealInterest(a.poster.createDealWithPDF(a.request).ID)
 
@@ -95,6 +103,7 @@ func TestDeleteGroup_DeletesItsDeals(t *testing.T) {
 }
 
 func TestDealChange_InformsAudience(t *testing.T) {
+	t.Parallel()
 	a := startConnectionAudience(t)
 	socket := a.viewer.connectSocket()
 
@@ -110,6 +119,7 @@ func TestDealChange_InformsAudience(t *testing.T) {
 }
 
 func TestDealChange_InformsNobodyOutsideAudience(t *testing.T) {
+	t.Parallel()
 	a := startGroupAudience(t)
 	socket := a.viewer.connectSocket()
 
@@ -119,6 +129,7 @@ func TestDealChange_InformsNobodyOutsideAudience(t *testing.T) {
 }
 
 func TestAddDealInterest_InformsPosterButNotAudience(t *testing.T) {
+	t.Parallel()
 	a := startGroupAudience(t)
 	deal := a.poster.createDeal(a.request)
 	posterSocket, ownerSocket := a.poster.connectSocket(), a.owner.connectSocket()

@@ -11,6 +11,7 @@ import (
 )
 
 func TestListDeals_MergesAudiencesNewestFirstAcrossPages(t *testing.T) {
+	t.Parallel()
 	a := startGroupAudience(t)
 	connectMembers(a.viewer, a.owner)
 	a.owner.createDeal(object{"title": "1"})
@@ -26,6 +27,7 @@ func TestListDeals_MergesAudiencesNewestFirstAcrossPages(t *testing.T) {
 }
 
 func TestListDeals_FiltersByCategory(t *testing.T) {
+	t.Parallel()
 	a := startConnectionAudience(t)
 	a.poster.createDeal()
 	a.poster.createDeal(object{"title": "Solar", "category": "energy"})
@@ -34,6 +36,7 @@ func TestListDeals_FiltersByCategory(t *testing.T) {
 }
 
 func TestListDeals_FiltersByGroup(t *testing.T) {
+	t.Parallel()
 	a := startGroupAudience(t)
 	a.poster.createDeal()
 	a.poster.createDeal(a.request, object{"title": "In group"})
@@ -42,6 +45,7 @@ func TestListDeals_FiltersByGroup(t *testing.T) {
 }
 
 func TestListDeals_FiltersByInterest(t *testing.T) {
+	t.Parallel()
 	a := startConnectionAudience(t)
 	a.poster.createDeal()
 	a.viewer.addDealInterest(a.poster.createDeal(object{"title": "Marked"}).ID)
@@ -50,6 +54,7 @@ func TestListDeals_FiltersByInterest(t *testing.T) {
 }
 
 func TestListDeals_FiltersByPoster(t *testing.T) {
+	t.Parallel()
 	a := startConnectionAudience(t)
 	a.poster.createDeal()
 	a.viewer.createDeal(object{"title": "Own"})
@@ -58,6 +63,7 @@ func TestListDeals_FiltersByPoster(t *testing.T) {
 }
 
 func TestListDeals_ClosingSoonCoversFourteenDaysFromToday(t *testing.T) {
+	t.Parallel()
 	a := startConnectionAudience(t)
 	a.poster.createDeal()
 	for _, date := range []string{"2026-03-02", "2026-03-03", "2026-03-17", "2026-03-18"} {
@@ -69,6 +75,7 @@ func TestListDeals_ClosingSoonCoversFourteenDaysFromToday(t *testing.T) {
 }
 
 func TestListDeals_ClosingSoonOmitsClosedDeal(t *testing.T) {
+	t.Parallel()
 	a := startConnectionAudience(t)
 	a.poster.closeDeal(a.poster.createDeal(object{"closingDate": "2026-03-05"}).ID)
 
@@ -76,6 +83,7 @@ func TestListDeals_ClosingSoonOmitsClosedDeal(t *testing.T) {
 }
 
 func TestListDeals_SearchesTitleSponsorAndSummary(t *testing.T) {
+	t.Parallel()
 	a := startConnectionAudience(t)
 	a.poster.createDeal()
 	a.poster.createDeal(object{"title": "Café Row", "sponsor": "O'Brien & Co", "summary": "Twelve shops"})
@@ -86,6 +94,7 @@ func TestListDeals_SearchesTitleSponsorAndSummary(t *testing.T) {
 }
 
 func TestListDeals_TreatsWildcardAsText(t *testing.T) {
+	t.Parallel()
 	a := startConnectionAudience(t)
 	a.poster.createDeal()
 
@@ -93,6 +102,7 @@ func TestListDeals_TreatsWildcardAsText(t *testing.T) {
 }
 
 func TestListDeals_SearchesEditedTerms(t *testing.T) {
+	t.Parallel()
 	a := startConnectionAudience(t)
 	a.poster.updateDeal(a.poster.createDeal().ID, object{"title": "Birch Lane"})
 
@@ -101,6 +111,7 @@ func TestListDeals_SearchesEditedTerms(t *testing.T) {
 }
 
 func TestAddDealInterest_CountsMemberOnce(t *testing.T) {
+	t.Parallel()
 	a := startConnectionAudience(t)
 	dealID := a.poster.createDeal().ID
 	a.viewer.addDealInterest(dealID)
@@ -112,12 +123,14 @@ func TestAddDealInterest_CountsMemberOnce(t *testing.T) {
 }
 
 func TestAddDealInterest_RejectsPoster(t *testing.T) {
+	t.Parallel()
 	a := startConnectionAudience(t)
 
 	a.poster.put("/deals/"+a.poster.createDeal().ID+"/interest", nil).requireProblem(http.StatusForbidden, "forbidden")
 }
 
 func TestAddDealInterest_RejectsClosedDeal(t *testing.T) {
+	t.Parallel()
 	a := startConnectionAudience(t)
 	deal := a.poster.closeDeal(a.poster.createDeal().ID)
 
@@ -125,6 +138,7 @@ func TestAddDealInterest_RejectsClosedDeal(t *testing.T) {
 }
 
 func TestRemoveDealInterest_WorksOnClosedDeal(t *testing.T) {
+	t.Parallel()
 	a := startConnectionAudience(t)
 	dealID := a.viewer.addDealInterest(a.poster.createDeal().ID).ID
 	a.poster.closeDeal(dealID)
@@ -136,6 +150,7 @@ func TestRemoveDealInterest_WorksOnClosedDeal(t *testing.T) {
 }
 
 func TestListDealInterests_NamesMembersNewestFirst(t *testing.T) {
+	t.Parallel()
 	a := startGroupAudience(t)
 	dealID := a.viewer.addDealInterest(a.poster.createDeal(a.request).ID).ID
 	a.server.clock.Advance(time.Second)

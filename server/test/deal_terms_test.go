@@ -13,6 +13,7 @@ import (
 )
 
 func TestCreateDeal_ShowsEveryTermToAudience(t *testing.T) {
+	t.Parallel()
 	a := startGroupAudience(t)
 	attachment := a.poster.uploadDealPDF("Summary")
 
@@ -37,6 +38,7 @@ func TestCreateDeal_ShowsEveryTermToAudience(t *testing.T) {
 }
 
 func TestCreateDeal_RejectsInvalidTerms(t *testing.T) {
+	t.Parallel()
 	poster := startServer(t).signUp("Priya Nair")
 	for _, testCase := range []struct {
 		override    object
@@ -61,12 +63,14 @@ func TestCreateDeal_RejectsInvalidTerms(t *testing.T) {
 }
 
 func TestCreateDeal_AcceptsClosingDateThatIsTodayInAnotherZone(t *testing.T) {
+	t.Parallel()
 	poster := startServer(t).signUp("Priya Nair")
 
 	assert.Equal(t, new("2026-03-01"), poster.createDeal(object{"closingDate": "2026-03-01"}).ClosingDate)
 }
 
 func TestCreateDeal_RejectsImageAsAttachment(t *testing.T) {
+	t.Parallel()
 	poster := startServer(t).signUp("Priya Nair")
 	attachment := object{"attachmentKey": poster.uploadPhoto("deal_attachment"), "attachmentName": "Summary.pdf"}
 
@@ -74,12 +78,14 @@ func TestCreateDeal_RejectsImageAsAttachment(t *testing.T) {
 }
 
 func TestCreateDeal_RejectsUploadOfAnotherMember(t *testing.T) {
+	t.Parallel()
 	a := startConnectionAudience(t)
 
 	a.poster.post("/deals", buildDealRequest(a.viewer.uploadDealPDF("Summary"))).requireProblem(http.StatusUnprocessableEntity, "file_unavailable")
 }
 
 func TestCreateDeal_IsRateLimited(t *testing.T) {
+	t.Parallel()
 	a := startConnectionAudience(t, withVariable("RATE_LIMIT_DEALS_PER_MEMBER", "1/24h"))
 	a.poster.createDeal()
 
@@ -87,6 +93,7 @@ func TestCreateDeal_IsRateLimited(t *testing.T) {
 }
 
 func TestUpdateDeal_IsRateLimited(t *testing.T) {
+	t.Parallel()
 	a := startConnectionAudience(t, withVariable("RATE_LIMIT_DEAL_EDITS_PER_MEMBER", "1/1h"))
 	deal := a.poster.updateDeal(a.poster.createDeal().ID, object{"title": "Other"})
 
@@ -94,6 +101,7 @@ func TestUpdateDeal_IsRateLimited(t *testing.T) {
 }
 
 func TestUpdateDeal_MarksDealAsEdited(t *testing.T) {
+	t.Parallel()
 	a := startConnectionAudience(t)
 	dealID := a.poster.createDeal().ID
 	a.server.clock.Advance(time.Minute)
@@ -104,6 +112,7 @@ func TestUpdateDeal_MarksDealAsEdited(t *testing.T) {
 }
 
 func TestUpdateDeal_DoesNotMarkUnchangedDeal(t *testing.T) {
+	t.Parallel()
 	a := startConnectionAudience(t)
 	terms := object{"minimumAmount": "25000", "currency": "USD"}
 
@@ -111,6 +120,7 @@ func TestUpdateDeal_DoesNotMarkUnchangedDeal(t *testing.T) {
 }
 
 func TestUpdateDeal_ClearsAbsentTerms(t *testing.T) {
+	t.Parallel()
 	a := startConnectionAudience(t)
 	dealID := a.poster.createDealWithPDF(object{"targetReturnPercent": 12}).ID
 
@@ -121,6 +131,7 @@ func TestUpdateDeal_ClearsAbsentTerms(t *testing.T) {
 }
 
 func TestUpdateDeal_KeepsClosingDateThatHasPassed(t *testing.T) {
+	t.Parallel()
 	a := startConnectionAudience(t)
 	terms := object{"closingDate": "2026-03-02"}
 	dealID := a.poster.createDeal(terms).ID
@@ -130,6 +141,7 @@ func TestUpdateDeal_KeepsClosingDateThatHasPassed(t *testing.T) {
 }
 
 func TestUpdateDeal_KeepsAttachmentWithSameKey(t *testing.T) {
+	t.Parallel()
 	a := startConnectionAudience(t)
 	attachment := a.poster.uploadDealPDF("Summary")
 
@@ -139,6 +151,7 @@ func TestUpdateDeal_KeepsAttachmentWithSameKey(t *testing.T) {
 }
 
 func TestUpdateDeal_ReleasesReplacedAttachment(t *testing.T) {
+	t.Parallel()
 	a := startConnectionAudience(t)
 	deal := a.poster.createDealWithPDF(nil)
 
@@ -149,6 +162,7 @@ func TestUpdateDeal_ReleasesReplacedAttachment(t *testing.T) {
 }
 
 func TestUpdateDeal_RejectsClosedDeal(t *testing.T) {
+	t.Parallel()
 	a := startConnectionAudience(t)
 	deal := a.poster.closeDeal(a.poster.createDeal().ID)
 
@@ -156,6 +170,7 @@ func TestUpdateDeal_RejectsClosedDeal(t *testing.T) {
 }
 
 func TestCloseDeal_KeepsFirstClosingTime(t *testing.T) {
+	t.Parallel()
 	a := startConnectionAudience(t)
 	deal := a.poster.closeDeal(a.poster.createDeal().ID)
 	a.server.clock.Advance(time.Minute)
@@ -166,6 +181,7 @@ func TestCloseDeal_KeepsFirstClosingTime(t *testing.T) {
 }
 
 func TestDeleteDeal_ReleasesAttachment(t *testing.T) {
+	t.Parallel()
 	a := startConnectionAudience(t)
 	deal := a.poster.createDealWithPDF(nil)
 

@@ -48,6 +48,7 @@ func (m *member) listDocumentNames(rawQuery string) []string {
 }
 
 func TestCreateDocument_TakesTypeAndSizeFromUpload(t *testing.T) {
+	t.Parallel()
 	alex := startServer(t).signUp("Alex Rivera")
 	upload := alex.uploadFile("document", testfile.CreateHEICHeader())
 
@@ -59,6 +60,7 @@ func TestCreateDocument_TakesTypeAndSizeFromUpload(t *testing.T) {
 }
 
 func TestCreateDocument_KeepsUnicodeName(t *testing.T) {
+	t.Parallel()
 	const name = "Zeznanie żółć 税.pdf"
 
 	document := startServer(t).signUp("Alex Rivera").createDocument(object{"name": name})
@@ -68,6 +70,7 @@ func TestCreateDocument_KeepsUnicodeName(t *testing.T) {
 }
 
 func TestCreateDocument_KeepsTaxYearApartFromUploadTime(t *testing.T) {
+	t.Parallel()
 	server := startServer(t)
 	uploadTime := time.Date(2026, time.December, 31, 13, 30, 0, 0, time.UTC)
 	server.clock.Advance(uploadTime.Sub(server.clock.Now()))
@@ -79,6 +82,7 @@ func TestCreateDocument_KeepsTaxYearApartFromUploadTime(t *testing.T) {
 }
 
 func TestCreateDocument_ReturnsExistingDocumentForRepeatedID(t *testing.T) {
+	t.Parallel()
 	alex := startServer(t).signUp("Alex Rivera")
 	first := alex.createDocument(object{"id": uuid.NewString()})
 
@@ -89,6 +93,7 @@ func TestCreateDocument_ReturnsExistingDocumentForRepeatedID(t *testing.T) {
 }
 
 func TestCreateDocument_RejectsAnotherMembersID(t *testing.T) {
+	t.Parallel()
 	server := startServer(t)
 	document := server.signUp("Alex Rivera").createDocument(object{})
 
@@ -96,6 +101,7 @@ func TestCreateDocument_RejectsAnotherMembersID(t *testing.T) {
 }
 
 func TestCreateDocument_RejectsAnotherMembersFileKey(t *testing.T) {
+	t.Parallel()
 	server := startServer(t)
 	upload := server.signUp("Alex Rivera").uploadFile("document", testfile.CreatePDF("K-1"))
 
@@ -105,6 +111,7 @@ func TestCreateDocument_RejectsAnotherMembersFileKey(t *testing.T) {
 }
 
 func TestCreateDocument_KeepsUploadUsableAfterValidationError(t *testing.T) {
+	t.Parallel()
 	alex := startServer(t).signUp("Alex Rivera")
 	upload := alex.uploadFile("document", testfile.CreatePDF("K-1"))
 	alex.postDocument(object{"fileKey": upload.Key, "isFinal": true}).requireFieldError("issuerId", "required")
@@ -113,6 +120,7 @@ func TestCreateDocument_KeepsUploadUsableAfterValidationError(t *testing.T) {
 }
 
 func TestDocuments_AreHiddenFromAnotherMember(t *testing.T) {
+	t.Parallel()
 	server := startServer(t)
 	document := server.signUp("Alex Rivera").createDocument(object{})
 	maya := server.signUp("Maya Chen")
@@ -125,6 +133,7 @@ func TestDocuments_AreHiddenFromAnotherMember(t *testing.T) {
 }
 
 func TestUploadFile_NamesOwnDocumentWithSameContent(t *testing.T) {
+	t.Parallel()
 	alex := startServer(t).signUp("Alex Rivera")
 	content := testfile.CreatePDF("K-1")
 	existing := alex.createDocument(object{"fileKey": alex.uploadFile("document", content).Key})
@@ -135,6 +144,7 @@ func TestUploadFile_NamesOwnDocumentWithSameContent(t *testing.T) {
 }
 
 func TestUploadFile_IgnoresAnotherMembersSameContent(t *testing.T) {
+	t.Parallel()
 	server := startServer(t)
 	alex := server.signUp("Alex Rivera")
 	content := testfile.CreatePDF("K-1")
@@ -144,6 +154,7 @@ func TestUploadFile_IgnoresAnotherMembersSameContent(t *testing.T) {
 }
 
 func TestListDocuments_CombinesFilters(t *testing.T) {
+	t.Parallel()
 	alex := startServer(t).signUp("Alex Rivera")
 	issuer := alex.createIssuer("Maple Court LP", 2024)
 	alex.createDocument(object{"name": "Maple 2024", "taxYear": 2024, "issuerId": issuer.ID})
@@ -158,6 +169,7 @@ func TestListDocuments_CombinesFilters(t *testing.T) {
 }
 
 func TestListDocuments_SearchesNamesAsText(t *testing.T) {
+	t.Parallel()
 	alex := startServer(t).signUp("Alex Rivera")
 	for _, name := range []string{"Schedule K-1", "Zeznanie żółć 税金", "100% owned"} {
 		alex.createDocument(object{"name": name})
@@ -169,6 +181,7 @@ func TestListDocuments_SearchesNamesAsText(t *testing.T) {
 }
 
 func TestListDocuments_PagesNewestFirst(t *testing.T) {
+	t.Parallel()
 	alex := startServer(t).signUp("Alex Rivera")
 	for _, name := range []string{"First", "Second", "Third"} {
 		alex.createDocument(object{"name": name})
@@ -181,6 +194,7 @@ func TestListDocuments_PagesNewestFirst(t *testing.T) {
 }
 
 func TestUpdateDocument_RenameChangesOnlyName(t *testing.T) {
+	t.Parallel()
 	alex := startServer(t).signUp("Alex Rivera")
 	expected := alex.createDocument(object{"notes": "From the portal", "issuerId": alex.createIssuer("Maple Court LP", 2020).ID, "isFinal": true})
 	expected.Name, expected.FileName = "Harbor", "Harbor.pdf"
@@ -189,6 +203,7 @@ func TestUpdateDocument_RenameChangesOnlyName(t *testing.T) {
 }
 
 func TestUpdateDocument_MakesNewNameSearchable(t *testing.T) {
+	t.Parallel()
 	alex := startServer(t).signUp("Alex Rivera")
 
 	alex.updateDocument(alex.createDocument(object{"name": "Scan"}).ID, object{"name": "Harbor"})
@@ -198,6 +213,7 @@ func TestUpdateDocument_MakesNewNameSearchable(t *testing.T) {
 }
 
 func TestUpdateDocument_ClearsTaxYearAndNotes(t *testing.T) {
+	t.Parallel()
 	alex := startServer(t).signUp("Alex Rivera")
 
 	updated := alex.updateDocument(alex.createDocument(object{"notes": "Draft"}).ID, object{"taxYear": nil, "notes": ""})
@@ -207,6 +223,7 @@ func TestUpdateDocument_ClearsTaxYearAndNotes(t *testing.T) {
 }
 
 func TestListTaxYears_ListsEachYearOnceNewestFirst(t *testing.T) {
+	t.Parallel()
 	alex := startServer(t).signUp("Alex Rivera")
 	for _, taxYear := range []any{2023, 2025, nil, 2025} {
 		alex.createDocument(object{"taxYear": taxYear})

@@ -34,6 +34,7 @@ func createPDFOfSize(sizeBytes int) []byte {
 }
 
 func TestUploadFile_ReturnsDocumentByteForByte(t *testing.T) {
+	t.Parallel()
 	server := startServer(t)
 	alex := server.signUp("Alex Rivera")
 	testCases := []struct {
@@ -60,6 +61,7 @@ func TestUploadFile_ReturnsDocumentByteForByte(t *testing.T) {
 }
 
 func TestUploadFile_StoresPhotoUprightWithoutGPS(t *testing.T) {
+	t.Parallel()
 	server := startServer(t)
 	alex := server.signUp("Alex Rivera")
 
@@ -75,6 +77,7 @@ func TestUploadFile_StoresPhotoUprightWithoutGPS(t *testing.T) {
 }
 
 func TestUploadFile_RejectsHEICAsPhoto(t *testing.T) {
+	t.Parallel()
 	alex := startServer(t).signUp("Alex Rivera")
 
 	response := alex.sendUpload("valuation_photo", bytes.NewReader(testfile.CreateHEICHeader()))
@@ -83,6 +86,7 @@ func TestUploadFile_RejectsHEICAsPhoto(t *testing.T) {
 }
 
 func TestUploadFile_RejectsDisallowedContent(t *testing.T) {
+	t.Parallel()
 	alex := startServer(t).signUp("Alex Rivera")
 
 	for _, content := range []string{"", "<html><body>Statement</body></html>", "PK\x03\x04 archive"} {
@@ -91,6 +95,7 @@ func TestUploadFile_RejectsDisallowedContent(t *testing.T) {
 }
 
 func TestUploadFile_RejectsPhotoWithHugeDimensions(t *testing.T) {
+	t.Parallel()
 	server := startServer(t)
 
 	response := server.signUp("Alex Rivera").sendUpload("profile_photo", bytes.NewReader(testfile.CreatePNGWithDeclaredSize(50_000, 50_000)))
@@ -100,12 +105,14 @@ func TestUploadFile_RejectsPhotoWithHugeDimensions(t *testing.T) {
 }
 
 func TestUploadFile_AcceptsExactly25MB(t *testing.T) {
+	t.Parallel()
 	upload := startServer(t).signUp("Alex Rivera").uploadFile("document", createPDFOfSize(26_214_400))
 
 	require.EqualValues(t, 26_214_400, upload.SizeBytes)
 }
 
 func TestUploadFile_RejectsOneByteOver25MB(t *testing.T) {
+	t.Parallel()
 	server := startServer(t)
 
 	response := server.signUp("Alex Rivera").sendUpload("document", bytes.NewReader(createPDFOfSize(26_214_401)))
@@ -115,6 +122,7 @@ func TestUploadFile_RejectsOneByteOver25MB(t *testing.T) {
 }
 
 func TestUploadFile_RequiresFilePart(t *testing.T) {
+	t.Parallel()
 	alex := startServer(t).signUp("Alex Rivera")
 	body := strings.Replace(multipartPrefix, `name="file"`, `name="attachment"`, 1) + "content" + multipartSuffix
 
@@ -122,6 +130,7 @@ func TestUploadFile_RequiresFilePart(t *testing.T) {
 }
 
 func TestUploadFile_RejectsFileOverQuotaWithAmountUsed(t *testing.T) {
+	t.Parallel()
 	alex := startServer(t, withVariable("STORAGE_QUOTA_BYTES", "5000")).signUp("Alex Rivera")
 	alex.uploadFile("document", createPDFOfSize(3000))
 
@@ -131,6 +140,7 @@ func TestUploadFile_RejectsFileOverQuotaWithAmountUsed(t *testing.T) {
 }
 
 func TestGetStorageUsage_CountsOnlyOwnFiles(t *testing.T) {
+	t.Parallel()
 	server := startServer(t)
 	alex := server.signUp("Alex Rivera")
 	alex.uploadFile("document", createPDFOfSize(3000))
@@ -142,6 +152,7 @@ func TestGetStorageUsage_CountsOnlyOwnFiles(t *testing.T) {
 }
 
 func TestUploadFile_LeavesNothingAfterClientDisconnects(t *testing.T) {
+	t.Parallel()
 	server := startServer(t)
 	alex := server.signUp("Alex Rivera")
 	body, bodyWriter := io.Pipe()
@@ -163,6 +174,7 @@ func TestUploadFile_LeavesNothingAfterClientDisconnects(t *testing.T) {
 }
 
 func TestDataDirectory_HoldsNoFilePlaintext(t *testing.T) {
+	t.Parallel()
 	server := startServer(t)
 	alex := server.signUp("Alex Rivera")
 	alex.uploadFile("document", testfile.CreatePDF("Ordinary business income"))
@@ -183,6 +195,7 @@ func TestDataDirectory_HoldsNoFilePlaintext(t *testing.T) {
 }
 
 func TestCleanupJob_RemovesBlobOfDeletedDocument(t *testing.T) {
+	t.Parallel()
 	server := startServer(t)
 	alex := server.signUp("Alex Rivera")
 	alex.delete("/documents/" + alex.createDocument(object{}).ID).requireStatus(http.StatusNoContent)
@@ -194,6 +207,7 @@ func TestCleanupJob_RemovesBlobOfDeletedDocument(t *testing.T) {
 }
 
 func TestGetFileURL_HidesAnotherMembersKey(t *testing.T) {
+	t.Parallel()
 	server := startServer(t)
 	key := server.signUp("Alex Rivera").uploadPhoto("profile_photo")
 
@@ -201,6 +215,7 @@ func TestGetFileURL_HidesAnotherMembersKey(t *testing.T) {
 }
 
 func TestDownloadFile_ServesRange(t *testing.T) {
+	t.Parallel()
 	server := startServer(t)
 	alex := server.signUp("Alex Rivera")
 	content := testfile.RenderPDF(200_000, testfile.Page{Title: "K-1"})
@@ -224,6 +239,7 @@ func TestDownloadFile_ServesDocumentAsAttachment(t *testing.T) {
 }
 
 func TestDownloadFile_ServesThumbnailOfProfilePhoto(t *testing.T) {
+	t.Parallel()
 	server := startServer(t)
 	alex := server.signUp("Alex Rivera")
 	key := alex.uploadFile("profile_photo", testfile.CreateJPEG(960, 96)).Key
@@ -236,6 +252,7 @@ func TestDownloadFile_ServesThumbnailOfProfilePhoto(t *testing.T) {
 }
 
 func TestDownloadFile_RejectsExpiredURL(t *testing.T) {
+	t.Parallel()
 	server := startServer(t)
 	alex := server.signUp("Alex Rivera")
 	signedURL := alex.getFileURL(alex.uploadPhoto("profile_photo"))
@@ -246,6 +263,7 @@ func TestDownloadFile_RejectsExpiredURL(t *testing.T) {
 }
 
 func TestDownloadFile_RejectsModifiedURL(t *testing.T) {
+	t.Parallel()
 	server := startServer(t)
 	alex := server.signUp("Alex Rivera")
 	key, otherKey := alex.uploadPhoto("profile_photo"), alex.uploadPhoto("profile_photo")
@@ -257,6 +275,7 @@ func TestDownloadFile_RejectsModifiedURL(t *testing.T) {
 }
 
 func TestDownloadFile_RejectsURLOfDeletedDocument(t *testing.T) {
+	t.Parallel()
 	server := startServer(t)
 	alex := server.signUp("Alex Rivera")
 	document := alex.createDocument(object{})

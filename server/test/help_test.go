@@ -46,6 +46,7 @@ func (s *testServer) waitForMailCount(count int) {
 }
 
 func TestHelpArticles_HaveUniqueIDsAndAscendingOrder(t *testing.T) {
+	t.Parallel()
 	articles := decodeBody[openapi.HelpArticleList](startServer(t).signUp("Alex Rivera").get("/help/articles"), http.StatusOK).Items
 
 	ids := mapItems(articles, func(article openapi.HelpArticle) string { return article.ID })
@@ -57,6 +58,7 @@ func TestHelpArticles_HaveUniqueIDsAndAscendingOrder(t *testing.T) {
 }
 
 func TestLegalLinks_ComeFromConfigurationForVisitors(t *testing.T) {
+	t.Parallel()
 	server := startServer(t, withVariable("TERMS_URL", "https://club.example/terms"))
 
 	links := decodeBody[openapi.LegalLinks](server.visitor().get("/help/legal-links"), http.StatusOK)
@@ -65,6 +67,7 @@ func TestLegalLinks_ComeFromConfigurationForVisitors(t *testing.T) {
 }
 
 func TestCreateTicket_MailsSupportWithReplyAddress(t *testing.T) {
+	t.Parallel()
 	alex := startServer(t).signUp("Alex Rivera")
 
 	ticket := alex.createTicket()
@@ -78,6 +81,7 @@ func TestCreateTicket_MailsSupportWithReplyAddress(t *testing.T) {
 }
 
 func TestCreateTicket_KeepsLineBreakOutOfMailHeaders(t *testing.T) {
+	t.Parallel()
 	alex := startServer(t).signUp("Alex Rivera")
 
 	alex.createTicket(object{"subject": "Żółć\r\nBcc: other@example.com"})
@@ -87,6 +91,7 @@ func TestCreateTicket_KeepsLineBreakOutOfMailHeaders(t *testing.T) {
 }
 
 func TestCreateTicket_RetriesFailedMail(t *testing.T) {
+	t.Parallel()
 	alex := startServer(t).signUp("Alex Rivera")
 	alex.createUnmailedTicket()
 
@@ -96,6 +101,7 @@ func TestCreateTicket_RetriesFailedMail(t *testing.T) {
 }
 
 func TestCreateTicket_MailsPendingTicketAfterRestart(t *testing.T) {
+	t.Parallel()
 	server := startServer(t)
 	server.signUp("Alex Rivera").createUnmailedTicket()
 
@@ -107,6 +113,7 @@ func TestCreateTicket_MailsPendingTicketAfterRestart(t *testing.T) {
 }
 
 func TestCreateTicket_MailsEachTicketOnce(t *testing.T) {
+	t.Parallel()
 	alex := startServer(t).signUp("Alex Rivera")
 	alex.createTicket()
 	alex.server.waitForMailCount(1)
@@ -119,6 +126,7 @@ func TestCreateTicket_MailsEachTicketOnce(t *testing.T) {
 }
 
 func TestCreateTicket_RepeatedIDMakesNoDuplicate(t *testing.T) {
+	t.Parallel()
 	alex := startServer(t).signUp("Alex Rivera")
 	first := alex.createTicket(object{"id": database.NewID()})
 
@@ -127,6 +135,7 @@ func TestCreateTicket_RepeatedIDMakesNoDuplicate(t *testing.T) {
 }
 
 func TestCreateTicket_RefusesAnotherMembersID(t *testing.T) {
+	t.Parallel()
 	server := startServer(t)
 	ticket := server.signUp("Alex Rivera").createTicket()
 
@@ -134,6 +143,7 @@ func TestCreateTicket_RefusesAnotherMembersID(t *testing.T) {
 }
 
 func TestCreateTicket_EnforcesLengths(t *testing.T) {
+	t.Parallel()
 	alex := startServer(t).signUp("Alex Rivera")
 
 	alex.sendTicket(object{"subject": strings.Repeat("a", 121)}).requireFieldError("subject", "too_long")
@@ -141,6 +151,7 @@ func TestCreateTicket_EnforcesLengths(t *testing.T) {
 }
 
 func TestCreateTicket_IsRateLimited(t *testing.T) {
+	t.Parallel()
 	alex := startServer(t, withVariable("RATE_LIMIT_TICKETS_PER_MEMBER", "1/1h")).signUp("Alex Rivera")
 	alex.createTicket()
 

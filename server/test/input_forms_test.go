@@ -30,6 +30,12 @@ func TestInput_UppercaseIDNamesSameRecord(t *testing.T) {
 	assert.Equal(t, id, alex.getDocument(strings.ToUpper(id)).ID)
 }
 
+func TestInput_PropertyInAnotherLetterCaseIsRefusedInsteadOfIgnored(t *testing.T) {
+	t.Parallel()
+
+	startServer(t).signUp("Alex Rivera").patch("/users/me", object{"AboutMe": "Hi"}).requireFieldError("aboutMe", "invalid")
+}
+
 func TestInput_BodyInAnotherEncodingIsRefusedByName(t *testing.T) {
 	t.Parallel()
 	alex := startServer(t).signUp("Alex Rivera")

@@ -32,6 +32,7 @@ func (m *member) describeChecklist(taxYear int) []string {
 }
 
 func TestGetK1Checklist_ListsIssuersInRangeByName(t *testing.T) {
+	t.Parallel()
 	alex := startServer(t).signUp("Alex Rivera")
 	alex.createDocument(object{"issuerId": alex.createIssuer("Maple", 2023).ID})
 	alex.createIssuer("harbor", 2025)
@@ -43,6 +44,7 @@ func TestGetK1Checklist_ListsIssuersInRangeByName(t *testing.T) {
 }
 
 func TestGetK1Checklist_CountsTwoHoldingsOfOnePartnershipSeparately(t *testing.T) {
+	t.Parallel()
 	alex := startServer(t).signUp("Alex Rivera")
 	alex.createIssuer("Maple Court LP", 2025)
 	alex.createDocument(object{"issuerId": alex.createIssuer("Maple Court LP", 2025).ID})
@@ -54,6 +56,7 @@ func TestGetK1Checklist_CountsTwoHoldingsOfOnePartnershipSeparately(t *testing.T
 }
 
 func TestCreateDocument_FinalK1EndsIssuersRange(t *testing.T) {
+	t.Parallel()
 	alex := startServer(t).signUp("Alex Rivera")
 
 	document := alex.createDocument(object{"issuerId": alex.createIssuer("Maple", 2020).ID, "isFinal": true})
@@ -64,6 +67,7 @@ func TestCreateDocument_FinalK1EndsIssuersRange(t *testing.T) {
 }
 
 func TestUpdateDocument_UnmarkingFinalReopensIssuersRange(t *testing.T) {
+	t.Parallel()
 	alex := startServer(t).signUp("Alex Rivera")
 	document := alex.createDocument(object{"issuerId": alex.createIssuer("Maple", 2020).ID, "isFinal": true})
 
@@ -94,6 +98,7 @@ func TestDeleteDocument_KeepsIssuersRangeWhileAnotherFinalK1Remains(t *testing.T
 }
 
 func TestUpdateDocument_MovesFinalMarkToCorrectedIssuer(t *testing.T) {
+	t.Parallel()
 	alex := startServer(t).signUp("Alex Rivera")
 	document := alex.createDocument(object{"issuerId": alex.createIssuer("Maple", 2020).ID, "isFinal": true})
 
@@ -103,6 +108,7 @@ func TestUpdateDocument_MovesFinalMarkToCorrectedIssuer(t *testing.T) {
 }
 
 func TestCreateDocument_EarlierK1ExtendsIssuersRange(t *testing.T) {
+	t.Parallel()
 	alex := startServer(t).signUp("Alex Rivera")
 
 	alex.createDocument(object{"issuerId": alex.createIssuer("Maple", 2025).ID, "taxYear": 2023})
@@ -111,6 +117,7 @@ func TestCreateDocument_EarlierK1ExtendsIssuersRange(t *testing.T) {
 }
 
 func TestCreateDocument_ValidatesIssuer(t *testing.T) {
+	t.Parallel()
 	server := startServer(t)
 	alex := server.signUp("Alex Rivera")
 	issuerID := alex.createIssuer("Maple", 2020).ID
@@ -121,6 +128,7 @@ func TestCreateDocument_ValidatesIssuer(t *testing.T) {
 }
 
 func TestCreateDocument_AmendmentMarksAndKeepsReplacedK1(t *testing.T) {
+	t.Parallel()
 	alex := startServer(t).signUp("Alex Rivera")
 	original := alex.createDocument(object{"issuerId": alex.createIssuer("Maple", 2020).ID})
 
@@ -131,6 +139,7 @@ func TestCreateDocument_AmendmentMarksAndKeepsReplacedK1(t *testing.T) {
 }
 
 func TestCreateDocument_ValidatesReplacedDocument(t *testing.T) {
+	t.Parallel()
 	server := startServer(t)
 	alex := server.signUp("Alex Rivera")
 	k1, deed := alex.createDocument(object{}), alex.createDocument(object{"docType": "deed"})
@@ -141,6 +150,7 @@ func TestCreateDocument_ValidatesReplacedDocument(t *testing.T) {
 }
 
 func TestCreateDocument_RejectsSecondAmendmentOfOneK1(t *testing.T) {
+	t.Parallel()
 	alex := startServer(t).signUp("Alex Rivera")
 	original := alex.createDocument(object{})
 	alex.createDocument(object{"replacesDocumentId": original.ID})
@@ -149,6 +159,7 @@ func TestCreateDocument_RejectsSecondAmendmentOfOneK1(t *testing.T) {
 }
 
 func TestUpdateDocument_RejectsAmendmentCycle(t *testing.T) {
+	t.Parallel()
 	alex := startServer(t).signUp("Alex Rivera")
 	original := alex.createDocument(object{})
 	amendment := alex.createDocument(object{"replacesDocumentId": original.ID})
@@ -158,6 +169,7 @@ func TestUpdateDocument_RejectsAmendmentCycle(t *testing.T) {
 }
 
 func TestUpdateDocument_RenamesReplacedK1(t *testing.T) {
+	t.Parallel()
 	alex := startServer(t).signUp("Alex Rivera")
 	original := alex.createDocument(object{})
 	alex.createDocument(object{"replacesDocumentId": original.ID})
@@ -166,6 +178,7 @@ func TestUpdateDocument_RenamesReplacedK1(t *testing.T) {
 }
 
 func TestDeleteDocument_MakesReplacedK1CurrentAgain(t *testing.T) {
+	t.Parallel()
 	alex := startServer(t).signUp("Alex Rivera")
 	original := alex.createDocument(object{"issuerId": alex.createIssuer("Maple", 2020).ID})
 	amendment := alex.createDocument(object{"replacesDocumentId": original.ID})
@@ -176,6 +189,7 @@ func TestDeleteDocument_MakesReplacedK1CurrentAgain(t *testing.T) {
 }
 
 func TestDeleteDocument_KeepsOriginalReplacedByLaterAmendment(t *testing.T) {
+	t.Parallel()
 	alex := startServer(t).signUp("Alex Rivera")
 	original := alex.createDocument(object{})
 	firstAmendment := alex.createDocument(object{"replacesDocumentId": original.ID})
@@ -187,12 +201,14 @@ func TestDeleteDocument_KeepsOriginalReplacedByLaterAmendment(t *testing.T) {
 }
 
 func TestUpdateIssuer_RejectsRangeThatEndsBeforeItStarts(t *testing.T) {
+	t.Parallel()
 	alex := startServer(t).signUp("Alex Rivera")
 
 	alex.patch("/issuers/"+alex.createIssuer("Maple", 2025).ID, object{"lastTaxYear": 2024}).requireFieldError("lastTaxYear", "out_of_range")
 }
 
 func TestUpdateIssuer_SortsByNewName(t *testing.T) {
+	t.Parallel()
 	alex := startServer(t).signUp("Alex Rivera")
 	alex.createIssuer("Harbor", 2025)
 
@@ -202,6 +218,7 @@ func TestUpdateIssuer_SortsByNewName(t *testing.T) {
 }
 
 func TestDeleteIssuer_KeepsItsDocuments(t *testing.T) {
+	t.Parallel()
 	alex := startServer(t).signUp("Alex Rivera")
 	issuer := alex.createIssuer("Maple", 2025)
 	document := alex.createDocument(object{"issuerId": issuer.ID})
@@ -212,6 +229,7 @@ func TestDeleteIssuer_KeepsItsDocuments(t *testing.T) {
 }
 
 func TestIssuers_AreHiddenFromAnotherMember(t *testing.T) {
+	t.Parallel()
 	server := startServer(t)
 	issuer := server.signUp("Alex Rivera").createIssuer("Maple", 2025)
 	maya := server.signUp("Maya Chen")
@@ -234,6 +252,7 @@ func TestCreateIssuer_ReturnsExistingIssuerForRepeatedID(t *testing.T) {
 }
 
 func TestCreateIssuer_RejectsIssuerOverLimit(t *testing.T) {
+	t.Parallel()
 	alex := startServer(t).signUp("Alex Rivera")
 	for range 500 {
 		alex.createIssuer("Fund", 2025)

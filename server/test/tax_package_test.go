@@ -57,6 +57,7 @@ func readCSVEntry(t *testing.T, archive *zip.Reader, name string) [][]string {
 }
 
 func TestTaxPackage_HoldsDocumentsOfYearUnderUniqueNames(t *testing.T) {
+	t.Parallel()
 	alex := startServer(t).signUp("Alex Rivera")
 	alex.createDocument(object{"name": "Maple"})
 	alex.createDocument(object{"name": "maple"})
@@ -69,6 +70,7 @@ func TestTaxPackage_HoldsDocumentsOfYearUnderUniqueNames(t *testing.T) {
 }
 
 func TestTaxPackage_HoldsAmendmentInsteadOfReplacedK1(t *testing.T) {
+	t.Parallel()
 	alex := startServer(t).signUp("Alex Rivera")
 	original := alex.createDocument(object{"name": "Original"})
 	amendedContent := testfile.CreatePDF("Amended K-1")
@@ -83,6 +85,7 @@ func TestTaxPackage_HoldsAmendmentInsteadOfReplacedK1(t *testing.T) {
 }
 
 func TestTaxPackage_IndexDescribesEachDocument(t *testing.T) {
+	t.Parallel()
 	alex := startServer(t).signUp("Alex Rivera")
 	issuer := alex.createIssuer("Maple Court, LP", 2020)
 	alex.createDocument(object{"name": "Maple", "issuerId": issuer.ID, "isFinal": true, "notes": "Sold in \"June\"\nSee box 9"})
@@ -94,6 +97,7 @@ func TestTaxPackage_IndexDescribesEachDocument(t *testing.T) {
 }
 
 func TestTaxPackage_ListsMissingK1s(t *testing.T) {
+	t.Parallel()
 	alex := startServer(t).signUp("Alex Rivera")
 	alex.createDocument(object{"issuerId": alex.createIssuer("Maple", 2020).ID})
 	alex.createIssuer("Harbor", 2020)
@@ -102,6 +106,7 @@ func TestTaxPackage_ListsMissingK1s(t *testing.T) {
 }
 
 func TestTaxPackage_EscapesFormulas(t *testing.T) {
+	t.Parallel()
 	alex := startServer(t).signUp("Alex Rivera")
 	alex.createDocument(object{"name": "=SUM(A1)", "notes": "@NOW()"})
 	alex.createIssuer("+1+1", 2020)
@@ -113,6 +118,7 @@ func TestTaxPackage_EscapesFormulas(t *testing.T) {
 }
 
 func TestTaxPackage_KeepsNameWithPathInsideItsDirectory(t *testing.T) {
+	t.Parallel()
 	alex := startServer(t).signUp("Alex Rivera")
 	alex.createDocument(object{"name": "../x"})
 
@@ -120,6 +126,7 @@ func TestTaxPackage_KeepsNameWithPathInsideItsDirectory(t *testing.T) {
 }
 
 func TestGetTaxPackageURL_SummarizesOwnDocumentsOnly(t *testing.T) {
+	t.Parallel()
 	server := startServer(t)
 	alex := server.signUp("Alex Rivera")
 	document := alex.createDocument(object{})
@@ -133,6 +140,7 @@ func TestGetTaxPackageURL_SummarizesOwnDocumentsOnly(t *testing.T) {
 }
 
 func TestDownloadTaxPackage_RejectsURLChangedToAnotherOwner(t *testing.T) {
+	t.Parallel()
 	server := startServer(t)
 	alex, maya := server.signUp("Alex Rivera"), server.signUp("Maya Chen")
 
@@ -142,6 +150,7 @@ func TestDownloadTaxPackage_RejectsURLChangedToAnotherOwner(t *testing.T) {
 }
 
 func TestDownloadTaxPackage_RejectsExpiredURL(t *testing.T) {
+	t.Parallel()
 	server := startServer(t)
 	signedURL := server.signUp("Alex Rivera").getTaxPackageURL().URL
 
@@ -151,6 +160,7 @@ func TestDownloadTaxPackage_RejectsExpiredURL(t *testing.T) {
 }
 
 func TestDownloadTaxPackage_FailsTransferWhenFileIsUnreadable(t *testing.T) {
+	t.Parallel()
 	server := startServer(t)
 	alex := server.signUp("Alex Rivera")
 	alex.createDocument(object{"fileKey": alex.uploadFile("document", createPDFOfSize(100_000)).Key})

@@ -56,10 +56,24 @@ func (n *normalizer) normalizeObject(schema *openapi3.Schema, object map[string]
 	for name, value := range object {
 		index := slices.IndexFunc(parts, func(part *openapi3.Schema) bool { return part.Properties[name] != nil })
 		if index < 0 {
+			n.checkLetterCase(parts, name, path)
 			delete(object, name)
 			continue
 		}
 		object[name] = n.normalizeValue(parts[index].Properties[name].Value, value, append(path, name))
+	}
+}
+
+// checkLetterCase refuses a name that differs from a declared one only in case. Dropping it would
+// report success for a change that was not made.
+func (n *normalizer) checkLetterCase(parts []*openapi3.Schema, name string, path []string) {
+	for _, part := range parts {
+		for declaredName := range part.Properties {
+			if strings.EqualFold(name, declaredName) {
+				reason := fmt.Sprintf("property names are case-sensitive, got %q", name)
+				n.fieldErrors = append(n.fieldErrors, newFieldError(append(path, declaredName), apperror.FieldInvalid, reason))
+			}
+		}
 	}
 }
 
