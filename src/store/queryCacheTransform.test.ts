@@ -36,3 +36,17 @@ it('drops the oldest entries past the size limit', () => {
 
   expect(Object.keys(stored)).toEqual(['newer']);
 });
+
+it.each([undefined, { query: undefined }])(
+  'prefers a list with the argument %p',
+  (originalArgs) => {
+    const data = 'x'.repeat(300_000);
+
+    const stored = selectQueriesToStore({
+      list: buildEntry({ data, originalArgs, fulfilledTimeStamp: 1 }),
+      record: buildEntry({ data, originalArgs: 'plan-1', fulfilledTimeStamp: 2 }),
+    });
+
+    expect(Object.keys(stored)).toEqual(['list']);
+  },
+);
