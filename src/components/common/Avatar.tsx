@@ -15,10 +15,12 @@ interface AvatarProps {
   /** Replaces the initials, as for a group. */
   icon?: IconName;
   size?: number;
+  /** Replaces refetching the screen's queries, for a photo that came from elsewhere. */
+  onPhotoError?: () => void;
 }
 
 /** A decorative picture. The initials lie under the photo, so they show until it has loaded. */
-export function Avatar({ name, photo, icon, size = 48 }: AvatarProps) {
+export function Avatar({ name, photo, icon, size = 48, onPhotoError }: AvatarProps) {
   const palette = usePalette();
   const renewSignedUrl = useSignedUrlRenewal();
   const tone = getToneForName(name);
@@ -46,7 +48,7 @@ export function Avatar({ name, photo, icon, size = 48 }: AvatarProps) {
           source={{ uri: photo.thumbnailUrl, cacheKey: `${photo.key}:thumbnail` }}
           recyclingKey={photo.key}
           accessibilityLabel=""
-          onError={renewSignedUrl}
+          onError={onPhotoError ?? renewSignedUrl}
           style={StyleSheet.absoluteFill}
         />
       )}

@@ -1,7 +1,9 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 import * as Clipboard from 'expo-clipboard';
+import { Image } from 'expo-image';
 import { Linking } from 'react-native';
 
+import { buildSignedImage } from '../../../test/builders';
 import {
   ALEX,
   buildConversation,
@@ -16,6 +18,7 @@ import { advanceTime } from '../../../test/render';
 import { renderChat } from '../../../test/renderChat';
 import { createProblem } from '../../../test/responses';
 import type { Conversation, Message } from '../../services/generated/schema';
+import { appLockRestored } from '../../store/appLockSlice';
 import { SEND_TIMEOUT_MS } from '../../store/chat/outboxListeners';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
@@ -91,6 +94,30 @@ describe('reading', () => {
 
     expect(screen.getByText('New messages')).toBeOnTheScreen();
     expect(server.sockets.latest.getSentData('read').at(-1)?.sequenceNumber).toBe(2);
+  });
+
+  it('reports nothing as read while the app is locked', async () => {
+    const { conversation, deliverFrame, server, store } = await openConversation([{}]);
+    await act(async () => store.dispatch(appLockRestored()));
+
+    await deliverFrame({ type: 'message.new', data: conversation.addMessage({ text: 'hi' }) });
+
+    expect(server.sockets.latest.getSentData('read')).not.toContainEqual(
+      expect.objectContaining({ sequenceNumber: 2 }),
+    );
+  });
+
+  it('fetches a message again when its sender’s photo URL has expired', async () => {
+    const photo = { ...buildSignedImage(), expiresAt: new Date(0).toISOString() };
+    const messages = [{ id: 'message-1', sender: { ...MARCUS, photo } }];
+    const { server } = await openConversation(messages, buildGroupConversation());
+    const avatar = screen.getByRole('button', { name: `${MARCUS.displayName}’s profile` });
+
+    fireEvent(avatar.findByType(Image), 'error');
+    await advanceTime(0);
+
+    const route = `GET /conversations/${CONVERSATION_ID}/messages/message-1`;
+    expect(server.getRequests(route)).toHaveLength(1);
   });
 
   it('adds no divider for a message that arrives while the chat is open', async () => {

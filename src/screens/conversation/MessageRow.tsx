@@ -42,7 +42,7 @@ export const MessageRow = memo(function MessageRow(props: MessageRowProps) {
   const hasSenderColumn = groupId !== undefined && !isOwn;
   const dealId = isStored(message) ? message.dealId : undefined;
   const showsSender = hasSenderColumn && isGroupStart && !isCollapsed;
-  const sender = showsSender && isStored(message) ? message.sender : undefined;
+  const attributedMessage = showsSender && isStored(message) ? message : undefined;
   const canRetry = isFailed(message) && canPost;
 
   function renderContent() {
@@ -76,7 +76,7 @@ export const MessageRow = memo(function MessageRow(props: MessageRowProps) {
         message={message}
         isOwn={isOwn}
         isGroupStart={isGroupStart}
-        senderName={sender?.displayName}
+        senderName={attributedMessage?.sender?.displayName}
         isQuotedSenderBlocked={props.isQuotedSenderBlocked}
         onPress={canRetry ? retryMessage : openImage}
         onLongPress={showActions}
@@ -95,7 +95,7 @@ export const MessageRow = memo(function MessageRow(props: MessageRowProps) {
         dealId !== undefined && styles.wide,
       ]}
     >
-      {hasSenderColumn && <SenderAvatar sender={sender} />}
+      {hasSenderColumn && <SenderAvatar message={attributedMessage} />}
       {canRetry && (
         <IconButton icon="refresh" label="Retry" variant="danger" onPress={retryMessage} />
       )}

@@ -1,4 +1,4 @@
-import type { Message } from '../../services/generated/schema';
+import type { Message, SignedImage } from '../../services/generated/schema';
 import { isStored, type TimelineMessage } from './timeline';
 
 /** Returns the stored image, or the local file of an unsent message in the same shape. */
@@ -8,7 +8,10 @@ export function getMessageImage(message: TimelineMessage) {
   return uri ? { key: uri, url: uri, thumbnailUrl: uri } : undefined;
 }
 
+export function isExpired(image: SignedImage | undefined): boolean {
+  return image !== undefined && Date.parse(image.expiresAt) <= Date.now();
+}
+
 export function hasExpiredImage(message: TimelineMessage): message is Message & { image: object } {
-  if (!isStored(message) || !message.image) return false;
-  return Date.parse(message.image.expiresAt) <= Date.now();
+  return isStored(message) && isExpired(message.image);
 }
