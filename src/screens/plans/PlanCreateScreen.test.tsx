@@ -6,6 +6,7 @@ import { buildPlanWithoutResult } from '../../../test/planBuilders';
 import { renderApp } from '../../../test/render';
 import { createProblem } from '../../../test/responses';
 import { aiConsentGranted } from '../../store/aiConsentSlice';
+import { connectivityChanged } from '../../store/connectivitySlice';
 
 const SCENARIO = 'I own a duplex and rent a unit';
 
@@ -26,7 +27,11 @@ async function renderCompletedForm({ hasConsent = true } = {}) {
   if (hasConsent) await act(async () => store.dispatch(aiConsentGranted()));
   await pressButton('Add a goal');
   await enterText('Add a goal', ' Retire early ');
-  return { server, getBodies: () => server.getRequests('POST /plans').map(({ body }) => body) };
+  return {
+    server,
+    store,
+    getBodies: () => server.getRequests('POST /plans').map(({ body }) => body),
+  };
 }
 
 describe('PlanCreateScreen', () => {
@@ -45,6 +50,14 @@ describe('PlanCreateScreen', () => {
         risk: 'medium',
       },
     ]);
+  });
+
+  it('cannot be submitted offline', async () => {
+    const { store } = await renderCompletedForm();
+
+    await act(async () => store.dispatch(connectivityChanged(false)));
+
+    expect(screen.getByRole('button', { name: 'Create plan' })).toBeDisabled();
   });
 
   it('opens the pending plan without asking about unsaved changes', async () => {
