@@ -72,6 +72,7 @@ export function BrowserPdfView(props: PdfViewProps) {
 
   return (
     <div
+      role="document"
       tabIndex={0}
       onScroll={handleScroll}
       style={{ position: 'absolute', inset: 0, overflowY: 'auto', backgroundColor }}

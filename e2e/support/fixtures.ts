@@ -14,7 +14,7 @@ export interface Member {
   api: APIRequestContext;
 }
 
-interface Fixtures {
+export interface Fixtures {
   /** Signs up a new member through the API. */
   createMember: (displayName?: string) => Promise<Member>;
   /** Opens the app in a new browser context, signed in as `member` if one is given. */

@@ -1,0 +1,77 @@
+import {
+  cancelDialog,
+  closeSheet,
+  fill,
+  goBack,
+  press,
+  pressLong,
+  scrollToText,
+  select,
+  selectTab,
+  setOffline,
+  toggle,
+  waitForText,
+} from './steps';
+import { getSampleMember, type Tour } from './tour';
+
+export const socialTours: Tour[] = [
+  {
+    name: 'chats',
+    getMember: getSampleMember,
+    scenes: {
+      list: [waitForText('Multifamily Club')],
+      'new-sheet': [press('New chat')],
+      'new-direct': [press(/New direct chat/)],
+      'row-sheet': [goBack, pressLong('button', /^Marcus Bell/)],
+      group: [closeSheet, press(/^Multifamily Club/), waitForText('View deal')],
+      'attach-sheet': [press('Add a photo or deal')],
+      photo: [closeSheet, goBack, press(/^Watch Collectors/)],
+      direct: [goBack, press(/^Marcus Bell/)],
+      'message-sheet': [pressLong('article', /^Marcus/)],
+      reply: [press('Reply'), fill('Message', 'Not yet. I will ask the sponsor today.')],
+      offline: [setOffline(true), waitForText('You’re offline'), press('Send')],
+    },
+  },
+  {
+    name: 'people',
+    getMember: getSampleMember,
+    scenes: {
+      connections: [selectTab('People'), waitForText('Dana Kim')],
+      profile: [press(/^Priya Nair/)],
+      block: [press('Block')],
+      report: [cancelDialog, press(/^Report/)],
+      invitations: [closeSheet, goBack, press(/^Invitations/)],
+      'invitations-sent': [select('Sent')],
+      search: [goBack, fill(/^Search (people|members)/, 'da'), waitForText('David Park')],
+    },
+  },
+  {
+    name: 'groups',
+    getMember: getSampleMember,
+    scenes: {
+      list: [selectTab('People'), select('Groups')],
+      visitor: [press(/^Self-Storage Owners/)],
+      info: [goBack, press(/^Multifamily Club/)],
+      invite: [press(/^Invite/)],
+      edit: [goBack, press('Edit group')],
+      delete: [goBack, press('Delete group')],
+      create: [cancelDialog, goBack, selectTab('Chats'), press('New chat'), press(/New group/)],
+    },
+  },
+  {
+    name: 'deals',
+    getMember: getSampleMember,
+    scenes: {
+      feed: [selectTab('People'), select('Deals')],
+      detail: [press(/Maple Court Apartments/)],
+      'detail-end': [scrollToText('Posted by')],
+      attachment: [press(/Maple Court summary/), waitForText('Page 1 of')],
+      own: [goBack, goBack, toggle('Yours'), press(/Prairie Community Solar/)],
+      interests: [press(/Who’s interested/)],
+      'actions-sheet': [goBack, press('More actions')],
+      edit: [closeSheet, press('Edit deal')],
+      'edit-end': [scrollToText('Optional details')],
+      create: [goBack, goBack, press('Share a deal')],
+    },
+  },
+];

@@ -1,0 +1,104 @@
+import {
+  failRequests,
+  fill,
+  goBack,
+  holdRequests,
+  openMissingRecord,
+  press,
+  select,
+  selectTab,
+  setOffline,
+  waitForText,
+} from './steps';
+import { getSampleMember, type Step, type Tour } from './tour';
+
+const LIST_PATHS =
+  '/{plans,valuations,documents,tax-years,connections,users,group,deals,conversations,help}**';
+
+/** One scene for each list that loads on first use, named `<list><suffix>`. */
+function createListScenes(suffix: string, firstStep: Step) {
+  const scenes = {
+    plans: [firstStep, selectTab('Plans')],
+    valuations: [selectTab('Valuations')],
+    documents: [selectTab('Documents')],
+    connections: [selectTab('People')],
+    groups: [select('Groups')],
+    deals: [select('Deals')],
+    invitations: [press(/^Invitations/)],
+    conversation: [goBack, selectTab('Chats'), press(/^Index Investors/)],
+    help: [goBack, press('My profile'), press('Help Center')],
+  };
+  return Object.fromEntries(Object.entries(scenes).map(([name, steps]) => [name + suffix, steps]));
+}
+
+const afterChatsLoad =
+  (step: Step): Step =>
+  async (page) => {
+    await waitForText('Index Investors')(page);
+    await step(page);
+  };
+
+export const stateTours: Tour[] = [
+  {
+    name: 'slow-server',
+    getMember: getSampleMember,
+    scenes: createListScenes('-loading', afterChatsLoad(holdRequests(LIST_PATHS))),
+  },
+  {
+    name: 'failing-server',
+    getMember: getSampleMember,
+    scenes: createListScenes('-error', afterChatsLoad(failRequests(LIST_PATHS))),
+  },
+  {
+    name: 'offline',
+    getMember: getSampleMember,
+    scenes: {
+      valuations: [
+        selectTab('Valuations'),
+        waitForText('1968 roadster'),
+        setOffline(true),
+        waitForText('You’re offline'),
+      ],
+      valuation: [press(/^1968 roadster/)],
+      chats: [goBack, selectTab('Chats')],
+      'documents-uncached': [selectTab('Documents')],
+    },
+  },
+  {
+    name: 'not-found',
+    getMember: getSampleMember,
+    scenes: {
+      plan: [openMissingRecord('plan'), waitForText('Go back')],
+      conversation: [goBack, openMissingRecord('conversation'), waitForText('Go back')],
+      member: [goBack, openMissingRecord('user'), waitForText('Go back')],
+    },
+  },
+  {
+    name: 'new-member',
+    getMember: (createMember) => createMember(),
+    scenes: {
+      chats: [waitForText('No chats yet')],
+      valuations: [selectTab('Valuations')],
+      documents: [selectTab('Documents')],
+      checklist: [press('Start a K-1 checklist')],
+      connections: [goBack, selectTab('People')],
+      groups: [select('Groups')],
+      deals: [select('Deals')],
+      invitations: [press(/^Invitations/)],
+      plans: [goBack, selectTab('Plans')],
+      'ai-consent': [
+        press('New plan'),
+        fill('Title', 'Keep the duplex'),
+        fill('Describe your asset or situation', 'I own a duplex and rent one unit.'),
+        press('Add a goal'),
+        fill('Add a goal', 'Retire early'),
+        press('Create plan'),
+      ],
+      'plan-pending': [
+        holdRequests('/plans/*'),
+        press('Agree and continue'),
+        waitForText('Writing your plan'),
+      ],
+    },
+  },
+];

@@ -1,0 +1,111 @@
+import { randomUUID } from 'node:crypto';
+
+import type { Page } from '@playwright/test';
+
+import { API_URL } from '../support/environment';
+import { openTab } from '../support/fixtures';
+import type { Step } from './tour';
+
+type Name = string | RegExp;
+
+const LONG_PRESS_DURATION_MS = 900;
+
+function getControl(page: Page, role: 'button' | 'radio' | 'checkbox' | 'article', name: Name) {
+  return page.getByRole(role, { name, exact: true }).last();
+}
+
+export const press =
+  (name: Name): Step =>
+  (page) =>
+    getControl(page, 'button', name).click();
+
+export const pressLong =
+  (role: 'button' | 'article', name: Name): Step =>
+  (page) =>
+    getControl(page, role, name).click({ delay: LONG_PRESS_DURATION_MS });
+
+export const select =
+  (name: Name): Step =>
+  (page) =>
+    getControl(page, 'radio', name).click();
+
+export const toggle =
+  (name: Name): Step =>
+  (page) =>
+    getControl(page, 'checkbox', name).click();
+
+export const selectTab =
+  (name: string): Step =>
+  (page) =>
+    openTab(page, name);
+
+export const fill =
+  (label: Name, text: string): Step =>
+  (page) =>
+    page.getByLabel(label, { exact: true }).and(page.locator('input, textarea')).last().fill(text);
+
+export const waitForText =
+  (text: Name): Step =>
+  (page) =>
+    page.getByText(text).filter({ visible: true }).first().waitFor();
+
+export const scrollToText =
+  (text: Name): Step =>
+  (page) =>
+    page
+      .getByText(text, { exact: true })
+      .filter({ visible: true })
+      .last()
+      .evaluate((element) => element.scrollIntoView());
+
+export const goBack = press('Back');
+export const closeSheet = press('Close');
+export const cancelDialog = press('Cancel');
+
+export const setOffline =
+  (isOffline: boolean): Step =>
+  (page) =>
+    page.context().setOffline(isOffline);
+
+/** Leaves the API requests that match the glob `path` unanswered. */
+export const holdRequests =
+  (path: string): Step =>
+  (page) =>
+    page.route(API_URL + path, () => undefined);
+
+/** Answers the API requests that match the glob `path` with a server error. */
+export const failRequests =
+  (path: string): Step =>
+  (page) =>
+    page.route(API_URL + path, (route) =>
+      route.fulfill({
+        status: 500,
+        headers: { 'Access-Control-Allow-Origin': '*' },
+        json: { code: 'internal_error' },
+      }),
+    );
+
+/** Taps a notification for a record that does not exist. */
+export const openMissingRecord =
+  (target: 'conversation' | 'plan' | 'user' | 'valuation'): Step =>
+  (page) =>
+    page.evaluate((detail) => dispatchEvent(new CustomEvent('notificationtap', { detail })), {
+      target,
+      targetId: randomUUID(),
+    });
+
+/** Restarts the app with the notification permission denied. */
+export const denyNotifications: Step = async (page) => {
+  await page.evaluate(() => localStorage.setItem('notifications:permission', 'denied'));
+  await page.reload();
+};
+
+/** Answers an open file sheet with a PDF. */
+export const choosePdf: Step = async (page) => {
+  const buffer = await page.pdf({ pageRanges: '1' });
+  const fileChooser = page.waitForEvent('filechooser');
+  await press(/Choose a file/)(page);
+  await (
+    await fileChooser
+  ).setFiles({ name: 'Cedar Ridge K-1.pdf', mimeType: 'application/pdf', buffer });
+};
