@@ -79,6 +79,6 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', borderTopWidth: 1 },
   tab: { flex: 1, alignItems: 'center', gap: 2, paddingTop: spacing.sm, paddingBottom: 6 },
-  label: { fontSize: 11 },
+  label: { paddingHorizontal: 2, fontSize: 11 },
   badge: { position: 'absolute', top: 3, left: '56%' },
 });

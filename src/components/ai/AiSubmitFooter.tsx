@@ -11,7 +11,7 @@ interface AiSubmitFooterProps {
   onSubmit: () => Promise<unknown>;
 }
 
-/** The footer of a form that starts an AI request, which needs a connection. */
+/** The footer of a form that starts an AI request, which needs an internet connection. */
 export function AiSubmitFooter({ label, errorMessage, disabled, onSubmit }: AiSubmitFooterProps) {
   const isOnline = useIsOnline();
 

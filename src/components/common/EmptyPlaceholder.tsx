@@ -1,5 +1,5 @@
 import type { PropsWithChildren } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Tone } from '../../constants/palettes';
 import { radii, spacing } from '../../constants/tokens';
@@ -8,6 +8,9 @@ import { AppText } from './AppText';
 import { Button, type ButtonProps } from './Button';
 import type { IconName } from './Icon';
 import { IconCircle } from './IconCircle';
+
+/** In a shorter window the picture shrinks, so that the action shows without scrolling. */
+const MIN_SPACIOUS_HEIGHT = 700;
 
 interface EmptyPlaceholderProps extends PropsWithChildren {
   icon: IconName;
@@ -32,14 +35,16 @@ export function EmptyPlaceholder({
   children,
 }: EmptyPlaceholderProps) {
   const palette = usePalette();
+  const { height, fontScale } = useWindowDimensions();
+  const isSpacious = height / fontScale >= MIN_SPACIOUS_HEIGHT;
 
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, isSpacious && styles.spacious]}>
       <View style={styles.picture}>
-        <IconCircle icon={icon} tone={tone} size={128} />
+        <IconCircle icon={icon} tone={tone} size={isSpacious ? 128 : 80} />
         {badge && (
           <View style={[styles.badge, { backgroundColor: palette.background }]}>
-            <IconCircle icon={badge.icon} tone={badge.tone} />
+            <IconCircle icon={badge.icon} tone={badge.tone} size={isSpacious ? 44 : 30} />
           </View>
         )}
       </View>
@@ -62,8 +67,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
-    paddingVertical: spacing.xl,
+    paddingVertical: spacing.sm,
   },
+  spacious: { paddingVertical: spacing.xl },
   picture: { marginBottom: spacing.md },
   badge: { position: 'absolute', right: -10, bottom: -4, padding: 3, borderRadius: radii.full },
   message: { maxWidth: 310 },

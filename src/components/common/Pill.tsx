@@ -2,7 +2,6 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Tone } from '../../constants/palettes';
 import { radii, spacing } from '../../constants/tokens';
-import { MAX_CHROME_FONT_SCALE } from '../../constants/typography';
 import { usePalette } from '../../contexts/PaletteContext';
 import { AppText } from './AppText';
 
@@ -17,13 +16,7 @@ export function Pill({ label, tone = 'accent' }: PillProps) {
 
   return (
     <View style={[styles.pill, { backgroundColor: palette.tints[tone] }]}>
-      <AppText
-        variant="caption"
-        weight="semibold"
-        color={tone}
-        numberOfLines={1}
-        maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
-      >
+      <AppText variant="caption" weight="semibold" color={tone} numberOfLines={1}>
         {label}
       </AppText>
     </View>

@@ -6,6 +6,7 @@ import type { UserSummary } from '../../services/generated/schema';
 import { AppText } from './AppText';
 import { Avatar } from './Avatar';
 import { Card } from './Card';
+import { ExpandableText } from './ExpandableText';
 import { Pill } from './Pill';
 
 interface ProfileSummaryCardProps extends PropsWithChildren {
@@ -21,11 +22,11 @@ export function ProfileSummaryCard({ user, children }: ProfileSummaryCardProps) 
         <AppText role="heading" variant="heading" align="center" style={styles.name}>
           {user.displayName}
         </AppText>
-        <AppText variant="small" color="secondaryText" align="center">
+        <AppText variant="small" color="secondaryText" align="center" style={styles.handle}>
           @{user.handle}
         </AppText>
       </View>
-      {user.aboutMe !== '' && <AppText align="center">{user.aboutMe}</AppText>}
+      {user.aboutMe !== '' && <ExpandableText text={user.aboutMe} />}
       {user.interests.length > 0 && (
         <View style={styles.interests}>
           {user.interests.map((interest) => (
@@ -41,5 +42,6 @@ export function ProfileSummaryCard({ user, children }: ProfileSummaryCardProps) 
 const styles = StyleSheet.create({
   identity: { alignItems: 'center' },
   name: { alignSelf: 'stretch', marginTop: spacing.sm },
+  handle: { alignSelf: 'stretch' },
   interests: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: spacing.sm },
 });

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { elevations, radii, sizes, spacing } from '../../constants/tokens';
 import { usePalette } from '../../contexts/PaletteContext';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { playHaptic } from '../../utils/haptics';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
@@ -21,6 +22,7 @@ export function SegmentedControl<Value extends string>({
   onChange,
 }: SegmentedControlProps<Value>) {
   const palette = usePalette();
+  const hasLargeText = useHasLargeText();
   const selectedStyle = {
     backgroundColor: palette.isDark ? palette.background : palette.surface,
     boxShadow: elevations.raised,
@@ -45,9 +47,15 @@ export function SegmentedControl<Value extends string>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => handlePress(option.value)}
-            style={styles.target}
+            style={[styles.target, !hasLargeText && styles.equalTarget]}
           >
-            <View style={[styles.segment, isSelected && selectedStyle]}>
+            <View
+              style={[
+                styles.segment,
+                hasLargeText && styles.paddedSegment,
+                isSelected && selectedStyle,
+              ]}
+            >
               <AppText
                 variant="small"
                 weight="semibold"
@@ -65,7 +73,14 @@ export function SegmentedControl<Value extends string>({
 }
 
 const styles = StyleSheet.create({
-  track: { flexDirection: 'row', paddingHorizontal: spacing.xs, borderRadius: radii.control },
-  target: { flex: 1, minHeight: sizes.touchTarget, paddingVertical: spacing.xs },
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    paddingHorizontal: spacing.xs,
+    borderRadius: radii.control,
+  },
+  target: { flexGrow: 1, minHeight: sizes.touchTarget, paddingVertical: spacing.xs },
+  equalTarget: { flexBasis: 0 },
   segment: { flexGrow: 1, justifyContent: 'center', borderRadius: radii.control - 3 },
+  paddedSegment: { paddingHorizontal: spacing.md },
 });

@@ -38,7 +38,7 @@ export function FilePreview({ label, mimeType, sizeBytes, requestUrl }: FilePrev
   if (download.status === 'failed') {
     const message = isOnline
       ? 'We couldn’t download this file. Please try again.'
-      : 'Files aren’t kept on this phone, so opening one needs a connection.';
+      : 'Files aren’t kept on this phone, so opening one needs an internet connection.';
     return (
       <PreviewMessage>
         <ErrorPlaceholder message={message} onRetry={download.retryDownload} />

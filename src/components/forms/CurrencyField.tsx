@@ -24,7 +24,7 @@ export function CurrencyField<Values extends FieldValues, Output>(
       {...fieldProps}
       label="Currency"
       options={options}
-      searchPlaceholder="Search by name, code or country"
+      searchPlaceholder="Search currency or country"
     />
   );
 }

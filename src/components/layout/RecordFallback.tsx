@@ -1,12 +1,10 @@
-import { radii } from '../../constants/tokens';
 import { getErrorMessage, hasErrorCode } from '../../services/apiError';
-import { Card } from '../common/Card';
 import { ErrorPlaceholder } from '../common/ErrorPlaceholder';
 import { NotFoundPlaceholder } from '../common/NotFoundPlaceholder';
-import { Skeleton, SkeletonBlock } from '../common/Skeleton';
 import { ListSkeleton } from '../lists/ListSkeleton';
 import { ScrollScreen } from './ScrollScreen';
 import { StackHeader } from './StackHeader';
+import { SummarySkeleton } from './SummarySkeleton';
 
 interface RecordFallbackProps {
   title: string;
@@ -40,18 +38,7 @@ export function RecordFallback({ title, noun, query }: RecordFallbackProps) {
   }
 
   return (
-    <ScrollScreen
-      header={header}
-      summary={
-        <Card aria-hidden>
-          <Skeleton>
-            <SkeletonBlock width="40%" />
-            <SkeletonBlock width="60%" height={28} />
-            <SkeletonBlock height={96} borderRadius={radii.control} />
-          </Skeleton>
-        </Card>
-      }
-    >
+    <ScrollScreen header={header} summary={<SummarySkeleton contentHeight={96} />}>
       <ListSkeleton rowCount={3} />
     </ScrollScreen>
   );

@@ -2,13 +2,14 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/tokens';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { Touchable } from '../common/Touchable';
 
 interface ListRowProps {
   title: string;
-  /** A string is shown as one line of secondary text. */
+  /** A string is shown as secondary text. */
   subtitle?: ReactNode;
   leading?: ReactNode;
   /** Non-interactive content at the end of the row. */
@@ -34,41 +35,49 @@ export function ListRow({
   onLongPress,
   'aria-label': accessibleLabel,
 }: ListRowProps) {
+  const hasLargeText = useHasLargeText();
+  const contentStyle = [styles.content, hasLargeText && styles.wideContent];
+
   const content = (
     <>
       {leading}
       <View style={styles.text}>
-        <AppText weight="semibold" color={isDestructive ? 'danger' : 'text'} numberOfLines={2}>
+        <AppText
+          weight="semibold"
+          color={isDestructive ? 'danger' : 'text'}
+          numberOfLines={hasLargeText ? 4 : 2}
+        >
           {title}
         </AppText>
         {typeof subtitle === 'string' ? (
-          <AppText variant="small" color="secondaryText" numberOfLines={1}>
+          <AppText variant="small" color="secondaryText" numberOfLines={hasLargeText ? 3 : 1}>
             {subtitle}
           </AppText>
         ) : (
           subtitle
         )}
+        {hasLargeText && trailing && <View style={styles.stackedTrailing}>{trailing}</View>}
       </View>
-      {trailing && <View style={styles.trailing}>{trailing}</View>}
+      {!hasLargeText && trailing && <View style={styles.trailing}>{trailing}</View>}
       {hasChevron && <Icon name="chevron-forward" size={18} />}
     </>
   );
 
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, hasLargeText && styles.wrappingRow]}>
       {onPress ? (
         <Touchable
           aria-label={accessibleLabel}
           onPress={() => onPress()}
           onLongPress={onLongPress}
-          style={styles.content}
+          style={contentStyle}
         >
           {content}
         </Touchable>
       ) : (
-        <View style={styles.content}>{content}</View>
+        <View style={contentStyle}>{content}</View>
       )}
-      {action}
+      {action && <View style={hasLargeText && styles.wrappingAction}>{action}</View>}
     </View>
   );
 }
@@ -76,13 +85,26 @@ export function ListRow({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   content: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 0,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
     minHeight: 56,
     paddingVertical: spacing.md,
   },
+  // With large text, an icon button still fits beside the content, and a labelled one wraps under it.
+  wrappingRow: { flexWrap: 'wrap', justifyContent: 'flex-end', rowGap: 0 },
+  wideContent: { flexBasis: '75%' },
+  wrappingAction: { paddingVertical: spacing.sm },
   text: { flex: 1 },
+  stackedTrailing: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.sm,
+    marginTop: spacing.xs,
+  },
   trailing: { maxWidth: '45%', alignItems: 'flex-end', gap: spacing.xs },
 });

@@ -41,8 +41,8 @@ async function sendReport(reasonLabel: string) {
 it.each([
   ['member', 'user-marcus', profileRoute, ['Report']],
   ['group', 'group-1', groupRoute, ['Report']],
-  ['plan', 'plan-1', planRoute, ['Plan options', 'Report']],
-  ['valuation', 'valuation-1', valuationRoute, ['Valuation options', 'Report']],
+  ['plan', 'plan-1', planRoute, ['More actions', 'Report']],
+  ['valuation', 'valuation-1', valuationRoute, ['More actions', 'Report']],
 ])('reports a %s from its screen', async (targetType, targetId, route, buttonNames) => {
   const { server } = await renderApp({ server: createReportServer(), route });
   for (const name of buttonNames) await pressButton(name);
@@ -113,7 +113,7 @@ it('offers no report of a plan without a result', async () => {
   server.on('GET /plans/plan-1', () => buildPlanWithoutResult());
   await renderApp({ server, route: planRoute });
 
-  await pressButton('Plan options');
+  await pressButton('More actions');
 
   expect(screen.getByRole('button', { name: 'Delete' })).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Report' })).not.toBeOnTheScreen();

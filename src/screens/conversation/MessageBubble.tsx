@@ -69,6 +69,7 @@ export function MessageBubble(props: MessageBubbleProps) {
       {replyTo && (
         <Pressable
           accessible={false}
+          tabIndex={-1}
           onPress={() => props.onQuotePress(replyTo)}
           onLongPress={onLongPress}
           delayLongPress={LONG_PRESS_DELAY_MS}

@@ -31,7 +31,7 @@ export function MessageImage({ itemKey, message }: MessageImageProps) {
         source={image && { uri: image.thumbnailUrl, cacheKey: `${image.key}:thumbnail` }}
         // The key outlives the upload, so the local file stays until the thumbnail has loaded.
         recyclingKey={itemKey}
-        alt=""
+        accessibilityLabel=""
         onError={handleError}
         style={StyleSheet.absoluteFill}
       />

@@ -104,7 +104,7 @@ describe('for the poster', () => {
     const { server } = await openDeal(buildOwnDeal());
     await pressButton('More actions');
     await pressButton(/Delete deal/);
-    await screen.findByText('Delete Maple Court Apartments?');
+    await screen.findByText('Delete “Maple Court Apartments”?');
     expect(server.getRequests('DELETE /deals/deal-1')).toHaveLength(0);
 
     await pressButton('Delete');

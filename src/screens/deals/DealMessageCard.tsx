@@ -35,7 +35,7 @@ export function DealMessageCard({
         <>
           <DealOverview deal={deal} />
           <View style={styles.footer}>
-            <AppText variant="small" color="secondaryText" style={styles.fill}>
+            <AppText variant="small" color="secondaryText">
               {describeStatus(deal)}
             </AppText>
             <AppText variant="small" weight="semibold" color="accent">
@@ -84,6 +84,11 @@ export function DealMessageCard({
 const styles = StyleSheet.create({
   target: { flex: 1, maxWidth: 340 },
   card: { paddingVertical: spacing.md },
-  footer: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  fill: { flex: 1 },
+  footer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+  },
 });

@@ -37,8 +37,12 @@ export function DealOverview({ deal, isExpanded = false }: DealOverviewProps) {
           <AppText variant="small" color="secondaryText" numberOfLines={lineLimit}>
             {categoryLabel} · {deal.sponsor}
           </AppText>
+          {deal.closedAt && (
+            <View style={styles.status}>
+              <Pill label="Closed" tone="neutral" />
+            </View>
+          )}
         </View>
-        {deal.closedAt && <Pill label="Closed" tone="neutral" />}
       </View>
       {figures.length > 0 && (
         <View style={[styles.figures, { backgroundColor: palette.muted }]}>
@@ -47,7 +51,7 @@ export function DealOverview({ deal, isExpanded = false }: DealOverviewProps) {
               <AppText variant="caption" color="secondaryText">
                 {label}
               </AppText>
-              <AppText weight="semibold" isTabular>
+              <AppText weight="semibold" isTabular numberOfLines={1} adjustsFontSizeToFit>
                 {value}
               </AppText>
             </View>
@@ -61,6 +65,7 @@ export function DealOverview({ deal, isExpanded = false }: DealOverviewProps) {
 const styles = StyleSheet.create({
   heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   fill: { flex: 1 },
+  status: { alignItems: 'flex-start', marginTop: spacing.xs },
   figures: {
     flexDirection: 'row',
     flexWrap: 'wrap',

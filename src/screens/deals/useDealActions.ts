@@ -22,7 +22,7 @@ export function useDealActions(deal: Deal): SheetAction[] {
 
   async function confirmClosing() {
     const isConfirmed = await requestConfirmation({
-      title: `Close ${deal.title}?`,
+      title: `Close “${deal.title}”?`,
       message: 'It stays visible, marked as closed. You can’t edit or reopen it afterwards.',
       confirmLabel: 'Close deal',
     });
@@ -31,7 +31,7 @@ export function useDealActions(deal: Deal): SheetAction[] {
 
   async function confirmDeletion() {
     const isConfirmed = await requestConfirmation({
-      title: `Delete ${deal.title}?`,
+      title: `Delete “${deal.title}”?`,
       message:
         'It’s deleted for everyone, with its list of who is interested. This can’t be undone.',
       confirmLabel: 'Delete',

@@ -1,5 +1,8 @@
+import { StyleSheet } from 'react-native';
+
 import { Button } from '../../components/common/Button';
 import { DownloadSheet } from '../../components/files/DownloadSheet';
+import { spacing } from '../../constants/tokens';
 import { useSnackbar } from '../../contexts/SnackbarContext';
 import { useFileSharing } from '../../hooks/useFileSharing';
 import { useIsOnline } from '../../hooks/useIsOnline';
@@ -30,8 +33,14 @@ export function TaxPackageButton({ taxYear }: { taxYear: number }) {
         size="compact"
         disabled={!isOnline}
         onPress={() => sharing.shareRemoteFile(requestTaxPackage)}
+        style={styles.button}
       />
       <DownloadSheet title={`Preparing your ${taxYear} tax package`} sharing={sharing} />
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // Keeps the icon and the label on one line in half the width of a small phone.
+  button: { gap: 6, paddingHorizontal: spacing.xs },
+});

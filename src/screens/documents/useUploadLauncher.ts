@@ -13,7 +13,7 @@ export function useUploadLauncher() {
   const showSnackbar = useSnackbar();
 
   return function launchUpload(title: string, prefill: DocumentPrefill) {
-    if (!isOnline) return showSnackbar({ message: 'Uploading needs a connection.' });
+    if (!isOnline) return showSnackbar({ message: 'Uploading needs an internet connection.' });
     showDocumentSources(title, (file) => navigation.navigate('DocumentUpload', { file, prefill }));
   };
 }

@@ -6,6 +6,7 @@ import { Avatar } from '../../components/common/Avatar';
 import { Button } from '../../components/common/Button';
 import { ButtonRow } from '../../components/common/ButtonRow';
 import { Card } from '../../components/common/Card';
+import { ExpandableText } from '../../components/common/ExpandableText';
 import { NoticeLine } from '../../components/common/NoticeLine';
 import { spacing } from '../../constants/tokens';
 import { useIsOnline } from '../../hooks/useIsOnline';
@@ -29,7 +30,7 @@ export function GroupCard({ group }: { group: Group }) {
           {formatGroupSummary(group)}
         </AppText>
       </View>
-      {group.description !== '' && <AppText align="center">{group.description}</AppText>}
+      {group.description !== '' && <ExpandableText text={group.description} />}
       {conversationId ? (
         <MemberButtons group={group} conversationId={conversationId} />
       ) : (

@@ -22,7 +22,7 @@ export function GroupEditScreen({ navigation, route }: AppScreenProps<'GroupEdit
   return (
     <GroupForm
       title="Edit group"
-      submitLabel="Save"
+      submitLabel="Save group"
       group={query.currentData}
       onSave={(fields, photoKey) =>
         updateGroup({ groupId, changes: { ...fields, photoKey } }).unwrap()

@@ -54,7 +54,7 @@ describe('GroupForm', () => {
     await renderApp({ server, route: { name: 'GroupEdit', params: { groupId: 'group-1' } } });
 
     await userEvent.press(await screen.findByRole('radio', { name: 'Public' }));
-    await userEvent.press(screen.getByRole('button', { name: 'Save' }));
+    await userEvent.press(screen.getByRole('button', { name: 'Save group' }));
 
     expect(await screen.findByText(/can’t become public/)).toBeOnTheScreen();
   });

@@ -87,7 +87,7 @@ export function GroupForm({ title, submitLabel, group, onSave, onSaved }: GroupF
         control={control}
         name="name"
         label="Group name"
-        placeholder="Such as Multifamily Club"
+        placeholder="For example, Multifamily Club"
         autoCapitalize="words"
         returnKeyType="next"
         onSubmitEditing={() => form.setFocus('description')}

@@ -41,7 +41,7 @@ export function useGroupActions({ id: groupId, name, visibility }: Group) {
     const returnNotice =
       visibility === 'public' ? 'You can join again later.' : 'You’ll need a new invite to return.';
     const isConfirmed = await requestConfirmation({
-      title: `Leave ${name}?`,
+      title: `Leave “${name}”?`,
       message: `You’ll no longer see its messages. ${returnNotice}`,
       confirmLabel: 'Leave',
       isDestructive: true,
@@ -53,7 +53,7 @@ export function useGroupActions({ id: groupId, name, visibility }: Group) {
 
   async function confirmDeletion() {
     const isConfirmed = await requestConfirmation({
-      title: `Delete ${name}?`,
+      title: `Delete “${name}”?`,
       message: 'The group and its messages are deleted for every member. This can’t be undone.',
       confirmLabel: 'Delete',
       isDestructive: true,

@@ -43,8 +43,11 @@ const styles = StyleSheet.create({
   card: { gap: 0, paddingBottom: spacing.xs },
   header: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.lg,
+    justifyContent: 'space-between',
+    columnGap: spacing.lg,
+    rowGap: spacing.xs,
   },
-  planName: { flex: 1, alignItems: 'flex-end' },
+  planName: { maxWidth: '55%' },
 });

@@ -10,6 +10,7 @@ import { Pill } from '../../components/common/Pill';
 import { ProgressBar } from '../../components/common/ProgressBar';
 import { Touchable } from '../../components/common/Touchable';
 import { spacing } from '../../constants/tokens';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import type { Plan } from '../../services/generated/schema';
 import { formatCount, formatPercentage } from '../../utils/formatting';
@@ -51,34 +52,37 @@ function StepProgress({ plan }: { plan: Plan }) {
 export function PlanCard({ plan }: { plan: Plan }) {
   const navigation = useNavigation();
   const isOnline = useIsOnline();
+  const hasLargeText = useHasLargeText();
   const { retryPlan, showPlanMenu } = usePlanActions();
   const { icon, tone, message } = statusStyles[plan.status];
   const probability = plan.projection?.successProbability;
 
   return (
-    <Card style={styles.row}>
+    <Card style={!hasLargeText && styles.row}>
       <Touchable
         onPress={() => navigation.navigate('PlanDetail', { planId: plan.id })}
         onLongPress={() => showPlanMenu(plan)}
-        style={styles.content}
+        style={[styles.content, !hasLargeText && styles.fill]}
       >
         <View style={styles.row}>
           <IconCircle icon={icon} tone={tone} />
-          <View style={styles.text}>
-            <AppText weight="semibold" numberOfLines={2}>
-              {plan.title}
-            </AppText>
-            <AppText variant="small" color="secondaryText">
-              {message ?? formatPlanSubtitle(plan)}
-            </AppText>
+          <View style={styles.heading}>
+            <View style={styles.text}>
+              <AppText weight="semibold" numberOfLines={2}>
+                {plan.title}
+              </AppText>
+              <AppText variant="small" color="secondaryText">
+                {message ?? formatPlanSubtitle(plan)}
+              </AppText>
+            </View>
+            {plan.status === 'pending' && <Pill label="In progress" tone="highlight" />}
+            {plan.status === 'ready' && probability !== undefined && (
+              <Pill
+                label={`${formatPercentage(probability)} chance`}
+                tone={getChanceTone(probability)}
+              />
+            )}
           </View>
-          {plan.status === 'pending' && <Pill label="In progress" tone="highlight" />}
-          {plan.status === 'ready' && probability !== undefined && (
-            <Pill
-              label={`${formatPercentage(probability)} chance`}
-              tone={getChanceTone(probability)}
-            />
-          )}
         </View>
         {plan.status === 'pending' && <IndeterminateBar />}
         {plan.status === 'ready' && <StepProgress plan={plan} />}
@@ -100,8 +104,17 @@ export function PlanCard({ plan }: { plan: Plan }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  content: { flex: 1, gap: spacing.md },
-  text: { flex: 1 },
+  content: { gap: spacing.md },
+  fill: { flex: 1 },
+  // The pill wraps under the text where it would leave the text less than its basis.
+  heading: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
   captions: {
     flexDirection: 'row',
     flexWrap: 'wrap',

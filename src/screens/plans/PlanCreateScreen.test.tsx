@@ -71,7 +71,7 @@ describe('PlanCreateScreen', () => {
   it('sends amounts as decimal strings in the chosen currency', async () => {
     const { getBodies } = await renderCompletedForm();
     await pressButton(/^Currency/);
-    await enterText('Search by name, code or country', 'kuwait');
+    await enterText('Search currency or country', 'kuwait');
     await userEvent.press(screen.getByRole('radio', { name: /KWD/ }));
     await enterText('Saved so far', '240,000.125');
 

@@ -67,7 +67,7 @@ describe('PlanDetailScreen', () => {
     const { server } = await renderPlan(buildPlan());
     server.on('POST /plans/plan-1/regenerate', () => buildPlan({ status: 'pending' }));
 
-    await pressButton('Plan options');
+    await pressButton('More actions');
     await pressButton('Regenerate');
     expect(server.getRequests('POST /plans/plan-1/regenerate')).toHaveLength(0);
     await pressButton('Regenerate');
@@ -79,7 +79,7 @@ describe('PlanDetailScreen', () => {
     const { server } = await renderPlan(buildPlan());
     server.on('DELETE /plans/plan-1', () => new FakeResponse(204, ''));
 
-    await pressButton('Plan options');
+    await pressButton('More actions');
     await pressButton('Delete');
     await pressButton('Delete plan');
 

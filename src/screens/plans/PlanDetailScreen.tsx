@@ -72,7 +72,7 @@ export function PlanDetailScreen({ route }: AppScreenProps<'PlanDetail'>) {
           actions={
             <IconButton
               icon="ellipsis-horizontal"
-              label="Plan options"
+              label="More actions"
               variant="headerPlain"
               onPress={() => showPlanMenu(plan, leaveScreen)}
             />

@@ -51,7 +51,9 @@ export function PlanProjection({ plan }: { plan: ProjectedPlan }) {
             />
           )}
         </View>
-        <AppText variant="amount">{medianText}</AppText>
+        <AppText variant="amount" numberOfLines={1} adjustsFontSizeToFit>
+          {medianText}
+        </AppText>
       </View>
       <RangeChart
         points={points}
@@ -67,13 +69,15 @@ export function PlanProjection({ plan }: { plan: ProjectedPlan }) {
           <AppText variant="caption" color="secondaryText">
             Weak markets
           </AppText>
-          <AppText weight="bold">{lowText}</AppText>
+          <AppText weight="bold" numberOfLines={1} adjustsFontSizeToFit>
+            {lowText}
+          </AppText>
         </View>
         <View style={styles.rangeEnd}>
           <AppText variant="caption" color="secondaryText" align="right">
             Strong markets
           </AppText>
-          <AppText weight="bold" align="right">
+          <AppText weight="bold" align="right" numberOfLines={1} adjustsFontSizeToFit>
             {highText}
           </AppText>
         </View>
@@ -95,6 +99,7 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
   },
   range: {
+    gap: spacing.sm,
     flexDirection: 'row',
     paddingHorizontal: spacing.md,
     paddingVertical: 10,

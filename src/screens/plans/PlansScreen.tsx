@@ -5,6 +5,7 @@ import { IconButton } from '../../components/common/IconButton';
 import { NoticeLine } from '../../components/common/NoticeLine';
 import { SectionHeading } from '../../components/common/SectionHeading';
 import { Screen } from '../../components/layout/Screen';
+import { SummarySkeleton } from '../../components/layout/SummarySkeleton';
 import { TabHeader } from '../../components/layout/TabHeader';
 import { PagedList } from '../../components/lists/PagedList';
 import { useIsOnline } from '../../hooks/useIsOnline';
@@ -56,13 +57,22 @@ export function PlansScreen() {
         layout="cards"
         keyExtractor={(plan) => plan.id}
         renderItem={(plan) => <PlanCard plan={plan} />}
-        summary={nextStep && <NextStepCard {...nextStep} />}
+        summary={
+          query.isLoading ? (
+            <SummarySkeleton contentHeight={14} />
+          ) : (
+            nextStep && <NextStepCard {...nextStep} />
+          )
+        }
         header={hasPlans && <SectionHeading title="Your plans" />}
         footer={
           <>
             {hasPlans && <NoticeLine text={ADVICE_NOTICE} />}
             {!isOnline && (
-              <NoticeLine icon="cloud-offline-outline" text="New plans need a connection." />
+              <NoticeLine
+                icon="cloud-offline-outline"
+                text="New plans need an internet connection."
+              />
             )}
           </>
         }

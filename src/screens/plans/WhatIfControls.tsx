@@ -35,7 +35,13 @@ export function WhatIfControls({ plan, whatIf }: WhatIfControlsProps) {
           <AppText variant="small" color="secondaryText">
             {SLIDER_LABEL}
           </AppText>
-          <AppText weight="bold" isTabular>
+          <AppText
+            weight="bold"
+            isTabular
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            style={styles.amount}
+          >
             {contributionText}
           </AppText>
         </View>
@@ -56,7 +62,10 @@ export function WhatIfControls({ plan, whatIf }: WhatIfControlsProps) {
         />
       )}
       {!isOnline && (
-        <NoticeLine icon="cloud-offline-outline" text="Trying other amounts needs a connection." />
+        <NoticeLine
+          icon="cloud-offline-outline"
+          text="Trying other amounts needs an internet connection."
+        />
       )}
       {whatIf.hasFailed && (
         <NoticeLine
@@ -79,6 +88,7 @@ export function WhatIfControls({ plan, whatIf }: WhatIfControlsProps) {
 
 const styles = StyleSheet.create({
   container: { gap: spacing.sm },
+  amount: { maxWidth: '100%' },
   labelRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -2,6 +2,7 @@ import { Image } from 'expo-image';
 import { Children, isValidElement, type PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Icon } from '../../components/common/Icon';
 import { radii, spacing } from '../../constants/tokens';
 import { usePalette } from '../../contexts/PaletteContext';
 import { useSignedUrlRenewal } from '../../hooks/useSignedUrlRenewal';
@@ -46,22 +47,32 @@ function getImageSource({ photo, isLarge }: PhotoTileProps) {
     : { uri: photo.thumbnailUrl, cacheKey: `${photo.key}:thumbnail` };
 }
 
+/** The icon lies under the photo, so it shows until the photo has loaded. */
 export function PhotoTile(props: PhotoTileProps) {
   const palette = usePalette();
   const renewSignedUrl = useSignedUrlRenewal();
 
   return (
-    <Image
-      source={getImageSource(props)}
-      accessibilityLabel="Photo of the asset"
-      onError={renewSignedUrl}
-      style={[styles.image, { backgroundColor: palette.muted }]}
-    />
+    <View style={[styles.tile, { backgroundColor: palette.muted }]}>
+      <Icon name="image-outline" size={24} />
+      <Image
+        source={getImageSource(props)}
+        accessibilityLabel="Photo of the asset"
+        onError={renewSignedUrl}
+        style={StyleSheet.absoluteFill}
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -TILE_INSET },
   cell: { aspectRatio: 4 / 3, padding: TILE_INSET },
-  image: { flex: 1, borderRadius: radii.control },
+  tile: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: radii.control,
+  },
 });

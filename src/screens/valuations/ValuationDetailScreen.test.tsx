@@ -89,7 +89,7 @@ it('describes the asset in a new plan and leaves its amounts empty', async () =>
 
 it('renames the valuation', async () => {
   const server = await renderDetail(buildValuation());
-  await pressButton('Valuation options');
+  await pressButton('More actions');
   await pressButton('Rename');
   await userEvent.paste(screen.getByLabelText('Name'), ' Dad’s roadster ');
 
@@ -100,7 +100,7 @@ it('renames the valuation', async () => {
 
 it('deletes only after a confirmation that names the valuation', async () => {
   const server = await renderDetail(buildValuation());
-  await pressButton('Valuation options');
+  await pressButton('More actions');
   await pressButton('Delete');
   expect(screen.getByText('Delete “1968 roadster”?')).toBeOnTheScreen();
   expect(server.getRequests(`DELETE ${PATH}`)).toHaveLength(0);

@@ -75,7 +75,7 @@ export function ValuationDetailScreen({ navigation, route }: AppScreenProps<'Val
 
   const footer = estimate && (
     <>
-      {!isOnline && <NoticeLine text="Re-runs and new plans need a connection." />}
+      {!isOnline && <NoticeLine text="Re-runs and new plans need an internet connection." />}
       <ButtonRow>
         <Button
           label="Re-run"
@@ -105,7 +105,7 @@ export function ValuationDetailScreen({ navigation, route }: AppScreenProps<'Val
           actions={
             <IconButton
               icon="ellipsis-horizontal"
-              label="Valuation options"
+              label="More actions"
               variant="headerPlain"
               onPress={() => showValuationMenu(valuation, leaveScreen)}
             />

@@ -4,6 +4,7 @@ import { EmptyPlaceholder } from '../../components/common/EmptyPlaceholder';
 import { IconButton } from '../../components/common/IconButton';
 import { NoticeLine } from '../../components/common/NoticeLine';
 import { Screen } from '../../components/layout/Screen';
+import { SummarySkeleton } from '../../components/layout/SummarySkeleton';
 import { TabHeader } from '../../components/layout/TabHeader';
 import { PagedList } from '../../components/lists/PagedList';
 import { useIsOnline } from '../../hooks/useIsOnline';
@@ -23,7 +24,11 @@ export function ValuationsScreen() {
   const isOnline = useIsOnline();
   const { retryValuation, showValuationMenu, renameSheet } = useValuationActions();
   const query = useListValuationsInfiniteQuery();
-  const { data: totalsData, refetch: refetchTotals } = useGetValuationTotalsQuery();
+  const {
+    data: totalsData,
+    isLoading: isLoadingTotals,
+    refetch: refetchTotals,
+  } = useGetValuationTotalsQuery();
   const valuations = getPageItems(query.data);
   const [mainTotal, ...otherTotals] = totalsData?.totals ?? [];
   const hasPendingValuation = valuations.some(({ status }) => status === 'pending');
@@ -60,12 +65,21 @@ export function ValuationsScreen() {
           />
         )}
         onRefresh={() => Promise.all([query.refetch(), refetchTotals()])}
-        summary={mainTotal && <TotalsCard mainTotal={mainTotal} otherTotals={otherTotals} />}
+        summary={
+          isLoadingTotals ? (
+            <SummarySkeleton contentHeight={60} />
+          ) : (
+            mainTotal && <TotalsCard mainTotal={mainTotal} otherTotals={otherTotals} />
+          )
+        }
         footer={
           <>
             {valuations.length > 0 && <NoticeLine text={ESTIMATE_NOTICE} />}
             {!isOnline && (
-              <NoticeLine icon="cloud-offline-outline" text="New valuations need a connection." />
+              <NoticeLine
+                icon="cloud-offline-outline"
+                text="New valuations need an internet connection."
+              />
             )}
           </>
         }
