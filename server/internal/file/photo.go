@@ -43,17 +43,18 @@ func normalizePhoto(source []byte) (normalizedPhoto, error) {
 	if err != nil {
 		return normalizedPhoto{}, newUndecodablePhotoError(err)
 	}
-	if config.Width*config.Height > maxSourcePixelCount {
+	if maxPixelCount := getMaxPixelCount(config.ColorModel); config.Width*config.Height > maxPixelCount {
 		return normalizedPhoto{}, ErrImageTooLarge.WithMessage("photo must have at most %d pixels, got %d x %d",
-			maxSourcePixelCount, config.Width, config.Height)
+			maxPixelCount, config.Width, config.Height)
 	}
 	decoded, err := decodePhoto(source, format)
 	if err != nil {
 		return normalizedPhoto{}, newUndecodablePhotoError(err)
 	}
 
-	opaque := imaging.PasteOntoBackground(decoded.pixels, color.White)
-	upright := applyOrientation(imaging.Fit(opaque, maxPhotoEdgePixels, maxPhotoEdgePixels, imaging.CatmullRom), decoded.exif)
+	// Resizing comes first, because each later step copies the pixels.
+	resized := imaging.Fit(decoded.pixels, maxPhotoEdgePixels, maxPhotoEdgePixels, imaging.CatmullRom)
+	upright := applyOrientation(imaging.PasteOntoBackground(resized, color.White), decoded.exif)
 	fullSize, err := encodeJPEG(upright)
 	if err != nil {
 		return normalizedPhoto{}, err
@@ -63,6 +64,14 @@ func normalizePhoto(source []byte) (normalizedPhoto, error) {
 		return normalizedPhoto{}, err
 	}
 	return normalizedPhoto{fullSize: fullSize, thumbnail: thumbnail}, nil
+}
+
+// getMaxPixelCount halves the limit for 16-bit color, whose pixels take twice the memory.
+func getMaxPixelCount(model color.Model) int {
+	if model == color.RGBA64Model || model == color.NRGBA64Model {
+		return maxSourcePixelCount / 2
+	}
+	return maxSourcePixelCount
 }
 
 func decodePhoto(source []byte, format string) (decodedPhoto, error) {

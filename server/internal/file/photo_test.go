@@ -3,9 +3,12 @@ package file
 import (
 	"bytes"
 	"encoding/base64"
+	"encoding/binary"
+	"hash/crc32"
 	"image"
 	"image/color"
 	"image/jpeg"
+	"image/png"
 	"testing"
 
 	"github.com/stretchr/testify/require"
@@ -103,4 +106,17 @@ func BenchmarkNormalizePhoto(b *testing.B) {
 		_, err := normalizePhoto(source)
 		require.NoError(b, err)
 	}
+}
+
+func TestNormalizePhoto_HalvesPixelLimitFor16BitColor(t *testing.T) {
+	var source bytes.Buffer
+	require.NoError(t, png.Encode(&source, image.NewNRGBA64(image.Rect(0, 0, 1, 1))))
+	header := source.Bytes()[12:33] // The IHDR chunk: type, data and checksum.
+	binary.BigEndian.PutUint32(header[4:], 5000)
+	binary.BigEndian.PutUint32(header[8:], 2501)
+	binary.BigEndian.PutUint32(header[17:], crc32.ChecksumIEEE(header[:17]))
+
+	_, err := normalizePhoto(source.Bytes())
+
+	require.ErrorIs(t, err, ErrImageTooLarge)
 }
