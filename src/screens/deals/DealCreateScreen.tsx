@@ -1,17 +1,15 @@
-import { randomUUID } from 'expo-crypto';
-import { useState } from 'react';
-
+import { useRequestId } from '../../hooks/useRequestId';
 import { useCreateDealMutation } from '../../services/dealsApi';
+import type { Deal } from '../../services/generated/schema';
 import type { AppScreenProps } from '../../types/routes/appRoutes';
 import { DealForm } from './DealForm';
 
 export function DealCreateScreen({ navigation, route }: AppScreenProps<'DealCreate'>) {
   const groupId = route.params?.groupId;
   const [createDeal] = useCreateDealMutation();
-  // One id for every attempt, so that a retry after a timeout creates no second deal.
-  const [dealId] = useState(randomUUID);
+  const addRequestId = useRequestId();
 
-  function showDeal() {
+  function showDeal({ id: dealId }: Deal) {
     // A form that was opened from a group's chat returns to it, where the card appears.
     if (groupId) navigation.goBack();
     else navigation.replace('DealDetail', { dealId });
@@ -20,7 +18,7 @@ export function DealCreateScreen({ navigation, route }: AppScreenProps<'DealCrea
   return (
     <DealForm
       initialGroupId={groupId}
-      onSave={(request) => createDeal({ ...request, id: dealId }).unwrap()}
+      onSave={(request) => createDeal(addRequestId(request)).unwrap()}
       onSaved={showDeal}
     />
   );

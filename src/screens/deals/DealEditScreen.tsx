@@ -15,7 +15,7 @@ export function DealEditScreen({ navigation, route }: AppScreenProps<'DealEdit'>
     <DealForm
       deal={deal}
       onSave={(request) => updateDeal({ dealId, request }).unwrap()}
-      onSaved={navigation.goBack}
+      onSaved={() => navigation.goBack()}
     />
   );
 }

@@ -39,8 +39,8 @@ interface DealFormProps {
   /** The deal to edit. Without it, the form also asks for the audience. */
   deal?: Deal;
   initialGroupId?: string;
-  onSave: (request: DealRequest) => Promise<unknown>;
-  onSaved: () => void;
+  onSave: (request: DealRequest) => Promise<Deal>;
+  onSaved: (deal: Deal) => void;
 }
 
 export function DealForm({ deal, initialGroupId, onSave, onSaved }: DealFormProps) {
@@ -57,9 +57,9 @@ export function DealForm({ deal, initialGroupId, onSave, onSaved }: DealFormProp
   const leaveScreen = useUnsavedChangesGuard(formState.isDirty || isUploading);
 
   async function saveDeal(values: DealFormValues) {
-    await onSave(buildDealRequest(values));
+    const savedDeal = await onSave(buildDealRequest(values));
     showSnackbar({ kind: 'success', message: deal ? 'Changes saved.' : 'Deal shared.' });
-    leaveScreen(onSaved);
+    leaveScreen(() => onSaved(savedDeal));
   }
   const submission = useFormSubmission(form, saveDeal, DEAL_ERROR_MESSAGES);
 

@@ -97,6 +97,21 @@ it('retries a failed save with the same id and without a second upload', async (
   expect(server.getRequests('POST /files')).toHaveLength(1);
 });
 
+it('keeps what was typed after a lost response', async () => {
+  const { server } = await renderUpload();
+  server.on('POST /documents', () => createProblem(504, 'unavailable'));
+  await pressButton('Upload');
+  const documentId = String(server.getRequests('POST /documents')[0]?.body.id);
+  server.on('POST /documents', () => buildDocument({ id: documentId }));
+  await userEvent.paste(screen.getByLabelText('Notes (optional)'), 'County copy');
+
+  await pressButton('Upload');
+
+  expect(server.getRequests(`PATCH /documents/${documentId}`)).toMatchObject([
+    { body: { notes: 'County copy' } },
+  ]);
+});
+
 it('names the amount used when the file exceeds the quota', async () => {
   const { server } = await renderUpload();
   server.on('POST /files', () => createProblem(413, 'storage_quota_exceeded'));

@@ -1,6 +1,4 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { randomUUID } from 'expo-crypto';
-import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import type { InferType } from 'yup';
 
@@ -15,6 +13,7 @@ import { useSnackbar } from '../../contexts/SnackbarContext';
 import { useFormSubmission } from '../../hooks/useFormSubmission';
 import { useMutationFeedback } from '../../hooks/useMutationFeedback';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
+import { useUpsert } from '../../hooks/useUpsert';
 import type { Issuer } from '../../services/generated/schema';
 import {
   useCreateIssuerMutation,
@@ -33,7 +32,7 @@ export function IssuerFormScreen({ route }: AppScreenProps<'IssuerForm'>) {
   const [createIssuer] = useCreateIssuerMutation();
   const [updateIssuer] = useUpdateIssuerMutation();
   const [deleteIssuer] = useDeleteIssuerMutation();
-  const [newIssuerId] = useState(randomUUID);
+  const upsert = useUpsert();
   const form = useForm({
     resolver: yupResolver(issuerSchema),
     defaultValues: {
@@ -46,10 +45,9 @@ export function IssuerFormScreen({ route }: AppScreenProps<'IssuerForm'>) {
   const submission = useFormSubmission(form, saveIssuer, VAULT_ERROR_MESSAGES);
 
   async function saveIssuer(values: InferType<typeof issuerSchema>) {
-    const request = issuer
-      ? updateIssuer({ id: issuer.id, changes: values })
-      : createIssuer({ id: newIssuerId, ...values });
-    await request.unwrap();
+    const create = (id: string) => createIssuer({ id, ...values }).unwrap();
+    const update = (id: string) => updateIssuer({ id, changes: values }).unwrap();
+    await (issuer ? update(issuer.id) : upsert({ create, update }));
     showSnackbar({ kind: 'success', message: 'Issuer saved' });
     leaveScreen();
   }

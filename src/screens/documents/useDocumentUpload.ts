@@ -1,15 +1,15 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { randomUUID } from 'expo-crypto';
 import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { useAdapters } from '../../contexts/AdaptersContext';
 import { useFileUpload } from '../../hooks/useFileUpload';
 import { useFormSubmission } from '../../hooks/useFormSubmission';
+import { useUpsert } from '../../hooks/useUpsert';
 import { hasErrorCode } from '../../services/apiError';
-import { useCreateDocumentMutation } from '../../services/documentsApi';
+import { useCreateDocumentMutation, useUpdateDocumentMutation } from '../../services/documentsApi';
 import { UPLOAD_ERROR_MESSAGES } from '../../services/fileUpload';
-import type { UploadedFile } from '../../services/generated/schema';
+import type { UploadedFile, VaultDocument } from '../../services/generated/schema';
 import type { DocumentRoutes } from '../../types/routes/documentRoutes';
 import { removeFileExtension } from '../../utils/fileTypes';
 import {
@@ -23,12 +23,13 @@ import { getFilingTaxYear } from './taxYears';
 /** The upload form's state: sends the file once, then saves its details. */
 export function useDocumentUpload(
   { file, prefill }: DocumentRoutes['DocumentUpload'],
-  onSaved: () => void,
+  onSaved: (document: VaultDocument) => void,
 ) {
   const { deviceFiles } = useAdapters();
   const { startUpload, cancelUpload, progress } = useFileUpload('document');
   const [createDocument] = useCreateDocumentMutation();
-  const [documentId] = useState(randomUUID);
+  const [updateDocument] = useUpdateDocumentMutation();
+  const upsert = useUpsert();
   const [upload, setUpload] = useState<UploadedFile>();
 
   const form = useForm<DocumentValues>({
@@ -48,9 +49,12 @@ export function useDocumentUpload(
 
   async function saveDetails(fileKey: string, values: DocumentValues) {
     try {
-      const request = { id: documentId, fileKey, ...omitHiddenValues(values) };
-      await createDocument(request).unwrap();
-      onSaved();
+      const details = omitHiddenValues(values);
+      const document = await upsert({
+        create: (id) => createDocument({ id, fileKey, ...details }).unwrap(),
+        update: (id) => updateDocument({ id, changes: details }).unwrap(),
+      });
+      onSaved(document);
     } catch (error) {
       if (hasErrorCode(error, 'file_unavailable')) setUpload(undefined);
       throw error;

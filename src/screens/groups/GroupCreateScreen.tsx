@@ -1,21 +1,19 @@
-import { randomUUID } from 'expo-crypto';
-import { useState } from 'react';
-
-import { useCreateGroupMutation } from '../../services/groupsApi';
+import { useUpsert } from '../../hooks/useUpsert';
+import { useCreateGroupMutation, useUpdateGroupMutation } from '../../services/groupsApi';
 import type { AppScreenProps } from '../../types/routes/appRoutes';
 import { GroupForm } from './GroupForm';
 
 export function GroupCreateScreen({ navigation }: AppScreenProps<'GroupCreate'>) {
   const [createGroup] = useCreateGroupMutation();
-  // One id for every attempt, so that a retry after a timeout creates no second group.
-  const [id] = useState(randomUUID);
+  const [updateGroup] = useUpdateGroupMutation();
+  const upsert = useUpsert();
 
   return (
     <GroupForm
       title="New group"
       submitLabel="Create group"
       onSave={(fields, photoKey) =>
-        createGroup({ ...fields, id, photoKey: photoKey ?? undefined }).unwrap()
+        upsert({create: (id) => createGroup({ ...fields, id, photoKey: photoKey ?? undefined }).unwrap(), update: (groupId) => updateGroup({ groupId, changes: { ...fields, photoKey } }).unwrap()})
       }
       onSaved={(group) => navigation.replace('GroupInfo', { groupId: group.id })}
     />

@@ -45,6 +45,23 @@ describe('GroupForm', () => {
     expect(secondId).toBe(firstId);
   });
 
+  it('applies a visibility that was changed after a lost response', async () => {
+    const server = createPeopleServer();
+    server.on('POST /groups', () => createProblem(504, 'unavailable'));
+    await renderApp({ server, route: { name: 'GroupCreate' } });
+    await userEvent.press(screen.getByRole('radio', { name: 'Public' }));
+    await submitNewGroup('Multifamily Club');
+    const groupId = String(server.getRequests('POST /groups')[0]?.body.id);
+    server.on('POST /groups', () => buildGroup({ id: groupId, visibility: 'public' }));
+    await userEvent.press(screen.getByRole('radio', { name: 'Private' }));
+
+    await userEvent.press(screen.getByRole('button', { name: 'Create group' }));
+
+    expect(server.getRequests(`PATCH /groups/${groupId}`)).toMatchObject([
+      { body: { visibility: 'private' } },
+    ]);
+  });
+
   it('explains why a private group cannot become public', async () => {
     const server = createPeopleServer();
     server.on('GET /groups/group-1', () =>

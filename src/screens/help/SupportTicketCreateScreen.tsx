@@ -1,6 +1,4 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { randomUUID } from 'expo-crypto';
-import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { object } from 'yup';
 
@@ -16,6 +14,7 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useFormSubmission } from '../../hooks/useFormSubmission';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useCurrentUser } from '../../hooks/useSession';
+import { useRequestId } from '../../hooks/useRequestId';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import { apiLimits } from '../../services/generated/apiLimits';
 import { useCreateSupportTicketMutation } from '../../services/helpApi';
@@ -34,14 +33,14 @@ export function SupportTicketCreateScreen({ navigation }: AppScreenProps<'Suppor
   const { email } = useCurrentUser();
   const isOnline = useIsOnline();
   const [createTicket, { data: ticket }] = useCreateSupportTicketMutation();
-  const [ticketId] = useState(randomUUID);
+  const addRequestId = useRequestId();
   const form = useForm({
     resolver: yupResolver(ticketSchema),
     defaultValues: { subject: '', body: '' },
   });
   useUnsavedChangesGuard(form.formState.isDirty && !ticket);
   const submission = useFormSubmission(form, async (values) => {
-    await createTicket({ ...values, id: ticketId }).unwrap();
+    await createTicket(addRequestId(values)).unwrap();
     playHaptic('success');
   });
 

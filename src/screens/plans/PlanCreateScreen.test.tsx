@@ -127,6 +127,17 @@ describe('PlanCreateScreen', () => {
     expect(secondBody?.id).toBe(firstBody?.id);
   });
 
+  it('sends a request that was edited after a failure with a new id', async () => {
+    const { server, getBodies } = await renderCompletedForm();
+    server.on('POST /plans', () => createProblem(504, 'unavailable'));
+    await pressButton('Create plan');
+    await enterText('Title', 'Sell the duplex');
+
+    await pressButton('Create plan');
+
+    expect(new Set(getBodies().map(({ id }) => id)).size).toBe(2);
+  });
+
   it('asks before leaving the edited form, and keeps its text', async () => {
     await renderCompletedForm();
 

@@ -1,6 +1,4 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { randomUUID } from 'expo-crypto';
-import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { AiSubmitFooter } from '../../components/ai/AiSubmitFooter';
@@ -12,6 +10,7 @@ import { FormScreen } from '../../components/layout/FormScreen';
 import { StackHeader } from '../../components/layout/StackHeader';
 import { useAiConsent } from '../../hooks/useAiConsent';
 import { useFormSubmission } from '../../hooks/useFormSubmission';
+import { useRequestId } from '../../hooks/useRequestId';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import { useCreatePlanMutation } from '../../services/planApi';
 import type { AppScreenProps } from '../../types/routes/appRoutes';
@@ -36,8 +35,7 @@ const goalSuggestions = [
 const riskOptions = planLimits.risk.enum.map((risk) => ({ value: risk, label: riskLabels[risk] }));
 
 export function PlanCreateScreen({ navigation, route }: AppScreenProps<'PlanCreate'>) {
-  // One id for every submission, so that repeating one after a timeout creates no second plan.
-  const [planId] = useState(randomUUID);
+  const addRequestId = useRequestId();
   const [createPlan] = useCreatePlanMutation();
   const { requestAiConsent, aiConsentSheet } = useAiConsent();
   const form = useForm<PlanFormValues>({
@@ -59,9 +57,9 @@ export function PlanCreateScreen({ navigation, route }: AppScreenProps<'PlanCrea
 
   const submission = useFormSubmission(form, async (values) => {
     if (!(await requestAiConsent())) return;
-    await createPlan(buildPlanRequest(planId, values)).unwrap();
+    const plan = await createPlan(addRequestId(buildPlanRequest(values))).unwrap();
     playHaptic('success');
-    leaveScreen(() => navigation.replace('PlanDetail', { planId }));
+    leaveScreen(() => navigation.replace('PlanDetail', { planId: plan.id }));
   });
 
   return (

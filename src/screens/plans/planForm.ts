@@ -28,7 +28,7 @@ export const planFormSchema = object({
 export type PlanFormValues = InferType<typeof planFormSchema>;
 
 /** The currency is sent only with an amount, since a plan without amounts has no projection. */
-export function buildPlanRequest(id: string, values: PlanFormValues): CreatePlanRequest {
+export function buildPlanRequest(values: PlanFormValues): CreatePlanRequest {
   const { currency, initialBalance, monthlyContribution, targetAmount, ...textValues } = values;
   const amounts = {
     initialBalance: parseAmountText(initialBalance, currency).amount,
@@ -36,5 +36,5 @@ export function buildPlanRequest(id: string, values: PlanFormValues): CreatePlan
     targetAmount: parseAmountText(targetAmount, currency).amount,
   };
   const hasAmount = Object.values(amounts).some((amount) => amount !== undefined);
-  return { id, ...textValues, ...(hasAmount && { currency, ...amounts }) };
+  return { ...textValues, ...(hasAmount && { currency, ...amounts }) };
 }

@@ -7,14 +7,16 @@ import { FormScreen } from '../../components/layout/FormScreen';
 import { useAiConsent } from '../../hooks/useAiConsent';
 import { useFormSubmission } from '../../hooks/useFormSubmission';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
-import type { ErrorMessages } from '../../services/apiError';
+import { hasErrorCode, type ErrorMessages } from '../../services/apiError';
 import { UPLOAD_ERROR_MESSAGES } from '../../services/fileUpload';
+import type { Valuation } from '../../services/generated/schema';
 import { playHaptic } from '../../utils/haptics';
 import { usePhotoUploads } from './usePhotoUploads';
 import type { AssetValues } from './valuationForm';
 
 const VALUATION_ERROR_MESSAGES: ErrorMessages = {
   ...UPLOAD_ERROR_MESSAGES,
+  file_unavailable: 'The photos need to be sent again. Please try once more.',
   request_in_progress: 'An estimate is already on its way. Try again once it’s ready.',
 };
 
@@ -22,9 +24,9 @@ interface AssetFormProps<Values extends AssetValues> extends PropsWithChildren {
   form: UseFormReturn<Values>;
   header: ReactNode;
   submitLabel: string;
-  sendRequest: (values: Values, photoKeys: string[]) => Promise<unknown>;
+  sendRequest: (values: Values, photoKeys: string[]) => Promise<Valuation>;
   /** Leaves the screen after a successful request. */
-  onSent: () => void;
+  onSent: (valuation: Valuation) => void;
 }
 
 /** The screen of a valuation request. It asks for consent, uploads the photos, then sends. */
@@ -37,16 +39,21 @@ export function AssetForm<Values extends AssetValues>({
   children,
 }: AssetFormProps<Values>) {
   const { requestAiConsent, aiConsentSheet } = useAiConsent();
-  const { uploadPhotos, cancelUpload, progress } = usePhotoUploads();
+  const { uploadPhotos, cancelUpload, clearUploads, progress } = usePhotoUploads();
   const leaveScreen = useUnsavedChangesGuard(form.formState.isDirty);
 
   async function submitRequest(values: Values) {
     if (!(await requestAiConsent())) return;
     const photoKeys = await uploadPhotos(values.photos);
     if (!photoKeys) return;
-    await sendRequest(values, photoKeys);
-    playHaptic('success');
-    leaveScreen(onSent);
+    try {
+      const valuation = await sendRequest(values, photoKeys);
+      playHaptic('success');
+      leaveScreen(() => onSent(valuation));
+    } catch (error) {
+      if (hasErrorCode(error, 'file_unavailable')) clearUploads();
+      throw error;
+    }
   }
 
   const { submit, errorMessage } = useFormSubmission(form, submitRequest, VALUATION_ERROR_MESSAGES);

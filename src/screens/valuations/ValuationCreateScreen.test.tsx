@@ -113,6 +113,17 @@ it('repeats a failed request with the same id and no second upload', async () =>
   expect(server.getRequests('POST /files')).toHaveLength(1);
 });
 
+it('uploads the photos again after the server refused their keys', async () => {
+  const server = await renderForm();
+  server.on('POST /valuations', () => createProblem(422, 'file_unavailable'));
+  await addPhoto();
+  await pressButton('Get estimate');
+
+  await pressButton('Get estimate');
+
+  expect(server.getRequests('POST /files')).toHaveLength(2);
+});
+
 it('shows the daily limit', async () => {
   const server = await renderForm();
   server.on('POST /valuations', () =>

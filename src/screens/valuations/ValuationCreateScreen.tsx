@@ -1,12 +1,11 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { randomUUID } from 'expo-crypto';
-import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
 import { CurrencyField } from '../../components/forms/CurrencyField';
 import { SelectField } from '../../components/forms/SelectField';
 import { TextField } from '../../components/forms/TextField';
 import { StackHeader } from '../../components/layout/StackHeader';
+import { useRequestId } from '../../hooks/useRequestId';
 import { useCreateValuationMutation } from '../../services/valuationApi';
 import type { AppScreenProps } from '../../types/routes/appRoutes';
 import { getDeviceCurrency } from '../../utils/currencies';
@@ -22,8 +21,7 @@ const categoryOptions = valuationLimits.category.enum.map((value) => ({
 }));
 
 export function ValuationCreateScreen({ navigation }: AppScreenProps<'ValuationCreate'>) {
-  // One id for every submission, so that repeating one after a timeout creates no second valuation.
-  const [valuationId] = useState(randomUUID);
+  const addRequestId = useRequestId();
   const [createValuation] = useCreateValuationMutation();
   const form = useForm<NewValuationValues>({
     resolver: yupResolver(newValuationSchema),
@@ -39,14 +37,14 @@ export function ValuationCreateScreen({ navigation }: AppScreenProps<'ValuationC
   const category = useWatch({ control, name: 'category' });
 
   function sendRequest(values: NewValuationValues, photoKeys: string[]) {
-    return createValuation({
-      id: valuationId,
+    const request = addRequestId({
       title: values.title || undefined,
       category: values.category,
       currency: values.currency,
       description: values.description,
       photoKeys,
-    }).unwrap();
+    });
+    return createValuation(request).unwrap();
   }
 
   return (
@@ -55,7 +53,7 @@ export function ValuationCreateScreen({ navigation }: AppScreenProps<'ValuationC
       header={<StackHeader title="New valuation" />}
       submitLabel="Get estimate"
       sendRequest={sendRequest}
-      onSent={() => navigation.replace('ValuationDetail', { valuationId })}
+      onSent={({ id }) => navigation.replace('ValuationDetail', { valuationId: id })}
     >
       <SelectField
         control={control}

@@ -46,7 +46,7 @@ export function ValuationRerunScreen({ navigation, route }: AppScreenProps<'Valu
   const { query, valuation } = useValuation(route.params.valuationId);
 
   return valuation ? (
-    <RerunForm valuation={valuation} onSent={navigation.goBack} />
+    <RerunForm valuation={valuation} onSent={() => navigation.goBack()} />
   ) : (
     <RecordFallback title={SCREEN_TITLE} noun="valuation" query={query} />
   );

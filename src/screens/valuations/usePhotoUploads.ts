@@ -34,6 +34,8 @@ export function usePhotoUploads() {
   return {
     uploadPhotos,
     cancelUpload,
+    /** Makes the next submission upload its new photos again. */
+    clearUploads: () => keysByUri.current.clear(),
     /** From 0 to 1 across all photos during an upload, and null otherwise. */
     progress: position ? (position.index + (fileProgress ?? 1)) / position.count : null,
   };
