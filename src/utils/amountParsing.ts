@@ -2,7 +2,7 @@ import { getLocales } from 'expo-localization';
 import { string } from 'yup';
 
 import { getFractionDigits } from './currencies';
-import { formatCount, getDeviceLocale } from './formatting';
+import { formatCount, formatDecimal, getDeviceLocale } from './formatting';
 import { formatMoney } from './money';
 
 /** The API's `AmountInput` is below 10^12. */
@@ -108,6 +108,11 @@ export function parseAmountText(
     return { errorMessage: 'Enter an amount below one trillion.' };
   }
   return { amount: significantFraction ? `${integer}.${fraction.slice(0, digits)}` : integer };
+}
+
+/** Returns the text that prefills an AmountField with a stored amount. */
+export function formatAmountText(amount: string | undefined, currency: string): string {
+  return amount ? formatDecimal(Number(amount), getFractionDigits(currency)) : '';
 }
 
 /** The yup schema of an AmountField's text, in a form with a `currency` field. Blank text is valid. */

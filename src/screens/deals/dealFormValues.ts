@@ -2,8 +2,8 @@ import { mixed, object, string, type InferType } from 'yup';
 
 import { apiLimits } from '../../services/generated/apiLimits';
 import type { Deal, DealAttachment, DealRequest } from '../../services/generated/schema';
-import { amountTextSchema, parseAmountText } from '../../utils/amountParsing';
-import { getDeviceCurrency, getFractionDigits } from '../../utils/currencies';
+import { amountTextSchema, formatAmountText, parseAmountText } from '../../utils/amountParsing';
+import { getDeviceCurrency } from '../../utils/currencies';
 import { createOptionalTextSchema, createRequiredTextSchema } from '../../utils/fieldSchemas';
 import { formatDecimal } from '../../utils/formatting';
 
@@ -69,9 +69,7 @@ export function getDefaultValues(deal?: Deal, groupId?: string): Partial<DealFor
     summary: deal?.summary ?? '',
     relation: deal?.relation,
     currency,
-    minimumAmount: deal?.minimumAmount
-      ? formatDecimal(Number(deal.minimumAmount), getFractionDigits(currency))
-      : '',
+    minimumAmount: formatAmountText(deal?.minimumAmount, currency),
     targetReturnPercent: String(deal?.targetReturnPercent ?? ''),
     closingDate: deal?.closingDate ?? '',
     link: deal?.link ?? '',

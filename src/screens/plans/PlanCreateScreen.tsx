@@ -14,14 +14,17 @@ import { useRequestId } from '../../hooks/useRequestId';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import { useCreatePlanMutation } from '../../services/planApi';
 import type { AppScreenProps } from '../../types/routes/appRoutes';
-import { getDeviceCurrency } from '../../utils/currencies';
 import { formatCount } from '../../utils/formatting';
 import { playHaptic } from '../../utils/haptics';
-import { buildPlanRequest, planFormSchema, planLimits, type PlanFormValues } from './planForm';
+import {
+  buildPlanRequest,
+  getPlanFormValues,
+  planFormSchema,
+  planLimits,
+  type PlanFormValues,
+} from './planForm';
 import { riskLabels } from './planText';
 import { ProjectionFields } from './ProjectionFields';
-
-const DEFAULT_HORIZON_YEARS = 10;
 
 const goalSuggestions = [
   'Retire early',
@@ -40,17 +43,7 @@ export function PlanCreateScreen({ navigation, route }: AppScreenProps<'PlanCrea
   const { requestAiConsent, aiConsentSheet } = useAiConsent();
   const form = useForm<PlanFormValues>({
     resolver: yupResolver(planFormSchema),
-    defaultValues: {
-      title: route.params?.title ?? '',
-      scenario: route.params?.scenario ?? '',
-      goals: [],
-      horizonYears: DEFAULT_HORIZON_YEARS,
-      risk: 'medium',
-      currency: getDeviceCurrency(),
-      initialBalance: '',
-      monthlyContribution: '',
-      targetAmount: '',
-    },
+    defaultValues: getPlanFormValues(route.params),
   });
   const { control, formState } = form;
   const leaveScreen = useUnsavedChangesGuard(formState.isDirty);

@@ -75,6 +75,21 @@ describe('PlanDetailScreen', () => {
     expect(server.getRequests('POST /plans/plan-1/regenerate')).toHaveLength(1);
   });
 
+  it('starts a new plan from a copy of the request', async () => {
+    const plan = buildProjectedPlan();
+    const { server } = await renderPlan(plan);
+
+    await pressButton('Plan options');
+    await pressButton('Edit a copy');
+    await pressButton('Increase time horizon');
+    await pressButton('Create plan');
+    await pressButton('Agree and continue');
+
+    const request = server.getRequests('POST /plans')[0]?.body;
+    expect(request).toMatchObject({ goals: plan.goals, horizonYears: plan.horizonYears + 1 });
+    expect(Number(request?.targetAmount)).toBe(Number(plan.targetAmount));
+  });
+
   it('leaves the screen after a deletion', async () => {
     const { server } = await renderPlan(buildPlan());
     server.on('DELETE /plans/plan-1', () => new FakeResponse(204, ''));

@@ -2,8 +2,12 @@ import { array, number, object, string, type InferType } from 'yup';
 
 import { apiLimits } from '../../services/generated/apiLimits';
 import type { CreatePlanRequest } from '../../services/generated/schema';
-import { amountTextSchema, parseAmountText } from '../../utils/amountParsing';
+import type { PlanPrefill } from '../../types/routes/planRoutes';
+import { amountTextSchema, formatAmountText, parseAmountText } from '../../utils/amountParsing';
+import { getDeviceCurrency } from '../../utils/currencies';
 import { createRequiredTextSchema } from '../../utils/fieldSchemas';
+
+const DEFAULT_HORIZON_YEARS = 10;
 
 export const planLimits = apiLimits.CreatePlanRequest;
 
@@ -26,6 +30,21 @@ export const planFormSchema = object({
 });
 
 export type PlanFormValues = InferType<typeof planFormSchema>;
+
+export function getPlanFormValues(prefill: PlanPrefill = {}): PlanFormValues {
+  const currency = prefill.currency ?? getDeviceCurrency();
+  return {
+    title: prefill.title ?? '',
+    scenario: prefill.scenario ?? '',
+    goals: prefill.goals ?? [],
+    horizonYears: prefill.horizonYears ?? DEFAULT_HORIZON_YEARS,
+    risk: prefill.risk ?? 'medium',
+    currency,
+    initialBalance: formatAmountText(prefill.initialBalance, currency),
+    monthlyContribution: formatAmountText(prefill.monthlyContribution, currency),
+    targetAmount: formatAmountText(prefill.targetAmount, currency),
+  };
+}
 
 /** The currency is sent only with an amount, since a plan without amounts has no projection. */
 export function buildPlanRequest(values: PlanFormValues): CreatePlanRequest {

@@ -1,3 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
+
 import { useActionSheet, useConfirmation } from '../../contexts/DialogContext';
 import { useMutationFeedback } from '../../hooks/useMutationFeedback';
 import { useOnlineActionState } from '../../hooks/useOnlineActionState';
@@ -12,6 +14,7 @@ import { playHaptic } from '../../utils/haptics';
 
 /** The actions that the list and the detail screen share. Each reports its own failure. */
 export function usePlanActions() {
+  const navigation = useNavigation();
   const onlineState = useOnlineActionState();
   const reportMutation = useMutationFeedback();
   const showActionSheet = useActionSheet();
@@ -33,7 +36,8 @@ export function usePlanActions() {
   async function confirmRegeneration(plan: Plan) {
     const isConfirmed = await requestConfirmation({
       title: `Regenerate “${plan.title}”?`,
-      message: 'A new version replaces the summary and the steps, including those you checked off.',
+      message:
+        'A new version replaces the summary and the steps. A step that it keeps stays checked off.',
       confirmLabel: 'Regenerate',
     });
     if (isConfirmed) await reportMutation(restartPlan({ planId: plan.id, action: 'regenerate' }));
@@ -58,6 +62,12 @@ export function usePlanActions() {
       icon: 'sparkles',
       onPress: () => confirmRegeneration(plan),
     } as const;
+    const copyAction = {
+      ...onlineState,
+      label: 'Edit a copy',
+      icon: 'copy',
+      onPress: () => navigation.navigate('PlanCreate', plan),
+    } as const;
     const deleteAction = {
       ...onlineState,
       label: 'Delete',
@@ -70,6 +80,7 @@ export function usePlanActions() {
       // A failed plan offers Retry instead, which does not count toward the daily limit.
       actions: [
         ...(plan.status === 'ready' ? [regenerateAction] : []),
+        copyAction,
         ...(plan.summary ? [createReportAction('plan', plan.id)] : []),
         deleteAction,
       ],

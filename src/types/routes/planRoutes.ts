@@ -1,4 +1,8 @@
+import type { CreatePlanRequest } from '../../services/generated/schema';
+
+export type PlanPrefill = Partial<Omit<CreatePlanRequest, 'id'>>;
+
 export type PlanRoutes = {
-  PlanCreate: { title?: string; scenario?: string } | undefined;
+  PlanCreate: PlanPrefill | undefined;
   PlanDetail: { planId: string };
 };
