@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { buildDeal, buildOwnDeal, createDealServer } from '../../../test/dealBuilders';
 import { pressButton } from '../../../test/interactions';
-import { buildMemberProfile } from '../../../test/peopleBuilders';
+import { buildGroup, buildMemberProfile } from '../../../test/peopleBuilders';
 import { renderApp } from '../../../test/render';
 import { createProblem } from '../../../test/responses';
 import type { Deal, Member } from '../../services/generated/schema';
@@ -45,6 +45,17 @@ describe('for the audience', () => {
 
     expect(screen.getByText('Closed')).toBeOnTheScreen();
     expect(queryButton('I’m interested')).toBeNull();
+  });
+
+  it('opens the chat of the deal’s group', async () => {
+    const group = buildGroup();
+    const server = createDealServer([buildDeal({ group })]);
+    server.on('GET /groups/group-1', () => group);
+    await renderApp({ server, route: { name: 'DealDetail', params: { dealId: 'deal-1' } } });
+
+    await pressButton(/Discuss with the group/);
+
+    expect(server.getRequests(`GET /conversations/${group.conversationId}`)).not.toEqual([]);
   });
 
   it('has none of the poster’s controls', async () => {
