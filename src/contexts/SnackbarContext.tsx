@@ -1,4 +1,11 @@
-import { createContext, useCallback, useEffect, useState, type PropsWithChildren } from 'react';
+import {
+  createContext,
+  useCallback,
+  useEffect,
+  useMemo,
+  useState,
+  type PropsWithChildren,
+} from 'react';
 
 import { Snackbar, type SnackbarOptions } from '../components/modals/Snackbar';
 import { useRequiredContext } from '../hooks/useRequiredContext';
@@ -7,7 +14,12 @@ import { playHaptic } from '../utils/haptics';
 const SHORT_DURATION_MS = 3500;
 const LONG_DURATION_MS = 7000;
 
-const SnackbarContext = createContext<((options: SnackbarOptions) => void) | null>(null);
+interface SnackbarControls {
+  showSnackbar: (options: SnackbarOptions) => void;
+  hideSnackbar: () => void;
+}
+
+const SnackbarContext = createContext<SnackbarControls | null>(null);
 
 export function SnackbarProvider({ children }: PropsWithChildren) {
   const [snackbar, setSnackbar] = useState<SnackbarOptions | null>(null);
@@ -18,6 +30,11 @@ export function SnackbarProvider({ children }: PropsWithChildren) {
     }
     setSnackbar(options);
   }, []);
+
+  const controls = useMemo(
+    () => ({ showSnackbar, hideSnackbar: () => setSnackbar(null) }),
+    [showSnackbar],
+  );
 
   useEffect(() => {
     if (!snackbar) {
@@ -30,14 +47,18 @@ export function SnackbarProvider({ children }: PropsWithChildren) {
   }, [snackbar]);
 
   return (
-    <SnackbarContext value={showSnackbar}>
+    <SnackbarContext value={controls}>
       {children}
-      {snackbar && <Snackbar {...snackbar} onDismiss={() => setSnackbar(null)} />}
+      {snackbar && <Snackbar {...snackbar} onDismiss={controls.hideSnackbar} />}
     </SnackbarContext>
   );
 }
 
 /** Returns a function that shows a transient message, replacing the current one. */
 export function useSnackbar() {
-  return useRequiredContext(SnackbarContext, 'SnackbarProvider');
+  return useRequiredContext(SnackbarContext, 'SnackbarProvider').showSnackbar;
+}
+
+export function useHideSnackbar() {
+  return useRequiredContext(SnackbarContext, 'SnackbarProvider').hideSnackbar;
 }

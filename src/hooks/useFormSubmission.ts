@@ -1,5 +1,6 @@
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 
+import { useHideSnackbar } from '../contexts/SnackbarContext';
 import type { ErrorMessages } from '../services/apiError';
 import { applyServerError } from '../services/formErrors';
 import { playHaptic } from '../utils/haptics';
@@ -11,11 +12,14 @@ export function useFormSubmission<Values extends FieldValues, Output>(
   save: (values: Output) => Promise<unknown>,
   errorMessages?: ErrorMessages,
 ) {
+  const hideSnackbar = useHideSnackbar();
   const { runAction, isPending } = usePendingAction(
     form.handleSubmit(async (values) => {
       try {
         await save(values);
       } catch (error) {
+        // An earlier confirmation would cover the error above the submit button.
+        hideSnackbar();
         playHaptic('failure');
         applyServerError(form, error, errorMessages);
       }

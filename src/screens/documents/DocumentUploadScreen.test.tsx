@@ -161,6 +161,15 @@ describe('K-1 fields', () => {
     ]);
   });
 
+  it('open the amended K-1 after it is saved', async () => {
+    const { server } = await renderUpload({ issuerId: issuer.id, replacesDocumentId: original.id });
+    server.on('GET /documents/document-new', () => buildDocument({ name: 'Corrected K-1' }));
+
+    await pressButton('Upload');
+
+    expect(await screen.findByRole('heading', { name: 'Corrected K-1' })).toBeOnTheScreen();
+  });
+
   it('select a newly added issuer', async () => {
     const { server, getSavedDetails } = await renderUpload();
     server.on('POST /issuers', () => buildIssuer({ id: 'issuer-new' }));

@@ -9,13 +9,14 @@ import { RowGroup } from '../../components/lists/RowGroup';
 import { useSnackbar } from '../../contexts/SnackbarContext';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
+import type { VaultDocument } from '../../services/generated/schema';
 import type { AppScreenProps } from '../../types/routes/appRoutes';
 import { formatFileSize } from '../../utils/formatting';
 import { DocumentFields } from './DocumentFields';
 import { useDocumentUpload } from './useDocumentUpload';
 
 export function DocumentUploadScreen({ navigation, route }: AppScreenProps<'DocumentUpload'>) {
-  const { file } = route.params;
+  const { file, prefill } = route.params;
   const isOnline = useIsOnline();
   const showSnackbar = useSnackbar();
   const { form, submission, progress, cancelUpload, duplicate } = useDocumentUpload(
@@ -30,9 +31,11 @@ export function DocumentUploadScreen({ navigation, route }: AppScreenProps<'Docu
     navigation.push('DocumentViewer', { documentId });
   }
 
-  function handleSaved() {
+  function handleSaved({ id: documentId }: VaultDocument) {
     showSnackbar({ kind: 'success', message: 'Document saved' });
-    leaveScreen();
+    if (!prefill.replacesDocumentId) return leaveScreen();
+    // Going back would show the K-1 that was just replaced.
+    leaveScreen(() => navigation.popTo('DocumentViewer', { documentId }));
   }
 
   const submitControls = (

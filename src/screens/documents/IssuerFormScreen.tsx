@@ -24,6 +24,8 @@ import type { AppScreenProps } from '../../types/routes/appRoutes';
 import { issuerSchema, VAULT_ERROR_MESSAGES } from './documentSchemas';
 import { getFilingTaxYear, getTaxYearOptions } from './taxYears';
 
+type IssuerValues = InferType<typeof issuerSchema>;
+
 export function IssuerFormScreen({ route }: AppScreenProps<'IssuerForm'>) {
   const { issuer, firstTaxYear = issuer?.firstTaxYear ?? getFilingTaxYear() } = route.params;
   const requestConfirmation = useConfirmation();
@@ -42,14 +44,25 @@ export function IssuerFormScreen({ route }: AppScreenProps<'IssuerForm'>) {
     },
   });
   const leaveScreen = useUnsavedChangesGuard(form.formState.isDirty);
-  const submission = useFormSubmission(form, saveIssuer, VAULT_ERROR_MESSAGES);
+  const submission = useFormSubmission(form, saveAndLeave, VAULT_ERROR_MESSAGES);
+  const repeatSubmission = useFormSubmission(form, saveAndReset, VAULT_ERROR_MESSAGES);
 
-  async function saveIssuer(values: InferType<typeof issuerSchema>) {
+  async function saveIssuer(values: IssuerValues) {
     const create = (id: string) => createIssuer({ id, ...values }).unwrap();
     const update = (id: string) => updateIssuer({ id, changes: values }).unwrap();
     await (issuer ? update(issuer.id) : upsert({ create, update }));
-    showSnackbar({ kind: 'success', message: 'Issuer saved' });
+    showSnackbar({ kind: 'success', message: `${values.name} saved` });
+  }
+
+  async function saveAndLeave(values: IssuerValues) {
+    await saveIssuer(values);
     leaveScreen();
+  }
+
+  async function saveAndReset(values: IssuerValues) {
+    await saveIssuer(values);
+    form.reset(undefined, { keepFieldsRef: true });
+    form.setFocus('name');
   }
 
   async function confirmDeletion({ id, name }: Issuer) {
@@ -65,16 +78,24 @@ export function IssuerFormScreen({ route }: AppScreenProps<'IssuerForm'>) {
   return (
     <FormScreen
       header={<StackHeader title={issuer ? 'Edit issuer' : 'New issuer'} />}
-      footer={<SubmitButton label="Save issuer" submission={submission} />}
+      footer={
+        <SubmitButton
+          label="Save issuer"
+          submission={submission}
+          disabled={repeatSubmission.isSubmitting}
+        />
+      }
     >
       <TextField
         control={form.control}
         name="name"
         label="Partnership name"
-        hint="Held twice, say personally and in an IRA? Add it once for each."
+        hint="Held twice, say personally and in an IRA? Add it twice, with names that tell them apart."
         autoCapitalize="words"
         autoFocus={!issuer}
-        returnKeyType="done"
+        returnKeyType={issuer ? 'done' : 'next'}
+        submitBehavior={issuer ? 'blurAndSubmit' : 'submit'}
+        onSubmitEditing={issuer ? undefined : repeatSubmission.submit}
       />
       <SelectField
         control={form.control}
@@ -93,11 +114,19 @@ export function IssuerFormScreen({ route }: AppScreenProps<'IssuerForm'>) {
           ...getTaxYearOptions(issuer?.lastTaxYear),
         ]}
       />
-      {issuer && (
+      {issuer ? (
         <Button
           label="Delete issuer"
           variant="dangerSecondary"
           onPress={() => confirmDeletion(issuer)}
+        />
+      ) : (
+        <Button
+          label="Save and add another"
+          variant="secondary"
+          isBusy={repeatSubmission.isSubmitting}
+          disabled={submission.isSubmitting}
+          onPress={repeatSubmission.submit}
         />
       )}
     </FormScreen>

@@ -56,6 +56,37 @@ it('adds an issuer that starts in the shown year', async () => {
   });
 });
 
+it('adds several issuers without leaving the form', async () => {
+  const { server } = await renderChecklist([]);
+  server.on('POST /issuers', () => buildIssuer());
+  await pressButton('Add issuer');
+
+  for (const name of ['Harbor', 'Cedar']) {
+    await userEvent.paste(screen.getByLabelText('Partnership name'), name);
+    await pressButton('Save and add another');
+  }
+
+  const [first, second] = server.getRequests('POST /issuers').map(({ body }) => body);
+  expect([first?.name, second?.name]).toEqual(['Harbor', 'Cedar']);
+  expect(second?.id).not.toBe(first?.id);
+  expect(screen.getByLabelText('Partnership name')).toHaveDisplayValue('');
+});
+
+it('hides the previous confirmation when a save fails', async () => {
+  const { server } = await renderChecklist([]);
+  server.on('POST /issuers', () => buildIssuer());
+  await pressButton('Add issuer');
+  await userEvent.paste(screen.getByLabelText('Partnership name'), 'Harbor');
+  await pressButton('Save and add another');
+  server.isReachable = false;
+  await userEvent.paste(screen.getByLabelText('Partnership name'), 'Cedar');
+
+  await pressButton('Save issuer');
+
+  expect(screen.getByText(/can’t reach Covestly/)).toBeOnTheScreen();
+  expect(screen.queryByText('Harbor saved')).toBeNull();
+});
+
 it('refuses a last tax year before the first', async () => {
   await renderChecklist();
   await openIssuerForm();

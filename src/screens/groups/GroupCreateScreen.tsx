@@ -13,7 +13,10 @@ export function GroupCreateScreen({ navigation }: AppScreenProps<'GroupCreate'>)
       title="New group"
       submitLabel="Create group"
       onSave={(fields, photoKey) =>
-        upsert({create: (id) => createGroup({ ...fields, id, photoKey: photoKey ?? undefined }).unwrap(), update: (groupId) => updateGroup({ groupId, changes: { ...fields, photoKey } }).unwrap()})
+        upsert({
+          create: (id) => createGroup({ ...fields, id, photoKey: photoKey ?? undefined }).unwrap(),
+          update: (groupId) => updateGroup({ groupId, changes: { ...fields, photoKey } }).unwrap(),
+        })
       }
       onSaved={(group) => navigation.replace('GroupInfo', { groupId: group.id })}
     />
