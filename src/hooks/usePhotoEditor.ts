@@ -11,7 +11,7 @@ type Photo = Pick<SignedImage, 'key' | 'thumbnailUrl'>;
 
 /** The state behind a PhotoField. A picked photo uploads at once; the form submits `photoKey`. */
 export function usePhotoEditor(purpose: FilePurpose, savedPhoto: SignedImage | undefined) {
-  const { showPhotoSheet } = usePhotoPicker();
+  const { showPhotoSheet, isPicking } = usePhotoPicker();
   const { startUpload, cancelUpload, progress } = useFileUpload(purpose);
   const [editedPhoto, setEditedPhoto] = useState<Photo | null>();
   const [failure, setFailure] = useState<{ file: LocalPhoto; error: unknown }>();
@@ -48,7 +48,7 @@ export function usePhotoEditor(purpose: FilePurpose, savedPhoto: SignedImage | u
     /** As a PATCH body expects it: undefined when unchanged, and null when removed. */
     photoKey: editedPhoto && editedPhoto.key,
     isDirty: editedPhoto !== undefined || progress !== null,
-    isUploading: progress !== null,
+    isUploading: isPicking || progress !== null,
     progress,
     errorMessage: failure && getErrorMessage(failure.error, UPLOAD_ERROR_MESSAGES),
     showOptions,

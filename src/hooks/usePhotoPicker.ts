@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { Linking } from 'react-native';
 
 import type { SheetAction } from '../components/modals/ActionSheet';
@@ -38,6 +39,8 @@ export function usePhotoPicker() {
   const requestConfirmation = useConfirmation();
   const showActionSheet = useActionSheet();
   const showSnackbar = useSnackbar();
+  /** Lasts until the photos are resized, which takes seconds after the picker has closed. */
+  const [isPicking, setIsPicking] = useState(false);
 
   async function explainDenial(source: PhotoSource) {
     const shouldOpenSettings = await requestConfirmation({
@@ -50,6 +53,7 @@ export function usePhotoPicker() {
 
   /** Resolves with no photos when the member cancels, or the picker cannot be used. */
   async function pickPhotos(source: PhotoSource, options: PhotoPickerOptions = {}) {
+    setIsPicking(true);
     try {
       const result = await pickResizedPhotos(source, options);
       if (result !== 'permissionDenied') return result;
@@ -57,6 +61,8 @@ export function usePhotoPicker() {
     } catch (error) {
       crashReporter.reportError(error);
       showSnackbar({ kind: 'error', message: 'We couldn’t open that photo. Try another one.' });
+    } finally {
+      setIsPicking(false);
     }
     return [];
   }
@@ -78,5 +84,7 @@ export function usePhotoPicker() {
     });
   }
 
-  return { pickPhotos, showPhotoSheet };
+  return { pickPhotos, showPhotoSheet, isPicking };
 }
+
+export type PhotoPicker = ReturnType<typeof usePhotoPicker>;

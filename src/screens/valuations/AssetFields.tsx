@@ -1,5 +1,5 @@
 import { useController, useFormContext } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/common/AppText';
 import { Icon } from '../../components/common/Icon';
@@ -9,7 +9,7 @@ import { TextField } from '../../components/forms/TextField';
 import { radii, sizes, spacing } from '../../constants/tokens';
 import { MAX_CHROME_FONT_SCALE } from '../../constants/typography';
 import { usePalette } from '../../contexts/PaletteContext';
-import { usePhotoPicker } from '../../hooks/usePhotoPicker';
+import type { PhotoPicker } from '../../hooks/usePhotoPicker';
 import type { ValuationCategory } from '../../services/generated/schema';
 import { PhotoGrid, PhotoTile } from './PhotoGrid';
 import { valuationLimits, type AssetValues } from './valuationForm';
@@ -17,10 +17,15 @@ import { categoryStyles } from './valuationText';
 
 const MAX_PHOTO_COUNT = valuationLimits.photoKeys.maxItems;
 
+interface AssetFieldsProps {
+  category?: ValuationCategory;
+  photoPicker: PhotoPicker;
+}
+
 /** The photos and the description, inside an AssetForm. */
-export function AssetFields({ category = 'other' }: { category?: ValuationCategory }) {
+export function AssetFields({ category = 'other', photoPicker }: AssetFieldsProps) {
   const palette = usePalette();
-  const { showPhotoSheet } = usePhotoPicker();
+  const { showPhotoSheet, isPicking } = photoPicker;
   const { control, getValues } = useFormContext<AssetValues>();
   const {
     field: { value: photos, onChange: setPhotos },
@@ -62,7 +67,8 @@ export function AssetFields({ category = 'other' }: { category?: ValuationCatego
           {photos.length < MAX_PHOTO_COUNT && (
             <Touchable
               aria-label="Add photo"
-              disabled={isSubmitting}
+              aria-busy={isPicking}
+              disabled={isSubmitting || isPicking}
               onPress={addPhotos}
               style={[
                 styles.tile,
@@ -70,7 +76,11 @@ export function AssetFields({ category = 'other' }: { category?: ValuationCatego
                 { backgroundColor: palette.tints.accent, borderColor: palette.accent },
               ]}
             >
-              <Icon name="camera" size={24} color="accent" />
+              {isPicking ? (
+                <ActivityIndicator aria-label="Preparing photos" color={palette.accent} />
+              ) : (
+                <Icon name="camera" size={24} color="accent" />
+              )}
               <AppText
                 variant="caption"
                 weight="semibold"

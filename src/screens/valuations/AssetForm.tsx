@@ -24,6 +24,8 @@ interface AssetFormProps<Values extends AssetValues> extends PropsWithChildren {
   form: UseFormReturn<Values>;
   header: ReactNode;
   submitLabel: string;
+  /** Disables submission, which would leave out the photos that are still being resized. */
+  isPickingPhotos: boolean;
   sendRequest: (values: Values, photoKeys: string[]) => Promise<Valuation>;
   /** Leaves the screen after a successful request. */
   onSent: (valuation: Valuation) => void;
@@ -34,6 +36,7 @@ export function AssetForm<Values extends AssetValues>({
   form,
   header,
   submitLabel,
+  isPickingPhotos,
   sendRequest,
   onSent,
   children,
@@ -66,7 +69,12 @@ export function AssetForm<Values extends AssetValues>({
           {progress !== null && (
             <UploadProgress label="Photo upload" progress={progress} onCancel={cancelUpload} />
           )}
-          <AiSubmitFooter label={submitLabel} errorMessage={errorMessage} onSubmit={submit} />
+          <AiSubmitFooter
+            label={submitLabel}
+            errorMessage={errorMessage}
+            disabled={isPickingPhotos}
+            onSubmit={submit}
+          />
         </>
       }
     >

@@ -1,4 +1,5 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
+import { ImageManipulator } from 'expo-image-manipulator';
 
 import { FakeServer } from '../../../test/fakeServer';
 import { pressButton } from '../../../test/interactions';
@@ -122,6 +123,16 @@ it('uploads the photos again after the server refused their keys', async () => {
   await pressButton('Get estimate');
 
   expect(server.getRequests('POST /files')).toHaveLength(2);
+});
+
+it('cannot be sent while a picked photo is being resized', async () => {
+  await renderForm();
+  const context = { renderAsync: () => createDeferredResponse().promise };
+  jest.mocked<() => object>(ImageManipulator.manipulate as () => object).mockReturnValue(context);
+
+  await addPhoto();
+
+  expect(screen.getByRole('button', { name: 'Get estimate' })).toBeDisabled();
 });
 
 it('shows the daily limit', async () => {

@@ -5,6 +5,7 @@ import { CurrencyField } from '../../components/forms/CurrencyField';
 import { SelectField } from '../../components/forms/SelectField';
 import { TextField } from '../../components/forms/TextField';
 import { StackHeader } from '../../components/layout/StackHeader';
+import { usePhotoPicker } from '../../hooks/usePhotoPicker';
 import { useRequestId } from '../../hooks/useRequestId';
 import { useCreateValuationMutation } from '../../services/valuationApi';
 import type { AppScreenProps } from '../../types/routes/appRoutes';
@@ -23,6 +24,7 @@ const categoryOptions = valuationLimits.category.enum.map((value) => ({
 export function ValuationCreateScreen({ navigation }: AppScreenProps<'ValuationCreate'>) {
   const addRequestId = useRequestId();
   const [createValuation] = useCreateValuationMutation();
+  const photoPicker = usePhotoPicker();
   const form = useForm<NewValuationValues>({
     resolver: yupResolver(newValuationSchema),
     defaultValues: {
@@ -52,6 +54,7 @@ export function ValuationCreateScreen({ navigation }: AppScreenProps<'ValuationC
       form={form}
       header={<StackHeader title="New valuation" />}
       submitLabel="Get estimate"
+      isPickingPhotos={photoPicker.isPicking}
       sendRequest={sendRequest}
       onSent={({ id }) => navigation.replace('ValuationDetail', { valuationId: id })}
     >
@@ -62,7 +65,7 @@ export function ValuationCreateScreen({ navigation }: AppScreenProps<'ValuationC
         placeholder="What kind of asset is it?"
         options={categoryOptions}
       />
-      <AssetFields category={category} />
+      <AssetFields category={category} photoPicker={photoPicker} />
       <CurrencyField control={control} name="currency" />
       <TextField
         control={control}
