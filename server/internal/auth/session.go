@@ -35,9 +35,9 @@ func (s *Service) Authenticate(ctx context.Context, accessToken string) (Identit
 	if !isValid {
 		return Identity{}, apperror.ErrUnauthenticated
 	}
+	// SQLite would compile a join again on every run; see docs/performance.md.
 	isActive, err := database.Exists(s.db.Read(ctx).Model(&Session{}).
-		Joins("JOIN users ON users.id = sessions.user_id").
-		Where("sessions.id = ? AND users.suspended_at IS NULL", claims.SessionID))
+		Where("id = ? AND (SELECT suspended_at FROM users WHERE id = sessions.user_id) IS NULL", claims.SessionID))
 	if err != nil {
 		return Identity{}, fmt.Errorf("find session: %w", err)
 	}
