@@ -29,6 +29,11 @@
       textarea {
         field-sizing: content;
       }
+      /* A covered screen keeps its layout on a phone. Without one, a list mounts all of its rows. */
+      #root div[aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>
