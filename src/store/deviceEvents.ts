@@ -1,6 +1,7 @@
 import NetInfo from '@react-native-community/netinfo';
 import { AppState } from 'react-native';
 
+import { invalidateDeviceLocale } from '../utils/formatting';
 import { connectivityChanged } from './connectivitySlice';
 import { appBackgrounded, appForegrounded } from './refetchListeners';
 import type { AppDispatch } from './types';
@@ -24,6 +25,7 @@ export function subscribeToDeviceEvents(dispatch: AppDispatch, apiUrl: string) {
   let wasInBackground = false;
   AppState.addEventListener('change', (status) => {
     if (status === 'inactive') return;
+    invalidateDeviceLocale();
     if (status === 'background') dispatch(appBackgrounded());
     if (status === 'active' && wasInBackground) dispatch(appForegrounded());
     wasInBackground = status === 'background';

@@ -2,14 +2,29 @@ import { getLocales } from 'expo-localization';
 
 const BYTES_PER_KILOBYTE = 1024;
 
+// Reading the locale and constructing a formatter are too slow to repeat for each row of a list.
+const decimalFormatters = new Map<string, Intl.NumberFormat>();
+let deviceLocale: string | undefined;
+
+/** Makes `getDeviceLocale` read the system's setting again. */
+export function invalidateDeviceLocale() {
+  deviceLocale = undefined;
+}
+
 /** Returns the BCP 47 tag of the device's preferred locale. */
 export function getDeviceLocale(): string {
-  return getLocales()[0].languageTag;
+  deviceLocale ??= getLocales()[0].languageTag;
+  return deviceLocale;
 }
 
 /** Formats a number with the locale's separators: `4,000`. */
 export function formatDecimal(value: number, maximumFractionDigits = 0): string {
-  return value.toLocaleString(getDeviceLocale(), { maximumFractionDigits });
+  const locale = getDeviceLocale();
+  const cacheKey = `${locale} ${maximumFractionDigits}`;
+  const formatter =
+    decimalFormatters.get(cacheKey) ?? new Intl.NumberFormat(locale, { maximumFractionDigits });
+  decimalFormatters.set(cacheKey, formatter);
+  return formatter.format(value);
 }
 
 /** Formats a count with its noun: `1 member`, `38 members`. */
