@@ -1,4 +1,5 @@
-import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSelector, createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
+import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
 
 import type { Conversation, MarkReadRequest, Message } from '../../services/generated/schema';
 import {
@@ -41,7 +42,8 @@ function mergeConversation(held: Conversation, fetched: Conversation): Conversat
     peerReadSequenceNumber: Math.max(held.peerReadSequenceNumber, fetched.peerReadSequenceNumber),
   };
   advanceReadMarker(merged, held.readSequenceNumber);
-  return merged;
+  // An unchanged conversation keeps its identity, so that nothing renders or is stored again.
+  return copyWithStructuralSharing(held, merged);
 }
 
 export function isSenderBlocked(conversation: Conversation, { senderId }: Message): boolean {
@@ -69,7 +71,7 @@ export const conversationsSlice = createSlice({
     builder
       .addCase(conversationsReceived, (state, { payload: conversations }) => {
         for (const fetched of conversations) {
-          const held = state.byId[fetched.id];
+          const held = original(state)?.byId[fetched.id];
           state.byId[fetched.id] = held ? mergeConversation(held, fetched) : fetched;
         }
       })
