@@ -12,3 +12,6 @@ export const elevations = {
 } as const;
 
 export const TRANSITION_DURATION_MS = 200;
+
+/** How far beyond the screen a virtualized list mounts rows. */
+export const LIST_DRAW_DISTANCE = 250;

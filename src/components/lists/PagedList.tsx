@@ -3,7 +3,7 @@ import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/
 import { useRef, type ReactElement, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { spacing } from '../../constants/tokens';
+import { LIST_DRAW_DISTANCE, spacing } from '../../constants/tokens';
 import { usePalette } from '../../contexts/PaletteContext';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { useIsOnline } from '../../hooks/useIsOnline';
@@ -118,6 +118,7 @@ export function PagedList<Item>({
     <FlashList
       ref={listRef}
       data={items}
+      drawDistance={LIST_DRAW_DISTANCE}
       renderItem={renderRow}
       keyExtractor={keyExtractor}
       refreshControl={refreshControl}

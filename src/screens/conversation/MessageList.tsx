@@ -2,6 +2,7 @@ import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/
 import { useImperativeHandle, useRef, useState, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { LIST_DRAW_DISTANCE } from '../../constants/tokens';
 import { useCurrentUser } from '../../hooks/useSession';
 import type { Conversation } from '../../services/generated/schema';
 import type { MessageHistory } from '../../store/chat/historiesSlice';
@@ -93,6 +94,7 @@ export function MessageList({ ref, conversation, history, items, unreadStart }: 
       <FlashList
         ref={listRef}
         data={items}
+        drawDistance={LIST_DRAW_DISTANCE}
         renderItem={renderItem}
         keyExtractor={getItemKey}
         getItemType={getItemType}

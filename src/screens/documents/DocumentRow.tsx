@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 
 import { IconCircle } from '../../components/common/IconCircle';
 import { ListRow } from '../../components/lists/ListRow';
@@ -8,10 +9,10 @@ import { DocumentMarks, getDocumentMarks } from './DocumentMarks';
 
 interface DocumentRowProps {
   document: VaultDocument;
-  onLongPress: () => void;
+  onLongPress: (document: VaultDocument) => void;
 }
 
-export function DocumentRow({ document, onLongPress }: DocumentRowProps) {
+export const DocumentRow = memo(function DocumentRow({ document, onLongPress }: DocumentRowProps) {
   const navigation = useNavigation();
   const { icon, tone } = DOCUMENT_TYPE_STYLES[document.docType];
   const hasMarks = getDocumentMarks(document).length > 0;
@@ -24,7 +25,7 @@ export function DocumentRow({ document, onLongPress }: DocumentRowProps) {
       trailing={hasMarks && <DocumentMarks document={document} />}
       hasChevron={!hasMarks}
       onPress={() => navigation.navigate('DocumentViewer', { documentId: document.id })}
-      onLongPress={onLongPress}
+      onLongPress={() => onLongPress(document)}
     />
   );
-}
+});

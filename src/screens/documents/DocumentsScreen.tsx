@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import useLatestCallback from 'use-latest-callback';
 
 import { Button } from '../../components/common/Button';
 import { EmptyPlaceholder } from '../../components/common/EmptyPlaceholder';
@@ -31,6 +32,7 @@ export function DocumentsScreen() {
   const isOnline = useIsOnline();
   const launchUpload = useUploadLauncher();
   const { showActions, sheets } = useDocumentActions();
+  const handleLongPress = useLatestCallback(showActions);
   const [filter, setFilter] = useState<DocumentFilter>({});
   const [searchText, setSearchText] = useState('');
   const query = useDebouncedValue(searchText.trim()) || undefined;
@@ -102,9 +104,7 @@ export function DocumentsScreen() {
         query={{ ...listQuery, data: listQuery.currentData }}
         items={documents}
         keyExtractor={(document) => document.id}
-        renderItem={(document) => (
-          <DocumentRow document={document} onLongPress={() => showActions(document)} />
-        )}
+        renderItem={(document) => <DocumentRow document={document} onLongPress={handleLongPress} />}
         summary={!query && (hasIssuers || !isVaultEmpty) && summary}
         header={!isVaultEmpty && <DocumentFilterChips filter={filter} onChange={setFilter} />}
         footer={documents.length > 0 && !listQuery.hasNextPage && <StorageUsageLine />}

@@ -1,3 +1,5 @@
+import { memo } from 'react';
+
 import { IconButton } from '../../components/common/IconButton';
 import { RowButton } from '../../components/lists/RowButton';
 import { UserRow } from '../../components/lists/UserRow';
@@ -14,7 +16,7 @@ export function getMemberDetail({ mutualConnectionCount, interests }: Member): s
 }
 
 /** A member with the one action that their connection state calls for. */
-export function MemberRow({ member }: { member: Member }) {
+export const MemberRow = memo(function MemberRow({ member }: { member: Member }) {
   return (
     <UserRow
       user={member.user}
@@ -23,7 +25,7 @@ export function MemberRow({ member }: { member: Member }) {
       action={<MemberAction key={member.user.id} member={member} />}
     />
   );
-}
+});
 
 function MemberAction({ member: { user, connectionState, connectionId } }: { member: Member }) {
   const { sendRequest, acceptRequest, withdrawRequest } = useConnectionActions(user);

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/common/AppText';
@@ -49,7 +50,7 @@ function StepProgress({ plan }: { plan: Plan }) {
   );
 }
 
-export function PlanCard({ plan }: { plan: Plan }) {
+export const PlanCard = memo(function PlanCard({ plan }: { plan: Plan }) {
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const hasLargeText = useHasLargeText();
@@ -100,7 +101,7 @@ export function PlanCard({ plan }: { plan: Plan }) {
       )}
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },

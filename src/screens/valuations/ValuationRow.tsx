@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 
 import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
@@ -35,7 +36,11 @@ const statusIcons = {
   failed: { icon: 'alert-circle', tone: 'danger' },
 } as const;
 
-export function ValuationRow({ valuation, onRetry, onLongPress }: ValuationRowProps) {
+export const ValuationRow = memo(function ValuationRow({
+  valuation,
+  onRetry,
+  onLongPress,
+}: ValuationRowProps) {
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const { id, status, mid, currency } = valuation;
@@ -78,4 +83,4 @@ export function ValuationRow({ valuation, onRetry, onLongPress }: ValuationRowPr
       onLongPress={() => onLongPress(valuation)}
     />
   );
-}
+});

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import useLatestCallback from 'use-latest-callback';
 
 import { EmptyPlaceholder } from '../../components/common/EmptyPlaceholder';
 import { IconButton } from '../../components/common/IconButton';
@@ -23,6 +24,8 @@ export function ValuationsScreen() {
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const { retryValuation, showValuationMenu, renameSheet } = useValuationActions();
+  const handleRetry = useLatestCallback(retryValuation);
+  const handleLongPress = useLatestCallback(showValuationMenu);
   const query = useListValuationsInfiniteQuery();
   const {
     data: totalsData,
@@ -58,11 +61,7 @@ export function ValuationsScreen() {
         items={valuations}
         keyExtractor={({ id }) => id}
         renderItem={(valuation) => (
-          <ValuationRow
-            valuation={valuation}
-            onRetry={retryValuation}
-            onLongPress={showValuationMenu}
-          />
+          <ValuationRow valuation={valuation} onRetry={handleRetry} onLongPress={handleLongPress} />
         )}
         onRefresh={() => Promise.all([query.refetch(), refetchTotals()])}
         summary={
