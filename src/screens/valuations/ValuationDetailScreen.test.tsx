@@ -1,15 +1,17 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 
 import { buildSignedImage } from '../../../test/builders';
 import { FakeServer } from '../../../test/fakeServer';
 import { pressButton } from '../../../test/interactions';
-import { renderApp } from '../../../test/render';
+import { advanceTime, renderApp } from '../../../test/render';
+import { createProblem } from '../../../test/responses';
 import {
   buildEstimate,
   buildPendingValuation,
   buildValuation,
 } from '../../../test/valuationBuilders';
 import type { Valuation } from '../../services/generated/schema';
+import { appForegrounded } from '../../store/refetchListeners';
 
 const PATH = '/valuations/valuation-1';
 
@@ -74,6 +76,24 @@ it('re-runs with the remaining photos and the edited description', async () => {
     description: 'New engine',
     photoKeys: ['side'],
   });
+});
+
+it('does not repeat a re-run that finished after its response was lost', async () => {
+  const server = new FakeServer();
+  server.on(`GET ${PATH}`, () => buildValuation());
+  server.on(`POST ${PATH}/rerun`, () => createProblem(504, 'unavailable'));
+  const params = { valuationId: 'valuation-1' };
+  const { store } = await renderApp({ server, route: { name: 'ValuationRerun', params } });
+  await pressButton('Get new estimate');
+  await pressButton('Agree and continue');
+  const history = [buildEstimate({ estimatedAt: '2026-06-03T12:00:00Z' }), buildEstimate()];
+  server.on(`GET ${PATH}`, () => buildValuation({ history }));
+  await act(async () => store.dispatch(appForegrounded()));
+  await advanceTime(0);
+
+  await pressButton('Get new estimate');
+
+  expect(server.getRequests(`POST ${PATH}/rerun`)).toHaveLength(1);
 });
 
 it('describes the asset in a new plan and leaves its amounts empty', async () => {
