@@ -79,7 +79,7 @@ describe('PlanDetailScreen', () => {
     const plan = buildProjectedPlan();
     const { server } = await renderPlan(plan);
 
-    await pressButton('Plan options');
+    await pressButton('More actions');
     await pressButton('Edit a copy');
     await pressButton('Increase time horizon');
     await pressButton('Create plan');
