@@ -3,6 +3,8 @@ package chat
 import (
 	"context"
 	"errors"
+	"fmt"
+	"runtime/debug"
 	"sync"
 
 	"gorm.io/gorm"
@@ -52,12 +54,15 @@ func (w *batchWriter) write(apply func(tx *gorm.DB) error, afterCommit func()) e
 
 func (w *batchWriter) flushQueue() {
 	for batch := w.dequeueBatch(); len(batch) > 0; batch = w.dequeueBatch() {
-		commitError := w.commitBatch(batch)
+		commitError := recoverPanic(func() error { return w.commitBatch(batch) })
 		for _, operation := range batch {
 			if commitError != nil {
 				operation.err = commitError
 			} else if operation.err == nil {
-				operation.afterCommit()
+				operation.err = recoverPanic(func() error {
+					operation.afterCommit()
+					return nil
+				})
 			}
 			close(operation.done)
 		}
@@ -87,4 +92,15 @@ func (w *batchWriter) commitBatch(batch []*batchOperation) error {
 		}
 		return nil
 	})
+}
+
+// recoverPanic returns a panic of run as an error. The flushing goroutine belongs to no request, so
+// nothing else would keep the panic from ending the process.
+func recoverPanic(run func() error) (err error) {
+	defer func() {
+		if panicValue := recover(); panicValue != nil {
+			err = fmt.Errorf("panic: %v\n%s", panicValue, debug.Stack())
+		}
+	}()
+	return run()
 }

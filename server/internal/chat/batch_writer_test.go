@@ -112,3 +112,20 @@ func TestWrite_DatabaseErrorFailsTheWholeBatch(t *testing.T) {
 	assert.Empty(t, result.committedIndexes)
 	assert.Empty(t, result.storedIDs)
 }
+
+func TestWrite_PanicInApplyFailsTheWholeBatch(t *testing.T) {
+	result := runQueued(t, newInsert("a"), func(*gorm.DB) error { panic("defect") })
+
+	for _, err := range result.errs {
+		require.ErrorContains(t, err, "panic: defect")
+	}
+	assert.Empty(t, result.storedIDs)
+}
+
+func TestWrite_PanicAfterCommitBecomesTheOperationsError(t *testing.T) {
+	writer := &batchWriter{db: testdb.Open(t, clockwork.NewFakeClock())}
+
+	err := writer.write(newInsert("a"), func() { panic("defect") })
+
+	assert.ErrorContains(t, err, "panic: defect")
+}
