@@ -1,6 +1,7 @@
 package test
 
 import (
+	"context"
 	"net/http"
 	"strings"
 	"testing"
@@ -276,4 +277,17 @@ func TestDeleteGroup_TellsItsMembersSockets(t *testing.T) {
 
 	event := waitForEvent[openapi.ResourceChangedEvent](socket, "resource.changed")
 	assert.Equal(t, openapi.ResourceChangedEvent{Resource: openapi.ChangedResourceGroup, ID: group.ID}, event)
+}
+
+func TestDeleteGroup_CompletesAfterItsRequestEnds(t *testing.T) {
+	t.Parallel()
+	server := startServer(t)
+	alex := server.signUp("Alex Rivera")
+	group := createGroup(alex, "Multifamily Club", "public")
+	endedContext, cancel := context.WithCancel(t.Context())
+	cancel()
+
+	require.NoError(t, server.app.Services.Groups.Delete(endedContext, alex.id, group.ID))
+
+	alex.get("/groups/"+group.ID).requireProblem(http.StatusNotFound, "not_found")
 }

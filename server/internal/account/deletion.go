@@ -61,7 +61,8 @@ func (s *Service) Delete(ctx context.Context, userID, password string) error {
 	}
 
 	var staleRecords []staleRecord
-	err = s.db.Write(ctx, func(tx *gorm.DB) error {
+	// A long message history can outlast the request's timeout, which would undo every attempt.
+	err = s.db.Write(context.WithoutCancel(ctx), func(tx *gorm.DB) error {
 		if err := tx.Raw(selectStaleRecords, sql.Named("userID", userID)).Scan(&staleRecords).Error; err != nil {
 			return fmt.Errorf("list stale records: %w", err)
 		}

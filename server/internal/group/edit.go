@@ -122,7 +122,8 @@ func updateSearchIndex(tx *gorm.DB, group Group) error {
 
 // Delete deletes a group with its invites, conversation and messages (owner only).
 func (s *Service) Delete(ctx context.Context, ownerID, groupID string) error {
-	return s.writeAndPublish(ctx, ownerID, groupID, func(tx *gorm.DB) error {
+	// A long message history can outlast the request's timeout, which would undo every attempt.
+	return s.writeAndPublish(context.WithoutCancel(ctx), ownerID, groupID, func(tx *gorm.DB) error {
 		view, err := findOwnedView(tx, ownerID, groupID)
 		if err != nil {
 			return err
@@ -133,7 +134,7 @@ func (s *Service) Delete(ctx context.Context, ownerID, groupID string) error {
 
 // Remove is Delete for an operator: it checks no permission, and runs recordAction in its transaction.
 func (s *Service) Remove(ctx context.Context, group Group, recordAction func(*gorm.DB) error) error {
-	return s.writeAndPublish(ctx, group.OwnerID, group.ID, func(tx *gorm.DB) error {
+	return s.writeAndPublish(context.WithoutCancel(ctx), group.OwnerID, group.ID, func(tx *gorm.DB) error {
 		if err := recordAction(tx); err != nil {
 			return err
 		}
