@@ -5,7 +5,6 @@ import type { Deal, DealAttachment, DealRequest } from '../../services/generated
 import { amountTextSchema, formatAmountText, parseAmountText } from '../../utils/amountParsing';
 import { getDeviceCurrency } from '../../utils/currencies';
 import { createOptionalTextSchema, createRequiredTextSchema } from '../../utils/fieldSchemas';
-import { formatDecimal } from '../../utils/formatting';
 
 export const dealLimits = apiLimits.DealRequest;
 
