@@ -79,8 +79,8 @@ func TestFault_SocketThatStopsReadingIsClosedAndCatchesUp(t *testing.T) {
 	require.ElementsMatch(t, []string{"First", "Second"}, getMessageTexts(chat.marcus.listChanges(chat.id, 0).Items))
 }
 
+// This test is not parallel, so that the durations that it logs are the server's own.
 func TestFault_AllSocketsReconnectAtOnce(t *testing.T) {
-	t.Parallel()
 	const socketsPerMember = 4
 	server := startProcess(t)
 	members := make([]*member, reconnectSocketCount/socketsPerMember)

@@ -4,6 +4,7 @@ import (
 	"fmt"
 	"log/slog"
 	"net/http"
+	"runtime"
 	"sync"
 
 	"github.com/gin-gonic/gin"
@@ -50,6 +51,7 @@ func NewHandler(cfg config.Config, dependencies Dependencies) (http.Handler, err
 		addressLimiter:     dependencies.Limiters.New(cfg.RateLimits.AuthPerAddress),
 		memberLimiter:      dependencies.Limiters.New(cfg.RateLimits.RequestsPerMember),
 		socketFrameLimiter: dependencies.Limiters.New(cfg.RateLimits.SocketFramesPerMember),
+		socketStartSlots:   make(chan struct{}, runtime.GOMAXPROCS(0)),
 	}
 	server.Chat.OnMessageChange(server.publishMessageChange)
 

@@ -4,7 +4,6 @@ package httpapi
 
 import (
 	"log/slog"
-	"sync"
 
 	"covestly/internal/account"
 	"covestly/internal/auth"
@@ -57,7 +56,7 @@ type Server struct {
 	addressLimiter     *ratelimit.Limiter
 	memberLimiter      *ratelimit.Limiter
 	socketFrameLimiter *ratelimit.Limiter
-	// socketStartMutex starts sockets one at a time. When all apps reconnect at once, they and the
-	// requests that follow socket.ready then wait here, and not ahead of other members in the read pool.
-	socketStartMutex sync.Mutex
+	// socketStartSlots bounds the sockets that authenticate at once. When all apps reconnect, they
+	// wait here, and not ahead of other members' requests in the queue of the read pool.
+	socketStartSlots chan struct{}
 }

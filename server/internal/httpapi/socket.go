@@ -67,8 +67,8 @@ func (s *socketSession) startSession(socket *realtime.Socket, request any) {
 		socket.Close(realtime.CloseUnauthorized, "the first frame must be auth with an accessToken")
 		return
 	}
-	s.server.socketStartMutex.Lock()
-	defer s.server.socketStartMutex.Unlock()
+	s.server.socketStartSlots <- struct{}{}
+	defer func() { <-s.server.socketStartSlots }()
 	if !s.authenticate(socket, authRequest.AccessToken) {
 		return
 	}

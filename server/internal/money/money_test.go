@@ -1,7 +1,10 @@
 package money_test
 
 import (
+	"flag"
 	"fmt"
+	"os"
+	"strings"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -12,6 +15,14 @@ import (
 )
 
 const usd = money.Currency("USD")
+
+// TestMain fixes the seed of the property tests. Pass -rapid.seed to try another.
+func TestMain(m *testing.M) {
+	if err := flag.Set("rapid.seed", "1"); err != nil {
+		panic(err)
+	}
+	os.Exit(m.Run())
+}
 
 func TestParseCurrency_RejectsUnknownCode(t *testing.T) {
 	for _, code := range []string{"", "usd", "ZZZ", "DOLLAR"} {
@@ -59,6 +70,25 @@ func TestParseAmount_RejectsOneTrillion(t *testing.T) {
 	_, err := usd.ParseAmount("amount", "1000000000000")
 
 	assert.ErrorContains(t, err, "below 10^12")
+}
+
+func TestParseAmount_KeepsValueOrRefusesIt(t *testing.T) {
+	digitCounts := map[money.Currency]int{"JPY": 0, "USD": 2, "KWD": 3}
+	rapid.Check(t, func(t *rapid.T) {
+		currency := rapid.SampledFrom([]money.Currency{"JPY", "USD", "KWD"}).Draw(t, "currency")
+		whole := rapid.Int64Range(0, 1e12-1).Draw(t, "whole")
+		fraction := rapid.StringMatching(`[05]{1,4}`).Draw(t, "fraction")
+
+		amount, err := currency.ParseAmount("amount", fmt.Sprintf("%d.%s", whole, fraction))
+
+		if len(strings.TrimRight(fraction, "0")) > digitCounts[currency] {
+			require.Error(t, err)
+			return
+		}
+		require.NoError(t, err)
+		expected := fmt.Sprintf("%d.%s", whole, (fraction + "000")[:digitCounts[currency]])
+		require.Equal(t, money.Amount(strings.TrimSuffix(expected, ".")), amount)
+	})
 }
 
 func TestSumAmounts_EqualsSumOfCents(t *testing.T) {
