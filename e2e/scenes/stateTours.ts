@@ -1,8 +1,10 @@
 import {
+  corruptResponses,
   failRequests,
   fill,
   goBack,
   holdRequests,
+  lockApp,
   openMissingRecord,
   press,
   select,
@@ -68,9 +70,30 @@ export const stateTours: Tour[] = [
     name: 'not-found',
     getMember: getSampleMember,
     scenes: {
-      plan: [openMissingRecord('plan'), waitForText('Go back')],
+      plan: [afterChatsLoad(openMissingRecord('plan')), waitForText('Go back')],
       conversation: [goBack, openMissingRecord('conversation'), waitForText('Go back')],
       member: [goBack, openMissingRecord('user'), waitForText('Go back')],
+    },
+  },
+  {
+    name: 'app',
+    getMember: getSampleMember,
+    scenes: {
+      'record-loading': [holdRequests('/plans/*'), afterChatsLoad(openMissingRecord('plan'))],
+      'record-error': [
+        goBack,
+        failRequests('/users/*'),
+        openMissingRecord('user'),
+        waitForText('Retry'),
+      ],
+      locked: [goBack, press('My profile'), lockApp, waitForText('Covestly is locked')],
+    },
+  },
+  {
+    name: 'crash',
+    getMember: getSampleMember,
+    scenes: {
+      screen: [corruptResponses('/plans{,?*}'), selectTab('Plans'), waitForText('Try again')],
     },
   },
   {
@@ -98,6 +121,16 @@ export const stateTours: Tour[] = [
         holdRequests('/plans/*'),
         press('Agree and continue'),
         waitForText('Writing your plan'),
+      ],
+      'valuation-failed': [
+        goBack,
+        selectTab('Valuations'),
+        press('New valuation'),
+        press(/^Category/),
+        select('Watch'),
+        fill('Description', 'Simulate unidentified'),
+        press('Get estimate'),
+        waitForText('Edit photos or description'),
       ],
     },
   },

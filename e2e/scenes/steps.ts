@@ -9,6 +9,7 @@ import type { Step } from './tour';
 type Name = string | RegExp;
 
 const LONG_PRESS_DURATION_MS = 900;
+const CORS_HEADERS = { 'Access-Control-Allow-Origin': '*' };
 
 function getControl(page: Page, role: 'button' | 'radio' | 'checkbox' | 'article', name: Name) {
   return page.getByRole(role, { name, exact: true }).last();
@@ -67,11 +68,15 @@ export const setOffline =
   (page) =>
     page.context().setOffline(isOffline);
 
-/** Leaves the API requests that match the glob `path` unanswered. */
+/** Leaves the API requests that match the glob `path` unanswered, without a timeout. */
 export const holdRequests =
   (path: string): Step =>
-  (page) =>
-    page.route(API_URL + path, () => undefined);
+  async (page) => {
+    await page.evaluate(() => {
+      Object.defineProperty(XMLHttpRequest.prototype, 'timeout', { set: () => undefined });
+    });
+    await page.route(API_URL + path, () => undefined);
+  };
 
 /** Answers the API requests that match the glob `path` with a server error. */
 export const failRequests =
@@ -80,9 +85,17 @@ export const failRequests =
     page.route(API_URL + path, (route) =>
       route.fulfill({
         status: 500,
-        headers: { 'Access-Control-Allow-Origin': '*' },
+        headers: CORS_HEADERS,
         json: { code: 'internal_error' },
       }),
+    );
+
+/** Answers the API requests that match the glob `path` with an item that no screen can render. */
+export const corruptResponses =
+  (path: string): Step =>
+  (page) =>
+    page.route(API_URL + path, (route) =>
+      route.fulfill({ headers: CORS_HEADERS, json: { items: [{}] } }),
     );
 
 /** Taps a notification for a record that does not exist. */
@@ -97,6 +110,14 @@ export const openMissingRecord =
 /** Restarts the app with the notification permission denied. */
 export const denyNotifications: Step = async (page) => {
   await page.evaluate(() => localStorage.setItem('notifications:permission', 'denied'));
+  await page.reload();
+};
+
+/** Turns on the app lock, restarts the app and dismisses the prompt to unlock it. */
+export const lockApp: Step = async (page) => {
+  page.once('dialog', (dialog) => dialog.accept());
+  await page.getByRole('switch', { name: 'App lock' }).click();
+  await page.getByRole('switch', { name: 'App lock', checked: true }).waitFor();
   await page.reload();
 };
 

@@ -80,5 +80,5 @@ const styles = StyleSheet.create({
   bar: { flexDirection: 'row', borderTopWidth: 1 },
   tab: { flex: 1, alignItems: 'center', gap: 2, paddingTop: spacing.sm, paddingBottom: 6 },
   label: { paddingHorizontal: 2, fontSize: 11 },
-  badge: { position: 'absolute', top: 3, left: '56%' },
+  badge: { position: 'absolute', top: 3, left: '44%', right: spacing.xs, alignItems: 'center' },
 });

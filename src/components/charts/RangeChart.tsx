@@ -13,6 +13,7 @@ const PLOT_BOTTOM = HEIGHT - 24;
 const RIGHT_MARGIN = 6;
 const LABEL_FONT_SIZE = 11;
 const LABEL_CHARACTER_WIDTH = 7.5;
+const TARGET_LABEL_HEIGHT = 18;
 
 interface RangePoint {
   label: string;
@@ -69,6 +70,11 @@ export function RangeChart({
   const getTargetDistance = (index: number) =>
     Math.abs((points[index]?.median ?? 0) - (target?.value ?? 0));
   const isTargetNearStart = getTargetDistance(0) < getTargetDistance(lastIndex);
+  // The label goes under the line where the top edge or a grid line would cut through it.
+  const isTargetLabelBelow = (targetY: number) =>
+    [PLOT_TOP, ...ticks.map(({ value }) => getY(value))].some(
+      (y) => y <= targetY && targetY - y < TARGET_LABEL_HEIGHT,
+    ) && PLOT_BOTTOM - targetY >= TARGET_LABEL_HEIGHT;
   const selectedX = getX(selectedIndex);
 
   return (
@@ -112,8 +118,7 @@ export function RangeChart({
                 fill={palette.success}
                 x={isTargetNearStart ? plotRight : plotLeft + 4}
                 textAnchor={isTargetNearStart ? 'end' : 'start'}
-                // The label goes under a line at the top edge, where it would be clipped.
-                y={getY(target.value) + (target.value > maximum * 0.85 ? 15 : -6)}
+                y={getY(target.value) + (isTargetLabelBelow(getY(target.value)) ? 15 : -6)}
               >
                 {target.label}
               </SvgText>
