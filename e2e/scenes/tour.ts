@@ -18,7 +18,7 @@ export interface Tour {
 
 type Credentials = Pick<Member, 'email' | 'password'>;
 
-/** The main member of the development server's sample data. Tours leave that data unchanged. */
+/** The main member of the sample data. Tours share it, so none may edit or delete a record. */
 export const getSampleMember = async () => ({
   email: 'alex@example.com',
   password: 'covestly-dev',

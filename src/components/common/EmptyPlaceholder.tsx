@@ -72,6 +72,6 @@ const styles = StyleSheet.create({
   spacious: { paddingVertical: spacing.xl },
   picture: { marginBottom: spacing.md },
   badge: { position: 'absolute', right: -10, bottom: -4, padding: 3, borderRadius: radii.full },
-  message: { maxWidth: 326, paddingHorizontal: spacing.sm },
+  message: { maxWidth: 310 },
   action: { minWidth: 160, marginTop: spacing.lg, paddingHorizontal: 20 },
 });

@@ -3,6 +3,7 @@ import type { ComponentProps } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { spacing } from '../../constants/tokens';
 import { usePalette } from '../../contexts/PaletteContext';
 import { EmptyPlaceholder } from './EmptyPlaceholder';
 
@@ -26,5 +27,5 @@ export function FullScreenMessage(props: ComponentProps<typeof EmptyPlaceholder>
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1 },
+  content: { flexGrow: 1, paddingHorizontal: spacing.lg },
 });
