@@ -1,8 +1,8 @@
+import type { Adapters } from '../src/platform/adapters';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { browserDeviceFiles } from './browserDeviceFiles';
 import { BrowserPdfView } from './BrowserPdfView';
 import { browserPushNotifications } from './browserPushNotifications';
-import type { Adapters } from '../src/platform/adapters';
 
 const DEFAULT_API_PORT = '8080';
 

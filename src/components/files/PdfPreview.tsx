@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { string } from 'yup';
 
-import { PreviewMessage } from './PreviewMessage';
 import { elevations, radii, spacing } from '../../constants/tokens';
 import { useAdapters } from '../../contexts/AdaptersContext';
 import { usePalette } from '../../contexts/PaletteContext';
@@ -10,6 +9,7 @@ import type { PdfFailure } from '../../platform/pdfView';
 import { AppText } from '../common/AppText';
 import { EmptyPlaceholder } from '../common/EmptyPlaceholder';
 import { TextPromptSheet } from '../modals/TextPromptSheet';
+import { PreviewMessage } from './PreviewMessage';
 
 const passwordSchema = string().required('Enter the password.');
 
