@@ -10,18 +10,24 @@ const FORBIDDEN_SOURCE =
   /^\/?(dev|test|e2e)\/|\.test\.tsx?$|node_modules\/(react-native-web|pdfjs-dist)\//;
 
 interface ExportMetadata {
-  fileMetadata: Record<string, { assets: { ext: string }[] }>;
+  fileMetadata: Record<string, { assets: { ext: string; path: string }[] }>;
 }
 
 function checkFonts(platform: string) {
   const metadataPath = join(EXPORT_DIRECTORY, 'metadata.json');
   const { fileMetadata } = JSON.parse(readFileSync(metadataPath, 'utf8')) as ExportMetadata;
-  const fontCount = fileMetadata[platform]?.assets.filter(({ ext }) => ext === 'ttf').length;
-  if (fontCount !== EXPECTED_FONT_COUNT) {
+  const fonts = fileMetadata[platform]?.assets.filter(({ ext }) => ext === 'ttf') ?? [];
+  if (fonts.length !== EXPECTED_FONT_COUNT) {
     throw new Error(
-      `the ${platform} export has ${fontCount} fonts, expected ${EXPECTED_FONT_COUNT}`,
+      `the ${platform} export has ${fonts.length} fonts, expected ${EXPECTED_FONT_COUNT}`,
     );
   }
+
+  const byteCount = fonts.reduce(
+    (total, { path }) => total + statSync(join(EXPORT_DIRECTORY, path)).size,
+    0,
+  );
+  console.log(`${platform}: ${fonts.length} fonts, ${(byteCount / 1e6).toFixed(1)} MB`);
 }
 
 function checkBundle(platform: string) {
