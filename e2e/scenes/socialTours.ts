@@ -1,8 +1,10 @@
 import {
+  advanceClock,
   cancelDialog,
   closeSheet,
   fill,
   goBack,
+  installClock,
   press,
   pressLong,
   scrollToText,
@@ -29,7 +31,8 @@ export const socialTours: Tour[] = [
       direct: [goBack, press(/^Marcus Bell/)],
       'message-sheet': [pressLong('article', /^Marcus/)],
       reply: [press('Reply'), fill('Message', 'Not yet. I will ask the sponsor today.')],
-      offline: [setOffline(true), waitForText('You’re offline'), press('Send')],
+      offline: [setOffline(true), waitForText('You’re offline'), installClock, press('Send')],
+      'not-sent': [advanceClock(31_000), waitForText('Not sent')],
     },
   },
   {

@@ -10,6 +10,7 @@ import {
   select,
   selectTab,
   setOffline,
+  signInAsSampleMember,
   waitForText,
 } from './steps';
 import { getSampleMember, type Step, type Tour } from './tour';
@@ -87,6 +88,13 @@ export const stateTours: Tour[] = [
         waitForText('Retry'),
       ],
       locked: [goBack, press('My profile'), lockApp, waitForText('Covestly is locked')],
+    },
+  },
+  {
+    name: 'first-launch',
+    scenes: {
+      'chats-loading': [holdRequests(LIST_PATHS), signInAsSampleMember],
+      'chats-error': [failRequests(LIST_PATHS), (page) => page.reload(), waitForText('Retry')],
     },
   },
   {

@@ -3,8 +3,8 @@ import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 
 import { API_URL } from '../support/environment';
-import { openTab } from '../support/fixtures';
-import type { Step } from './tour';
+import { openTab, signIn } from '../support/fixtures';
+import { getSampleMember, type Step } from './tour';
 
 type Name = string | RegExp;
 
@@ -62,6 +62,16 @@ export const scrollToText =
 export const goBack = press('Back');
 export const closeSheet = press('Close');
 export const cancelDialog = press('Cancel');
+
+export const signInAsSampleMember: Step = async (page) => signIn(page, await getSampleMember());
+
+/** Lets `advanceClock` fire the timers that the app sets from now on. */
+export const installClock: Step = (page) => page.clock.install();
+
+export const advanceClock =
+  (durationMs: number): Step =>
+  (page) =>
+    page.clock.fastForward(durationMs);
 
 export const setOffline =
   (isOffline: boolean): Step =>
