@@ -1,12 +1,11 @@
-import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
 
 import { radii } from '../../constants/tokens';
 import { usePalette } from '../../contexts/PaletteContext';
-import { useSignedUrlRenewal } from '../../hooks/useSignedUrlRenewal';
 import { getInitials, getToneForName } from '../../utils/avatars';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
+import { SignedPhoto } from './SignedPhoto';
 
 interface AvatarProps {
   name: string;
@@ -22,7 +21,6 @@ interface AvatarProps {
 /** A decorative picture. The initials lie under the photo, so they show until it has loaded. */
 export function Avatar({ name, photo, icon, size = 48, onPhotoError }: AvatarProps) {
   const palette = usePalette();
-  const renewSignedUrl = useSignedUrlRenewal();
   const tone = getToneForName(name);
 
   return (
@@ -43,13 +41,10 @@ export function Avatar({ name, photo, icon, size = 48, onPhotoError }: AvatarPro
         </AppText>
       )}
       {photo && (
-        <Image
-          // A signed URL changes with each fetch, and the file key does not.
+        <SignedPhoto
           source={{ uri: photo.thumbnailUrl, cacheKey: `${photo.key}:thumbnail` }}
-          recyclingKey={photo.key}
-          accessibilityLabel=""
-          onError={onPhotoError ?? renewSignedUrl}
-          style={StyleSheet.absoluteFill}
+          label=""
+          onError={onPhotoError}
         />
       )}
     </View>

@@ -1,11 +1,10 @@
-import { Image } from 'expo-image';
 import { Children, isValidElement, type PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '../../components/common/Icon';
+import { SignedPhoto } from '../../components/common/SignedPhoto';
 import { radii, spacing } from '../../constants/tokens';
 import { usePalette } from '../../contexts/PaletteContext';
-import { useSignedUrlRenewal } from '../../hooks/useSignedUrlRenewal';
 import type { AssetPhoto } from './valuationForm';
 
 const TILE_INSET = spacing.xs;
@@ -40,7 +39,7 @@ interface PhotoTileProps {
 }
 
 function getImageSource({ photo, isLarge }: PhotoTileProps) {
-  if ('uri' in photo) return { uri: photo.uri };
+  if ('uri' in photo) return { uri: photo.uri, cacheKey: photo.uri };
   // A signed URL changes with each fetch, and the file key does not.
   return isLarge
     ? { uri: photo.url, cacheKey: photo.key }
@@ -50,17 +49,11 @@ function getImageSource({ photo, isLarge }: PhotoTileProps) {
 /** The icon lies under the photo, so it shows until the photo has loaded. */
 export function PhotoTile(props: PhotoTileProps) {
   const palette = usePalette();
-  const renewSignedUrl = useSignedUrlRenewal();
 
   return (
     <View style={[styles.tile, { backgroundColor: palette.muted }]}>
       <Icon name="image-outline" size={24} />
-      <Image
-        source={getImageSource(props)}
-        accessibilityLabel="Photo of the asset"
-        onError={renewSignedUrl}
-        style={StyleSheet.absoluteFill}
-      />
+      <SignedPhoto source={getImageSource(props)} label="Photo of the asset" />
     </View>
   );
 }
