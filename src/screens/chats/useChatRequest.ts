@@ -5,18 +5,21 @@ import type { ChatThunk } from '../../store/chat/historyThunks';
 import { useAppDispatch } from '../../store/hooks';
 
 interface RequestState {
-  status: 'idle' | 'pending' | 'settled';
+  status: 'unsettled' | 'settled';
   error?: ApiError;
 }
+
+// It is also the initial state, so that the request at a screen's mount causes no second render.
+const UNSETTLED_STATE: RequestState = { status: 'unsettled' };
 
 /** Tracks the latest outcome of the thunks that a screen dispatches through `sendRequest`. */
 export function useChatRequest() {
   const dispatch = useAppDispatch();
-  const [state, setState] = useState<RequestState>({ status: 'idle' });
+  const [state, setState] = useState(UNSETTLED_STATE);
 
   const sendRequest = useCallback(
     async (thunk: ChatThunk) => {
-      setState({ status: 'pending' });
+      setState(UNSETTLED_STATE);
       setState({ status: 'settled', error: await dispatch(thunk) });
     },
     [dispatch],
