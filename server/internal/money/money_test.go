@@ -81,7 +81,8 @@ func TestParseAmount_KeepsValueOrRefusesIt(t *testing.T) {
 
 		amount, err := currency.ParseAmount("amount", fmt.Sprintf("%d.%s", whole, fraction))
 
-		if len(strings.TrimRight(fraction, "0")) > digitCounts[currency] {
+		mayBeGrouping := len(fraction) > 2 && len(fraction) > digitCounts[currency]
+		if mayBeGrouping || len(strings.TrimRight(fraction, "0")) > digitCounts[currency] {
 			require.Error(t, err)
 			return
 		}
