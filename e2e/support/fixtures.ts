@@ -23,7 +23,7 @@ export interface Fixtures {
 
 type Credentials = Pick<Member, 'email' | 'password'>;
 
-async function signIn(page: Page, { email, password }: Credentials) {
+export async function signIn(page: Page, { email, password }: Credentials) {
   await page.getByRole('button', { name: 'Sign in' }).click();
   await page.getByLabel('Email', { exact: true }).fill(email);
   await page.getByLabel('Password', { exact: true }).fill(password);
