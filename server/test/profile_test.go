@@ -76,7 +76,7 @@ func TestUpdateProfile_IgnoresUndeclaredFields(t *testing.T) {
 	t.Parallel()
 	alex := startServer(t).signUp("Alex Rivera")
 
-	updated := alex.updateProfile(object{"HANDLE": "!", "email": "other@example.com"})
+	updated := alex.updateProfile(object{"nickname": "!", "email": "other@example.com"})
 
 	assert.Equal(t, alex.getSession().User, updated)
 }
