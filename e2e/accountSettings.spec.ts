@@ -2,13 +2,10 @@ import { readFile } from 'node:fs/promises';
 
 import { expect, type Page } from '@playwright/test';
 
+import { pressButton } from './support/controls';
 import { test, type Member } from './support/fixtures';
 
 const WELCOME_TEXT = 'Plan your money, together.';
-
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name }).last().click();
-}
 
 async function openAccountAction(page: Page, name: string) {
   await pressButton(page, 'My profile');
@@ -55,7 +52,7 @@ test('an open chat loses the messages and the name of a deleted member', async (
   const [adaPage, benPage] = await Promise.all([openApp(ada), openApp(ben)]);
   await Promise.all([pressButton(adaPage, /Coin Club/), pressButton(benPage, /Coin Club/)]);
   await adaPage.getByRole('textbox', { name: 'Message' }).fill('My gold sovereigns');
-  await pressButton(adaPage, /^Send$/);
+  await pressButton(adaPage, 'Send');
   await expect(benPage.getByRole('article', { name: /My gold sovereigns/ })).toBeVisible();
   await pressButton(adaPage, 'Back');
 
@@ -84,7 +81,7 @@ test('the export arrives as one ZIP file', async ({ createMember, openApp }) => 
 
   const [download] = await Promise.all([
     page.waitForEvent('download'),
-    pressButton(page, /^Export$/),
+    pressButton(page, 'Export'),
   ]);
 
   expect(download.suggestedFilename()).toMatch(/^Covestly export .*\.zip$/);

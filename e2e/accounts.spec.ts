@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { expect, type Page } from '@playwright/test';
 
+import { pressButton } from './support/controls';
 import { API_URL } from './support/environment';
 import { openTab, test } from './support/fixtures';
 import { choosePhotoFromLibrary } from './support/photos';
@@ -14,10 +15,6 @@ const EMPTY_STATE_TITLES = {
   Documents: 'Your vault is empty',
   People: 'No connections yet',
 };
-
-function pressButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true }).last().click();
-}
 
 function fillField(page: Page, label: string, text: string) {
   return page.getByRole('textbox', { name: label, exact: true }).fill(text);

@@ -1,5 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
+import { pressButton } from './support/controls';
 import { test, type Member } from './support/fixtures';
 import { choosePhotoFromLibrary } from './support/photos';
 import { readServerLog } from './support/serverLog';
@@ -29,10 +30,6 @@ const chatTest = test.extend<{ chat: Chat }>({
     await provideFixture({ ada, ben, adaPage, benPage });
   },
 });
-
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 function getComposer(page: Page) {
   return page.getByRole('textbox', { name: 'Message' });

@@ -2,14 +2,11 @@ import { execFile } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { promisify } from 'node:util';
 
-import { expect, type Page } from '@playwright/test';
+import { expect } from '@playwright/test';
 
+import { pressButton } from './support/controls';
 import { DATA_DIRECTORY } from './support/environment';
 import { test } from './support/fixtures';
-
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).last().click();
-}
 
 /** Runs the production binary's command against the test's server, and returns its output. */
 async function runOperatorCommand(...commandArguments: string[]): Promise<string> {

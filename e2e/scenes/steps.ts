@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { Page } from '@playwright/test';
 
+import { pressButton } from '../support/controls';
 import { API_URL } from '../support/environment';
 import { openTab, signIn } from '../support/fixtures';
 import { getSampleMember, type Step } from './tour';
@@ -18,7 +19,7 @@ function getControl(page: Page, role: 'button' | 'radio' | 'checkbox' | 'article
 export const press =
   (name: Name): Step =>
   (page) =>
-    getControl(page, 'button', name).click();
+    pressButton(page, name);
 
 export const pressLong =
   (role: 'button' | 'article', name: Name): Step =>
