@@ -108,7 +108,7 @@ export function ChatsScreen() {
         empty={empty}
         header={
           <>
-            {hasConversations && (
+            {(hasConversations || !isLoaded) && (
               <ChipRow>
                 {CONVERSATION_FILTERS.map((option) => (
                   <Chip
