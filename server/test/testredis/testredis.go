@@ -7,6 +7,7 @@ import (
 	"errors"
 	"fmt"
 	"io"
+	"math/rand/v2"
 	"net"
 	"os/exec"
 	"strconv"
@@ -14,7 +15,13 @@ import (
 	"sync/atomic"
 )
 
-const databaseCount = 4096
+const (
+	databaseCount = 4096
+	// The ports lie below the ephemeral range, so no other test's socket takes that of a stopped server.
+	firstPort            = 10000
+	portCount            = 8000
+	maxStartAttemptCount = 5
+)
 
 // Server is a redis-server process on a free loopback port. It persists nothing.
 type Server struct {
@@ -25,15 +32,14 @@ type Server struct {
 
 // Start returns a server that accepts connections.
 func Start() (*Server, error) {
-	listener, err := new(net.ListenConfig).Listen(context.Background(), "tcp", "127.0.0.1:0")
-	if err != nil {
-		return nil, fmt.Errorf("find a free port: %w", err)
+	var err error
+	for range maxStartAttemptCount {
+		server := &Server{address: net.JoinHostPort("127.0.0.1", strconv.Itoa(firstPort+rand.IntN(portCount)))}
+		if err = server.Resume(); err == nil {
+			return server, nil
+		}
 	}
-	server := &Server{address: listener.Addr().String()}
-	if err := listener.Close(); err != nil {
-		return nil, err
-	}
-	return server, server.Resume()
+	return nil, err
 }
 
 // Resume starts a stopped server again, empty and at the same address.
