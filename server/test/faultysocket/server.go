@@ -74,16 +74,20 @@ func (s *chatServer) serveSocket(writer http.ResponseWriter, request *http.Reque
 func (s *chatServer) handleFrame(connection *websocket.Conn, frame clientFrame) {
 	s.mutex.Lock()
 	defer s.mutex.Unlock()
+	_, isSubscribed := s.userIDs[connection]
 	switch frame.Type {
 	case "auth":
-		if _, isSubscribed := s.userIDs[connection]; !isSubscribed {
+		if !isSubscribed {
 			s.userIDs[connection] = frame.Data.AccessToken
 			writeEvent(connection, "socket.ready", openapi.SocketReadyEvent{UserID: frame.Data.AccessToken})
 		}
 	case "ping":
 		writeEvent(connection, "pong", nil)
 	case "message.send":
-		s.handleSend(connection, frame)
+		// A dropped connection has no sender, yet its read buffer may still hold frames.
+		if isSubscribed {
+			s.handleSend(connection, frame)
+		}
 	}
 }
 
