@@ -46,7 +46,7 @@ export function formatFileSize(sizeBytes: number): string {
 }
 
 /** Formats an estimated chance or share. Rounding never presents it as 0% or 100%. */
-export function formatPercentage(fraction: number): string {
+export function formatFractionAsPercent(fraction: number): string {
   if (fraction < 0.01) return '<1%';
   if (fraction > 0.99) return '>99%';
   return `${Math.round(fraction * 100)}%`;

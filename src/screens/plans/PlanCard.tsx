@@ -14,7 +14,7 @@ import { spacing } from '../../constants/tokens';
 import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import type { Plan } from '../../services/generated/schema';
-import { formatCount, formatPercentage } from '../../utils/formatting';
+import { formatCount, formatFractionAsPercent } from '../../utils/formatting';
 import { formatMoney } from '../../utils/money';
 import { countDoneSteps, formatPlanSubtitle, getChanceTone } from './planText';
 import { usePlanActions } from './usePlanActions';
@@ -79,7 +79,7 @@ export const PlanCard = memo(function PlanCard({ plan }: { plan: Plan }) {
             {plan.status === 'pending' && <Pill label="In progress" tone="highlight" />}
             {plan.status === 'ready' && probability !== undefined && (
               <Pill
-                label={`${formatPercentage(probability)} chance`}
+                label={`${formatFractionAsPercent(probability)} chance`}
                 tone={getChanceTone(probability)}
               />
             )}

@@ -8,7 +8,7 @@ import { NoticeLine } from '../../components/common/NoticeLine';
 import { Pill } from '../../components/common/Pill';
 import { radii, spacing } from '../../constants/tokens';
 import { usePalette } from '../../contexts/PaletteContext';
-import { formatPercentage } from '../../utils/formatting';
+import { formatFractionAsPercent } from '../../utils/formatting';
 import { formatCompactMoney } from '../../utils/money';
 import { getChanceTone } from './planText';
 import { useWhatIfProjection, type ProjectedPlan } from './useWhatIfProjection';
@@ -46,7 +46,7 @@ export function PlanProjection({ plan }: { plan: ProjectedPlan }) {
           </AppText>
           {successProbability !== undefined && (
             <Pill
-              label={`${formatPercentage(successProbability)} chance of goal`}
+              label={`${formatFractionAsPercent(successProbability)} chance of goal`}
               tone={getChanceTone(successProbability)}
             />
           )}

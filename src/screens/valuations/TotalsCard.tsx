@@ -6,7 +6,7 @@ import { Divider } from '../../components/common/Divider';
 import { radii, spacing } from '../../constants/tokens';
 import { usePalette } from '../../contexts/PaletteContext';
 import type { ValuationCurrencyTotal } from '../../services/generated/schema';
-import { formatCount, formatPercentage } from '../../utils/formatting';
+import { formatCount, formatFractionAsPercent } from '../../utils/formatting';
 import { formatMoney } from '../../utils/money';
 import { categoryStyles, formatRange } from './valuationText';
 
@@ -35,7 +35,7 @@ function CategoryShares({ total }: { total: ValuationCurrencyTotal }) {
           <View key={label} style={styles.legendEntry}>
             <View style={[styles.segment, { backgroundColor: color }]} />
             <AppText variant="caption" color="secondaryText">
-              {label} {formatPercentage(share)}
+              {label} {formatFractionAsPercent(share)}
             </AppText>
           </View>
         ))}
