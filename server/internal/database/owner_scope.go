@@ -82,9 +82,11 @@ func (s ownerScope) enforceRules(statement *gorm.Statement, applyScope scopeFunc
 		return nil
 	}
 	for _, fragment := range listUnscopableFragments(statement) {
-		for word := range strings.FieldsFuncSeq(strings.ToLower(fragment), isIdentifierSeparator) {
-			if s.tables[word] {
-				return fmt.Errorf("raw SQL, Table or Joins on owner-only table %s: %w", word, ErrUnscopable)
+		text := strings.ToLower(fragment)
+		for table := range s.tables {
+			// The substring search spares most statements the slower split into identifiers.
+			if strings.Contains(text, table) && slices.Contains(strings.FieldsFunc(text, isIdentifierSeparator), table) {
+				return fmt.Errorf("raw SQL, Table or Joins on owner-only table %s: %w", table, ErrUnscopable)
 			}
 		}
 	}
