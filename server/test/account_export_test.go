@@ -29,7 +29,7 @@ func (m *member) downloadExport() *zip.Reader {
 }
 
 // readExportRecords returns the records of each JSON file, by file name.
-func readExportRecords(t testing.TB, archive *zip.Reader) map[string][]object {
+func readExportRecords(t testing.TB, archive fs.FS) map[string][]object {
 	t.Helper()
 	names, err := fs.Glob(archive, "*.json")
 	require.NoError(t, err)
