@@ -40,7 +40,7 @@ interface DealFigure {
 }
 
 /** Returns those of the minimum, the target return and the closing date that the deal states. */
-export function listDealFigures(deal: Deal, formatDate = formatShortDate): DealFigure[] {
+export function listDealFigures(deal: Deal, formatClosingDate = formatShortDate): DealFigure[] {
   const { minimumAmount, currency, targetReturnPercent, closingDate } = deal;
   const figures: DealFigure[] = [];
   if (minimumAmount && currency) {
@@ -52,7 +52,7 @@ export function listDealFigures(deal: Deal, formatDate = formatShortDate): DealF
   }
   if (closingDate) {
     const label = closingDate < toCalendarDate(new Date()) ? 'Was to close' : 'Closes';
-    figures.push({ label, value: formatDate(parseCalendarDate(closingDate)) });
+    figures.push({ label, value: formatClosingDate(parseCalendarDate(closingDate)) });
   }
   return figures;
 }
