@@ -18,6 +18,8 @@ const (
 
 	// maxSourcePixelCount admits a 24-megapixel camera and bounds the memory of one decoder.
 	maxSourcePixelCount = 25_000_000
+	// maxSourceEdgePixels is JPEG's own limit. Resizing allocates 64 bytes for each pixel of an edge.
+	maxSourceEdgePixels = 65_535
 )
 
 // By default one resize occupies every processor, and chat messages wait for it.
@@ -43,9 +45,10 @@ func normalizePhoto(source []byte) (normalizedPhoto, error) {
 	if err != nil {
 		return normalizedPhoto{}, newUndecodablePhotoError(err)
 	}
-	if maxPixelCount := getMaxPixelCount(config.ColorModel); config.Width*config.Height > maxPixelCount {
-		return normalizedPhoto{}, ErrImageTooLarge.WithMessage("photo must have at most %d pixels, got %d x %d",
-			maxPixelCount, config.Width, config.Height)
+	maxPixelCount := getMaxPixelCount(config.ColorModel)
+	if max(config.Width, config.Height) > maxSourceEdgePixels || config.Width*config.Height > maxPixelCount {
+		return normalizedPhoto{}, ErrImageTooLarge.WithMessage("photo must have at most %d pixels and %d on an edge, got %d x %d",
+			maxPixelCount, maxSourceEdgePixels, config.Width, config.Height)
 	}
 	decoded, err := decodePhoto(source, format)
 	if err != nil {

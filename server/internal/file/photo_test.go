@@ -92,6 +92,14 @@ func TestNormalizePhoto_RejectsHugeDimensionsBeforeDecoding(t *testing.T) {
 	require.ErrorIs(t, err, ErrImageTooLarge)
 }
 
+func TestNormalizePhoto_RejectsLongEdgeWithinPixelLimit(t *testing.T) {
+	for _, size := range [][2]uint32{{maxSourcePixelCount, 1}, {1, maxSourcePixelCount}} {
+		_, err := normalizePhoto(testfile.CreatePNGWithDeclaredSize(size[0], size[1]))
+
+		require.ErrorIs(t, err, ErrImageTooLarge, "size %v", size)
+	}
+}
+
 func TestNormalizePhoto_RejectsTruncatedImage(t *testing.T) {
 	source := testfile.CreateJPEG(400, 400)
 
