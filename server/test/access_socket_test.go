@@ -67,7 +67,10 @@ var serverEventTable = []serverEventRow{
 	{"message.updated", func(f *accessFixture, _ *socketClient) {
 		f.owner.delete(f.expand("/conversations/<groupChat>/messages/<groupMessage>")).requireStatus(http.StatusOK)
 	}, []role{roleGroupMember, roleOwner}},
-	{"resource.changed", createOwnerRecord("<plan>"), []role{roleOwner}},
+	{"resource.changed", func(f *accessFixture, _ *socketClient) {
+		f.expand("<plan>")
+		f.server.waitForIdleQueue() // The worker publishes after the plan is readable as ready.
+	}, []role{roleOwner}},
 	{"resource.changed", createOwnerRecord("<groupDeal>"), []role{roleGroupMember, roleOwner}},
 	{"resource.changed", createOwnerRecord("<connectionDeal>"), []role{roleConnection, roleOwner}},
 }

@@ -27,7 +27,7 @@ func getMethodsByOperation(t *testing.T) map[string]string {
 func (f *accessFixture) sendAs(callerRole role, method string, row accessRow) *response {
 	t := f.server.t
 	t.Helper()
-	caller := f.server.visitor()
+	caller := f.server.newVisitor()
 	if callerRole != roleVisitor {
 		caller = f.members[callerRole].client
 	}

@@ -8,7 +8,6 @@ import (
 	"slices"
 	"testing"
 
-	"github.com/hibiken/asynq"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -37,23 +36,6 @@ func (c *socketClient) readChangedResources(count int) []string {
 		resources[index] = change.Resource + " " + change.ID
 	}
 	return resources
-}
-
-// waitForIdleQueue returns once no worker is running a task.
-func (s *testServer) waitForIdleQueue() {
-	s.t.Helper()
-	redisOptions, err := asynq.ParseRedisURI(s.environment["REDIS_URL"])
-	require.NoError(s.t, err)
-	inspector := asynq.NewInspector(redisOptions)
-	defer inspector.Close()
-	queueNames, err := inspector.Queues()
-	require.NoError(s.t, err)
-	require.Len(s.t, queueNames, 1)
-
-	waitUntil(s.t, func() bool {
-		tasks, err := inspector.ListActiveTasks(queueNames[0])
-		return err == nil && len(tasks) == 0
-	})
 }
 
 func TestPopulatedAccount_HasRowInEveryTable(t *testing.T) {
@@ -121,7 +103,7 @@ func TestDeleteAccount_RevokesSignedURLsAtOnce(t *testing.T) {
 	account.alex.deleteAccount()
 
 	for _, signedURL := range signedURLs {
-		account.server.visitor().get(signedURL).requireProblem(http.StatusNotFound, "not_found")
+		account.server.newVisitor().get(signedURL).requireProblem(http.StatusNotFound, "not_found")
 	}
 }
 
@@ -221,7 +203,7 @@ func TestDeleteAccount_FreesEmailAddressAndHandle(t *testing.T) {
 	alex.deleteAccount()
 
 	body := object{"email": alex.email, "password": testPassword, "displayName": "Alex Rivera"}
-	session := decodeBody[openapi.AuthSession](server.visitor().post("/auth/signup", body), http.StatusCreated)
+	session := decodeBody[openapi.AuthSession](server.newVisitor().post("/auth/signup", body), http.StatusCreated)
 
 	assert.Equal(t, alex.handle, session.User.Handle)
 	assert.NotEqual(t, alex.id, session.User.ID)

@@ -141,7 +141,7 @@ func TestAccountExport_URLStopsWorkingAtSignOut(t *testing.T) {
 
 	alex.signOut()
 
-	alex.server.visitor().get(signedURL).requireProblem(http.StatusNotFound, "not_found")
+	alex.server.newVisitor().get(signedURL).requireProblem(http.StatusNotFound, "not_found")
 }
 
 func TestAccountExport_URLExpires(t *testing.T) {
@@ -151,7 +151,7 @@ func TestAccountExport_URLExpires(t *testing.T) {
 
 	server.clock.Advance(signedurl.Lifetime)
 
-	server.visitor().get(signedURL).requireProblem(http.StatusForbidden, "url_expired")
+	server.newVisitor().get(signedURL).requireProblem(http.StatusForbidden, "url_expired")
 }
 
 func TestAccountExport_SignatureCoversSession(t *testing.T) {
@@ -160,7 +160,7 @@ func TestAccountExport_SignatureCoversSession(t *testing.T) {
 	_, ownQuery, _ := strings.Cut(server.signUp("Alex Rivera").getExportURL().URL, "?")
 	otherPath, _, _ := strings.Cut(server.signUp("Marcus Bell").getExportURL().URL, "?")
 
-	server.visitor().get(otherPath+"?"+ownQuery).requireProblem(http.StatusForbidden, "invalid_signature")
+	server.newVisitor().get(otherPath+"?"+ownQuery).requireProblem(http.StatusForbidden, "invalid_signature")
 }
 
 func TestAccountExport_IsRateLimited(t *testing.T) {

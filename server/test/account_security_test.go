@@ -27,7 +27,7 @@ func TestChangePassword_ReplacesPassword(t *testing.T) {
 
 	alex.sendPasswordChange(testPassword).requireStatus(http.StatusNoContent)
 
-	visitor := alex.server.visitor()
+	visitor := alex.server.newVisitor()
 	visitor.post("/auth/login", object{"email": alex.email, "password": testPassword}).requireStatus(http.StatusUnauthorized)
 	visitor.post("/auth/login", object{"email": alex.email, "password": newPassword}).requireStatus(http.StatusOK)
 }
@@ -77,7 +77,7 @@ func TestListSessions_MarksCurrentDeviceAmongOwnSessions(t *testing.T) {
 	phone := server.signUp("Alex Rivera")
 	server.signUp("Marcus Bell")
 	server.clock.Advance(time.Minute)
-	server.visitor().post("/auth/login", object{"email": phone.email, "password": testPassword, "deviceName": "iPad"}).requireStatus(http.StatusOK)
+	server.newVisitor().post("/auth/login", object{"email": phone.email, "password": testPassword, "deviceName": "iPad"}).requireStatus(http.StatusOK)
 
 	sessions := phone.listSessions()
 

@@ -108,8 +108,7 @@ func TestAIRecovery_DiscardsOutputOfDeletedPlan(t *testing.T) {
 
 	alex.delete("/plans/" + id).requireStatus(http.StatusNoContent)
 	call.respondWithSample()
-	alex.createValuation()
-	receiveCall() // The queue has gone on to the next task.
+	server.waitForIdleQueue()
 
 	alex.get("/plans/"+id).requireProblem(http.StatusNotFound, "not_found")
 	assert.NotContains(t, server.logs.String(), "task failed")

@@ -5,6 +5,9 @@ import (
 	"errors"
 	"net/http"
 
+	"github.com/hibiken/asynq"
+	"github.com/stretchr/testify/require"
+
 	"covestly/internal/llm"
 	"covestly/internal/openapi"
 	"covestly/test/fakemodel"
@@ -42,6 +45,23 @@ func (s *testServer) holdModelCalls() (receiveCall func() modelCall) {
 		waitUntil(s.t, func() bool { return len(calls) > 0 })
 		return <-calls
 	}
+}
+
+// waitForIdleQueue returns once no worker is running a task.
+func (s *testServer) waitForIdleQueue() {
+	s.t.Helper()
+	redisOptions, err := asynq.ParseRedisURI(s.environment["REDIS_URL"])
+	require.NoError(s.t, err)
+	inspector := asynq.NewInspector(redisOptions)
+	defer inspector.Close()
+	queueNames, err := inspector.Queues()
+	require.NoError(s.t, err)
+	require.Len(s.t, queueNames, 1)
+
+	waitUntil(s.t, func() bool {
+		tasks, err := inspector.ListActiveTasks(queueNames[0])
+		return err == nil && len(tasks) == 0
+	})
 }
 
 func (s *testServer) setModelResult(content string, err error) {

@@ -22,7 +22,7 @@ type client struct {
 	getAccessToken func() string
 }
 
-func (s *testServer) visitor() *client {
+func (s *testServer) newVisitor() *client {
 	return s.newClient("")
 }
 

@@ -14,7 +14,7 @@ import (
 
 func (s *testServer) attemptSignInVia(forwardedFor string) *response {
 	s.t.Helper()
-	visitor := s.visitor()
+	visitor := s.newVisitor()
 	request := visitor.newRequest(http.MethodPost, "/auth/login", strings.NewReader("{}"))
 	request.Header.Set("X-Forwarded-For", forwardedFor)
 	return visitor.sendRequest(request)
@@ -22,21 +22,21 @@ func (s *testServer) attemptSignInVia(forwardedFor string) *response {
 
 func TestHealth_AnswersVisitor(t *testing.T) {
 	t.Parallel()
-	health := decodeBody[openapi.Health](startServer(t).visitor().get("/healthz"), http.StatusOK)
+	health := decodeBody[openapi.Health](startServer(t).newVisitor().get("/healthz"), http.StatusOK)
 
 	assert.Equal(t, openapi.HealthStatusOk, health.Status)
 }
 
 func TestUnknownPath_IsProblem(t *testing.T) {
 	t.Parallel()
-	startServer(t).visitor().get("/unknown").requireProblem(http.StatusNotFound, "not_found")
+	startServer(t).newVisitor().get("/unknown").requireProblem(http.StatusNotFound, "not_found")
 }
 
 func TestProblem_CarriesRequestIDOfLogEntry(t *testing.T) {
 	t.Parallel()
 	server := startServer(t)
 
-	response := server.visitor().get("/users/me")
+	response := server.newVisitor().get("/users/me")
 
 	problem := response.requireProblem(http.StatusUnauthorized, "unauthenticated")
 	assert.Equal(t, response.header.Get("X-Request-Id"), problem.RequestID)
@@ -48,7 +48,7 @@ func TestInternalError_HidesCauseFromClient(t *testing.T) {
 	server := startServer(t)
 	require.NoError(t, server.app.DB.Close())
 
-	problem := server.visitor().get("/healthz").requireProblem(http.StatusInternalServerError, "internal_error")
+	problem := server.newVisitor().get("/healthz").requireProblem(http.StatusInternalServerError, "internal_error")
 
 	assert.NotContains(t, problem.Detail, "database is closed")
 	waitUntil(t, func() bool { return strings.Contains(server.logs.String(), "database is closed") })

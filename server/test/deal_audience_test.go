@@ -108,7 +108,7 @@ func TestDownloadDealAttachment_RejectsEarlierURLAfterLeavingAudience(t *testing
 
 			testCase.exit(a)
 
-			a.server.visitor().get(signedURL).requireProblem(http.StatusNotFound, "not_found")
+			a.server.newVisitor().get(signedURL).requireProblem(http.StatusNotFound, "not_found")
 		})
 	}
 }
@@ -132,7 +132,7 @@ func TestDownloadDealAttachment_RejectsURLOfAnotherViewer(t *testing.T) {
 	a := startConnectionAudience(t)
 	signedURL := a.viewer.getDealAttachmentURL(a.poster.createDealWithPDF(nil).ID)
 
-	a.server.visitor().get(strings.Replace(signedURL, a.viewer.id, a.poster.id, 1)).requireProblem(http.StatusForbidden, "invalid_signature")
+	a.server.newVisitor().get(strings.Replace(signedURL, a.viewer.id, a.poster.id, 1)).requireProblem(http.StatusForbidden, "invalid_signature")
 }
 
 func TestDownloadDealAttachment_RejectsExpiredURL(t *testing.T) {
@@ -142,7 +142,7 @@ func TestDownloadDealAttachment_RejectsExpiredURL(t *testing.T) {
 
 	a.server.clock.Advance(signedurl.Lifetime)
 
-	a.server.visitor().get(signedURL).requireProblem(http.StatusForbidden, "url_expired")
+	a.server.newVisitor().get(signedURL).requireProblem(http.StatusForbidden, "url_expired")
 }
 
 func TestGetFileURL_HidesDealAttachmentFromAudience(t *testing.T) {

@@ -21,7 +21,7 @@ const stalledDownloadCount = 2*processorCount + 1
 // startDownload returns a response whose body the caller may leave unread.
 func (s *testServer) startDownload(signedURL string) io.Reader {
 	s.t.Helper()
-	received, err := s.httpClient.Do(s.visitor().newRequest(http.MethodGet, signedURL, nil))
+	received, err := s.httpClient.Do(s.newVisitor().newRequest(http.MethodGet, signedURL, nil))
 	require.NoError(s.t, err)
 	s.t.Cleanup(func() { require.NoError(s.t, received.Body.Close()) })
 	require.Equal(s.t, http.StatusOK, received.StatusCode)

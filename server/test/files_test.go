@@ -52,7 +52,7 @@ func TestUploadFile_ReturnsDocumentByteForByte(t *testing.T) {
 	for _, testCase := range testCases {
 		upload := alex.uploadFile("document", testCase.content)
 
-		download := server.visitor().get(alex.getFileURL(upload.Key)).requireStatus(http.StatusOK)
+		download := server.newVisitor().get(alex.getFileURL(upload.Key)).requireStatus(http.StatusOK)
 
 		require.Equal(t, testCase.content, download.body, testCase.name)
 		require.Equal(t, testCase.expectedType, upload.MimeType, testCase.name)
@@ -219,10 +219,10 @@ func TestDownloadFile_ServesRange(t *testing.T) {
 	server := startServer(t)
 	alex := server.signUp("Alex Rivera")
 	content := testfile.RenderPDF(200_000, testfile.Page{Title: "K-1"})
-	request := server.visitor().newRequest(http.MethodGet, alex.getFileURL(alex.uploadFile("document", content).Key), nil)
+	request := server.newVisitor().newRequest(http.MethodGet, alex.getFileURL(alex.uploadFile("document", content).Key), nil)
 	request.Header.Set("Range", "bytes=200000-200099")
 
-	response := server.visitor().sendRequest(request).requireStatus(http.StatusPartialContent)
+	response := server.newVisitor().sendRequest(request).requireStatus(http.StatusPartialContent)
 
 	require.Equal(t, content[200_000:200_100], response.body)
 }
@@ -233,7 +233,7 @@ func TestDownloadFile_ServesDocumentAsAttachment(t *testing.T) {
 	alex := server.signUp("Alex Rivera")
 	signedURL := alex.getFileURL(alex.uploadFile("document", testfile.CreatePDF("K-1")).Key)
 
-	response := server.visitor().get(signedURL).requireStatus(http.StatusOK)
+	response := server.newVisitor().get(signedURL).requireStatus(http.StatusOK)
 
 	require.Equal(t, "attachment", response.header.Get("Content-Disposition"))
 }
@@ -259,7 +259,7 @@ func TestDownloadFile_RejectsExpiredURL(t *testing.T) {
 
 	server.clock.Advance(10 * time.Minute)
 
-	server.visitor().get(signedURL).requireProblem(http.StatusForbidden, "url_expired")
+	server.newVisitor().get(signedURL).requireProblem(http.StatusForbidden, "url_expired")
 }
 
 func TestDownloadFile_RejectsModifiedURL(t *testing.T) {
@@ -270,7 +270,7 @@ func TestDownloadFile_RejectsModifiedURL(t *testing.T) {
 	signedURL := alex.getFileURL(key)
 
 	for original, replacement := range map[string]string{key: otherKey, "expires=": "expires=9", "signature=": "signature=A", "/content": "/thumbnail"} {
-		server.visitor().get(strings.Replace(signedURL, original, replacement, 1)).requireProblem(http.StatusForbidden, "invalid_signature")
+		server.newVisitor().get(strings.Replace(signedURL, original, replacement, 1)).requireProblem(http.StatusForbidden, "invalid_signature")
 	}
 }
 
@@ -283,5 +283,5 @@ func TestDownloadFile_RejectsURLOfDeletedDocument(t *testing.T) {
 
 	alex.delete("/documents/" + document.ID).requireStatus(http.StatusNoContent)
 
-	server.visitor().get(signedURL).requireProblem(http.StatusNotFound, "not_found")
+	server.newVisitor().get(signedURL).requireProblem(http.StatusNotFound, "not_found")
 }

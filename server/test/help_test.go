@@ -61,7 +61,7 @@ func TestLegalLinks_ComeFromConfigurationForVisitors(t *testing.T) {
 	t.Parallel()
 	server := startServer(t, withVariable("TERMS_URL", "https://club.example/terms"))
 
-	links := decodeBody[openapi.LegalLinks](server.visitor().get("/help/legal-links"), http.StatusOK)
+	links := decodeBody[openapi.LegalLinks](server.newVisitor().get("/help/legal-links"), http.StatusOK)
 
 	assert.Equal(t, openapi.LegalLinks{TermsURL: "https://club.example/terms", PrivacyPolicyURL: "https://example.com/privacy"}, links)
 }

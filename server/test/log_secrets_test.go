@@ -16,7 +16,7 @@ import (
 
 // sendFailingRequests makes the server refuse, or fail on, input that holds markerText.
 func (a *populatedAccount) sendFailingRequests() {
-	a.server.visitor().post("/auth/login", object{"email": a.alex.email, "password": markerText}).requireStatus(http.StatusUnauthorized)
+	a.server.newVisitor().post("/auth/login", object{"email": a.alex.email, "password": markerText}).requireStatus(http.StatusUnauthorized)
 	a.alex.send(http.MethodPost, "/documents", "application/json", strings.NewReader(`{"name": `+markerText)).requireStatus(http.StatusBadRequest)
 	a.alex.get("/" + markerText + "?query=" + markerText).requireStatus(http.StatusNotFound)
 	a.alex.socket.requireRejection(object{"conversationId": a.alex.id, "text": markerText}, "not_found")

@@ -32,14 +32,14 @@ type member struct {
 func (s *testServer) signUp(displayName string) *member {
 	s.t.Helper()
 	body := object{"email": uuid.NewString() + "@example.com", "password": testPassword, "displayName": displayName}
-	return s.newMember(decodeBody[openapi.AuthSession](s.visitor().post("/auth/signup", body), http.StatusCreated))
+	return s.newMember(decodeBody[openapi.AuthSession](s.newVisitor().post("/auth/signup", body), http.StatusCreated))
 }
 
 // signIn starts another session of an account that signUp created.
 func (s *testServer) signIn(email string) *member {
 	s.t.Helper()
 	body := object{"email": email, "password": testPassword}
-	return s.newMember(decodeBody[openapi.AuthSession](s.visitor().post("/auth/login", body), http.StatusOK))
+	return s.newMember(decodeBody[openapi.AuthSession](s.newVisitor().post("/auth/login", body), http.StatusOK))
 }
 
 func (s *testServer) newMember(session openapi.AuthSession) *member {
@@ -71,5 +71,5 @@ func (m *member) signOut() {
 
 func (s *testServer) refreshSession(refreshToken string) *response {
 	s.t.Helper()
-	return s.visitor().post("/auth/refresh", object{"refreshToken": refreshToken})
+	return s.newVisitor().post("/auth/refresh", object{"refreshToken": refreshToken})
 }

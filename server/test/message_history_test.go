@@ -140,7 +140,7 @@ func TestDeleteMessage_ClearsTheContentForEveryone(t *testing.T) {
 	expected.Text, expected.Image, expected.IsDeleted, expected.Revision = "", nil, true, 2
 	assert.Equal(t, expected, deleted)
 	assert.Equal(t, expected, waitForEvent[openapi.Message](direct.marcus.socket, "message.updated"))
-	direct.server.visitor().get(message.Image.URL).requireProblem(http.StatusNotFound, "not_found")
+	direct.server.newVisitor().get(message.Image.URL).requireProblem(http.StatusNotFound, "not_found")
 }
 
 func TestDeleteMessage_ClearsItsQuotes(t *testing.T) {

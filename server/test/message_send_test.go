@@ -196,7 +196,7 @@ func TestSendMessage_ImageIsReadableByTheRecipient(t *testing.T) {
 
 	image := readEvent[openapi.Message](direct.marcus.socket, "message.new").Image
 	require.NotNil(t, image)
-	direct.server.visitor().get(image.ThumbnailURL).requireStatus(http.StatusOK)
+	direct.server.newVisitor().get(image.ThumbnailURL).requireStatus(http.StatusOK)
 }
 
 func TestSendMessage_RejectsAnotherMembersImage(t *testing.T) {

@@ -16,7 +16,7 @@ import (
 // getNextPushTokens sends a message from alex and returns the tokens that its push goes to.
 func (g groupChat) getNextPushTokens() []string {
 	g.server.t.Helper()
-	earlierCount := len(g.server.pushes.list())
+	earlierCount := len(g.server.pushes.listPushes())
 	g.alex.socket.sendText(g.id, "hello")
 	return g.server.waitForPushes(earlierCount + 1)[earlierCount].tokens
 }
@@ -155,7 +155,7 @@ func TestPush_StopsAfterASignOutThatWasDelayedPastTheAccessToken(t *testing.T) {
 	group.server.clock.Advance(2 * tokenRefreshAge)
 	group.alex = group.alex.joinChat()
 
-	group.server.visitor().post("/auth/logout", object{"refreshToken": refreshToken}).requireStatus(http.StatusNoContent)
+	group.server.newVisitor().post("/auth/logout", object{"refreshToken": refreshToken}).requireStatus(http.StatusNoContent)
 
 	assert.Equal(t, []string{otherToken}, group.getNextPushTokens())
 }

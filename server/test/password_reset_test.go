@@ -23,7 +23,7 @@ var resetCodePattern = regexp.MustCompile(`(?m)^[A-Z2-7]{8}$`)
 
 func (s *testServer) requestPasswordReset(email string) *response {
 	s.t.Helper()
-	return s.visitor().post("/auth/password-reset", object{"email": email})
+	return s.newVisitor().post("/auth/password-reset", object{"email": email})
 }
 
 // fetchResetCode requests a reset and returns the code of the mail that arrives.
@@ -41,7 +41,7 @@ func (s *testServer) fetchResetCode(email string) string {
 
 func (s *testServer) confirmPasswordReset(email, code string) *response {
 	s.t.Helper()
-	return s.visitor().post("/auth/password-reset/confirm", object{"email": email, "code": code, "password": newPassword})
+	return s.newVisitor().post("/auth/password-reset/confirm", object{"email": email, "code": code, "password": newPassword})
 }
 
 func TestPasswordReset_ReplacesPassword(t *testing.T) {

@@ -40,7 +40,7 @@ func (r *pushRecorder) Send(ctx context.Context, devices []push.Device, payload 
 	return r.respond(ctx)
 }
 
-func (r *pushRecorder) list() []sentPush {
+func (r *pushRecorder) listPushes() []sentPush {
 	r.mutex.Lock()
 	defer r.mutex.Unlock()
 	return slices.Clone(r.pushes)
@@ -49,8 +49,8 @@ func (r *pushRecorder) list() []sentPush {
 // waitForPushes returns the recorded pushes once there are at least count.
 func (s *testServer) waitForPushes(count int) []sentPush {
 	s.t.Helper()
-	waitUntil(s.t, func() bool { return len(s.pushes.list()) >= count })
-	return s.pushes.list()
+	waitUntil(s.t, func() bool { return len(s.pushes.listPushes()) >= count })
+	return s.pushes.listPushes()
 }
 
 // registerDevice gives the member's session a new push token, and returns it.
@@ -68,7 +68,7 @@ func (s *testServer) collectPushBodies(count int) []string {
 	s.waitForPushes(count)
 	s.stop()
 	var bodies []string
-	for _, sent := range s.pushes.list() {
+	for _, sent := range s.pushes.listPushes() {
 		bodies = append(bodies, sent.Body)
 	}
 	slices.Sort(bodies)

@@ -59,7 +59,7 @@ func (s *testServer) runAction(arguments ...string) {
 // waitUntilServing relies on Serve opening the operator's addresses before it answers a request.
 func (s *testServer) waitUntilServing() {
 	s.t.Helper()
-	s.visitor().get("/healthz").requireStatus(http.StatusOK)
+	s.newVisitor().get("/healthz").requireStatus(http.StatusOK)
 }
 
 func (s *testServer) runFileCleanup() {

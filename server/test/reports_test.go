@@ -148,7 +148,7 @@ func TestReport_KeepsNoSignedURLWorking(t *testing.T) {
 
 	reported.marcus.deleteMessage(reported.message).requireStatus(http.StatusOK)
 
-	reported.server.visitor().get(reported.message.Image.URL).requireProblem(http.StatusNotFound, "not_found")
+	reported.server.newVisitor().get(reported.message.Image.URL).requireProblem(http.StatusNotFound, "not_found")
 }
 
 func TestReport_ExpiresWithItsFiles90DaysAfterResolution(t *testing.T) {

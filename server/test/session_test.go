@@ -193,7 +193,7 @@ func TestSignOut_SucceedsWithoutSession(t *testing.T) {
 	alex.signOut()
 
 	for _, refreshToken := range []string{alex.getSession().RefreshToken, "not a token"} {
-		server.visitor().post("/auth/logout", object{"refreshToken": refreshToken}).requireStatus(http.StatusNoContent)
+		server.newVisitor().post("/auth/logout", object{"refreshToken": refreshToken}).requireStatus(http.StatusNoContent)
 	}
 }
 

@@ -17,7 +17,7 @@ import (
 
 func (s *testServer) attemptSignIn(email, password string) *response {
 	s.t.Helper()
-	return s.visitor().post("/auth/login", object{"email": email, "password": password})
+	return s.newVisitor().post("/auth/login", object{"email": email, "password": password})
 }
 
 // setSuspendedAt changes only the user's row, and leaves the sessions in place.
@@ -50,7 +50,7 @@ func TestSignIn_AnswersWrongPasswordAndUnknownEmailAlike(t *testing.T) {
 func TestSignIn_LeavesPasswordUntrimmed(t *testing.T) {
 	t.Parallel()
 	server := startServer(t)
-	server.visitor().post("/auth/signup", newSignUpBody(object{"password": " spaced password "})).requireStatus(http.StatusCreated)
+	server.newVisitor().post("/auth/signup", newSignUpBody(object{"password": " spaced password "})).requireStatus(http.StatusCreated)
 
 	server.attemptSignIn("alex@example.com", "spaced password").requireStatus(http.StatusUnauthorized)
 	server.attemptSignIn("alex@example.com", " spaced password ").requireStatus(http.StatusOK)
@@ -59,7 +59,7 @@ func TestSignIn_LeavesPasswordUntrimmed(t *testing.T) {
 func TestSignIn_AcceptsPasswordWithDecomposedAccent(t *testing.T) {
 	t.Parallel()
 	server := startServer(t)
-	server.visitor().post("/auth/signup", newSignUpBody(object{"password": "caf\u00e9 au lait"})).requireStatus(http.StatusCreated)
+	server.newVisitor().post("/auth/signup", newSignUpBody(object{"password": "caf\u00e9 au lait"})).requireStatus(http.StatusCreated)
 
 	server.attemptSignIn("alex@example.com", "cafe\u0301 au lait").requireStatus(http.StatusOK)
 }
@@ -68,7 +68,7 @@ func TestSignIn_RefusesPasswordThatOnlyMatchesItsFirst72Bytes(t *testing.T) {
 	t.Parallel()
 	server := startServer(t)
 	password := strings.Repeat("a", 72)
-	server.visitor().post("/auth/signup", newSignUpBody(object{"password": password})).requireStatus(http.StatusCreated)
+	server.newVisitor().post("/auth/signup", newSignUpBody(object{"password": password})).requireStatus(http.StatusCreated)
 
 	server.attemptSignIn("alex@example.com", password+"b").requireFieldError("password", "too_long")
 }
@@ -79,7 +79,7 @@ func TestSignIn_RecordsDeviceName(t *testing.T) {
 	alex := server.signUp("Alex Rivera")
 	alex.signOut()
 
-	server.visitor().post("/auth/login", object{"email": alex.email, "password": testPassword, "deviceName": "Pixel 9"}).
+	server.newVisitor().post("/auth/login", object{"email": alex.email, "password": testPassword, "deviceName": "Pixel 9"}).
 		requireStatus(http.StatusOK)
 
 	session, err := database.FindOne[auth.Session](server.app.DB.Read(t.Context()))

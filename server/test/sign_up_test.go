@@ -18,7 +18,7 @@ func TestSignUp_StartsSessionWithEmptyProfile(t *testing.T) {
 	t.Parallel()
 	server := startServer(t)
 
-	session := decodeBody[openapi.AuthSession](server.visitor().post("/auth/signup", newSignUpBody(nil)), http.StatusCreated)
+	session := decodeBody[openapi.AuthSession](server.newVisitor().post("/auth/signup", newSignUpBody(nil)), http.StatusCreated)
 
 	expected := openapi.CurrentUser{
 		ID:          session.User.ID,
@@ -34,7 +34,7 @@ func TestSignUp_StartsSessionWithEmptyProfile(t *testing.T) {
 
 func TestSignUp_RefusesTakenEmailInAnyCase(t *testing.T) {
 	t.Parallel()
-	visitor := startServer(t).visitor()
+	visitor := startServer(t).newVisitor()
 	visitor.post("/auth/signup", newSignUpBody(nil)).requireStatus(http.StatusCreated)
 
 	response := visitor.post("/auth/signup", newSignUpBody(object{"email": " ALEX@Example.com "}))
@@ -64,7 +64,7 @@ func TestSignUp_SuffixesTakenHandle(t *testing.T) {
 
 func TestSignUp_CountsDisplayNameInCodePoints(t *testing.T) {
 	t.Parallel()
-	visitor := startServer(t).visitor()
+	visitor := startServer(t).newVisitor()
 
 	visitor.post("/auth/signup", newSignUpBody(object{"displayName": strings.Repeat("😀", 51)})).
 		requireFieldError("displayName", "too_long")
@@ -74,7 +74,7 @@ func TestSignUp_CountsDisplayNameInCodePoints(t *testing.T) {
 
 func TestSignUp_NamesInvalidField(t *testing.T) {
 	t.Parallel()
-	visitor := startServer(t).visitor()
+	visitor := startServer(t).newVisitor()
 	for _, testCase := range []struct {
 		field        string
 		value        any

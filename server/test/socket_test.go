@@ -18,7 +18,7 @@ func TestSocket_RefusesARequestWithoutAnUpgrade(t *testing.T) {
 	t.Parallel()
 	server := startServer(t)
 
-	received, err := server.httpClient.Do(server.visitor().newRequest(http.MethodGet, "/ws", nil))
+	received, err := server.httpClient.Do(server.newVisitor().newRequest(http.MethodGet, "/ws", nil))
 
 	require.NoError(t, err)
 	require.NoError(t, received.Body.Close())

@@ -144,7 +144,7 @@ func TestDownloadTaxPackage_RejectsURLChangedToAnotherOwner(t *testing.T) {
 	server := startServer(t)
 	alex, maya := server.signUp("Alex Rivera"), server.signUp("Maya Chen")
 
-	response := server.visitor().get(strings.Replace(maya.getTaxPackageURL().URL, maya.id, alex.id, 1))
+	response := server.newVisitor().get(strings.Replace(maya.getTaxPackageURL().URL, maya.id, alex.id, 1))
 
 	response.requireProblem(http.StatusForbidden, "invalid_signature")
 }
@@ -156,7 +156,7 @@ func TestDownloadTaxPackage_RejectsExpiredURL(t *testing.T) {
 
 	server.clock.Advance(10 * time.Minute)
 
-	server.visitor().get(signedURL).requireProblem(http.StatusForbidden, "url_expired")
+	server.newVisitor().get(signedURL).requireProblem(http.StatusForbidden, "url_expired")
 }
 
 func TestDownloadTaxPackage_FailsTransferWhenFileIsUnreadable(t *testing.T) {
@@ -170,7 +170,7 @@ func TestDownloadTaxPackage_FailsTransferWhenFileIsUnreadable(t *testing.T) {
 			require.NoError(t, os.Truncate(path, 0))
 		}
 	}
-	received, err := server.httpClient.Do(server.visitor().newRequest(http.MethodGet, alex.getTaxPackageURL().URL, nil))
+	received, err := server.httpClient.Do(server.newVisitor().newRequest(http.MethodGet, alex.getTaxPackageURL().URL, nil))
 	require.NoError(t, err)
 	defer received.Body.Close()
 

@@ -45,5 +45,5 @@ func (c *client) getFileURL(key string) string {
 // downloadFile reads a signed URL without an access token.
 func (s *testServer) downloadFile(signedURL string) []byte {
 	s.t.Helper()
-	return s.visitor().get(signedURL).requireStatus(http.StatusOK).body
+	return s.newVisitor().get(signedURL).requireStatus(http.StatusOK).body
 }

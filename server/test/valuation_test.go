@@ -204,8 +204,8 @@ func TestRerunValuation_ReleasesOnlyRemovedPhotos(t *testing.T) {
 
 	require.Equal(t, openapi.AiStatusReady, after.Status)
 	assert.Equal(t, addedKey, after.Photos[1].Key)
-	server.visitor().get(before.Photos[0].URL).requireStatus(http.StatusOK)
-	server.visitor().get(before.Photos[1].URL).requireStatus(http.StatusNotFound)
+	server.newVisitor().get(before.Photos[0].URL).requireStatus(http.StatusOK)
+	server.newVisitor().get(before.Photos[1].URL).requireStatus(http.StatusNotFound)
 }
 
 func TestRerunValuation_RejectsRemovingEveryInput(t *testing.T) {
@@ -249,7 +249,7 @@ func TestDeleteValuation_ReleasesPhotos(t *testing.T) {
 
 	alex.delete("/valuations/" + ready.ID).requireStatus(http.StatusNoContent)
 
-	server.visitor().get(ready.Photos[0].URL).requireStatus(http.StatusNotFound)
+	server.newVisitor().get(ready.Photos[0].URL).requireStatus(http.StatusNotFound)
 }
 
 func TestGetValuationTotals_SumsEachCurrencyExactly(t *testing.T) {

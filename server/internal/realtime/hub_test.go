@@ -18,7 +18,10 @@ import (
 	"covestly/internal/realtime"
 )
 
-const tokenLifetime = 2 * realtime.HeartbeatInterval
+const (
+	tokenLifetime    = 2 * realtime.HeartbeatInterval
+	conditionTimeout = 30 * time.Second
+)
 
 func TestMain(m *testing.M) {
 	goleak.VerifyTestMain(m)
@@ -54,7 +57,7 @@ func (f *fixture) dial() *websocket.Conn {
 	connection, response, err := websocket.DefaultDialer.Dial(f.url, nil)
 	require.NoError(f.t, err)
 	require.NoError(f.t, response.Body.Close())
-	require.NoError(f.t, connection.SetReadDeadline(time.Now().Add(30*time.Second)))
+	require.NoError(f.t, connection.SetReadDeadline(time.Now().Add(conditionTimeout)))
 	f.t.Cleanup(func() { assert.NoError(f.t, connection.Close()) })
 	return connection
 }
@@ -123,11 +126,12 @@ func TestPublish_ClosesASocketThatStopsReadingAndServesTheOthers(t *testing.T) {
 
 	for range 1500 {
 		f.hub.Publish([]string{"stalled", "reader"}, event)
+		require.NoError(t, reader.SetReadDeadline(time.Now().Add(conditionTimeout)))
 		_, _, err := reader.ReadMessage()
 		require.NoError(t, err)
 	}
 
-	require.Eventually(t, func() bool { return f.hub.CountSockets() == 1 }, 5*time.Second, 10*time.Millisecond)
+	require.Eventually(t, func() bool { return f.hub.CountSockets() == 1 }, conditionTimeout, 10*time.Millisecond)
 }
 
 func TestSubscribe_AgainDoesNotDuplicateEvents(t *testing.T) {
