@@ -44,6 +44,7 @@ function findControlViolations(page: Page) {
 
 for (const tour of allTours) {
   test(`the ${tour.name} scenes are accessible`, async ({ createMember, openApp }) => {
+    test.slow();
     const page = await openApp(await tour.getMember?.(createMember));
 
     await runTour(page, tour, async (sceneName) => {

@@ -1,6 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
-import { pressButton } from './support/controls';
+import { longPressControl, pressButton } from './support/controls';
 import { test, type Member } from './support/fixtures';
 import { choosePhotoFromLibrary } from './support/photos';
 import { readServerLog } from './support/serverLog';
@@ -114,12 +114,12 @@ chatTest('a deleted message also disappears from its quote', async ({ chat }) =>
   const { adaPage, benPage } = chat;
   await sendText(adaPage, 'my account number');
   await pressButton(benPage, /^Ada Brooks, 1 unread/);
-  await getMessage(benPage, 'Ada Brooks: my account number').click({ delay: 600 });
+  await longPressControl(getMessage(benPage, 'Ada Brooks: my account number'));
   await pressButton(benPage, 'Reply');
   await sendText(benPage, 'wrong chat?');
   await expect(getMessage(adaPage, 'Ben Carter: wrong chat?')).toBeVisible();
 
-  await getMessage(adaPage, 'You: my account number').click({ delay: 600 });
+  await longPressControl(getMessage(adaPage, 'You: my account number'));
   await pressButton(adaPage, 'Delete');
   await adaPage.getByRole('alertdialog').getByRole('button', { name: 'Delete' }).click();
 

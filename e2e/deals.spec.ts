@@ -1,13 +1,10 @@
 import { expect, type Page } from '@playwright/test';
 
+import { getButton } from './support/controls';
 import { openTab, test } from './support/fixtures';
 
 const TITLE = 'Birch Lane Storage';
 const CLOSING_DATE = `${new Date().getFullYear() + 1}-02-28`;
-
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 async function openFeed(page: Page) {
   await openTab(page, 'People');

@@ -42,6 +42,8 @@ test('tapping the push of a connection request opens the invitation', async ({
   const [requester, addressee] = [await createMember('Dana Kim'), await createMember()];
   const page = await openApp(addressee);
   await Promise.all([page.waitForResponse(/\/device-token$/), page.reload()]);
+  // The response can be that of the page before the reload, and a tap needs the running app.
+  await expect(page.getByRole('tab', { name: /Chats/ })).toBeVisible();
   await requester.api.post('/connections', { data: { addresseeId: addressee.id } });
   const findPush = () =>
     readServerLog().find(({ msg, userId }) => msg === 'push' && userId === addressee.id);

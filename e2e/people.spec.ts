@@ -2,11 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import { expect, type Page } from '@playwright/test';
 
+import { getButton } from './support/controls';
 import { type Member, openTab, test } from './support/fixtures';
-
-function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 async function searchPeople(page: Page, text: string) {
   await openTab(page, 'People');

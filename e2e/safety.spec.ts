@@ -4,7 +4,7 @@ import { promisify } from 'node:util';
 
 import { expect } from '@playwright/test';
 
-import { pressButton } from './support/controls';
+import { longPressControl, pressButton } from './support/controls';
 import { DATA_DIRECTORY } from './support/environment';
 import { test } from './support/fixtures';
 
@@ -34,7 +34,7 @@ test('a reported scam is removed, and its sender is suspended', async ({
   await pressButton(benPage, 'Send');
 
   await pressButton(adaPage, /^Ben Carter, 1 unread/);
-  await adaPage.getByRole('article', { name: `Ben Carter: ${scamText}` }).click({ delay: 600 });
+  await longPressControl(adaPage.getByRole('article', { name: `Ben Carter: ${scamText}` }));
   await pressButton(adaPage, 'Report');
   await pressButton(adaPage, /^Reason/);
   await adaPage.getByRole('radio', { name: 'Scam or fraud' }).click();

@@ -3,6 +3,7 @@ import { readFile } from 'node:fs/promises';
 
 import { expect, type Page } from '@playwright/test';
 
+import { getButton } from './support/controls';
 import { openTab, test, type Member } from './support/fixtures';
 
 const MEGABYTE = 1024 * 1024;
@@ -18,10 +19,6 @@ function createPdf(sizeBytes = 1024): Buffer {
   ].join('\n');
   const header = `%PDF-1.4\n%${randomUUID()}`.padEnd(sizeBytes - objects.length - 1, '0');
   return Buffer.from(`${header}\n${objects}`);
-}
-
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
 }
 
 async function chooseFile(page: Page, name: string, buffer: Buffer) {

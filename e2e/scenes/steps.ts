@@ -2,14 +2,13 @@ import { randomUUID } from 'node:crypto';
 
 import type { Page } from '@playwright/test';
 
-import { pressButton } from '../support/controls';
+import { longPressControl, pressButton } from '../support/controls';
 import { API_URL } from '../support/environment';
 import { openTab, signIn } from '../support/fixtures';
 import { getSampleMember, type Step } from './tour';
 
 type Name = string | RegExp;
 
-const LONG_PRESS_DURATION_MS = 900;
 const CORS_HEADERS = { 'Access-Control-Allow-Origin': '*' };
 
 function getControl(page: Page, role: 'button' | 'radio' | 'checkbox' | 'article', name: Name) {
@@ -24,7 +23,7 @@ export const press =
 export const pressLong =
   (role: 'button' | 'article', name: Name): Step =>
   (page) =>
-    getControl(page, role, name).click({ delay: LONG_PRESS_DURATION_MS });
+    longPressControl(getControl(page, role, name));
 
 export const select =
   (name: Name): Step =>
