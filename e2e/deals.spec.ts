@@ -89,7 +89,7 @@ test('a group’s card follows its deal through an edit, closing and deletion', 
   await expect(card).toContainText(/9\.5% a year.*edited/);
 
   await getButton(adaPage, 'More actions').click();
-  await getButton(adaPage, /Stop taking interest/).click();
+  await getButton(adaPage, /Mark it as no longer open/).click();
   await getButton(adaPage, 'Close deal').click();
   await expect(card).toContainText('Closed');
 

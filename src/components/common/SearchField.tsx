@@ -3,6 +3,7 @@ import { StyleSheet, View, type TextInput } from 'react-native';
 
 import { radii, sizes, spacing } from '../../constants/tokens';
 import { usePalette } from '../../contexts/PaletteContext';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { apiLimits } from '../../services/generated/apiLimits';
 import { AppTextInput } from './AppTextInput';
 import { Icon } from './Icon';
@@ -11,7 +12,7 @@ import { IconButton } from './IconButton';
 interface SearchFieldProps {
   value: string;
   onChangeText: (text: string) => void;
-  /** Also the name that screen readers announce. */
+  /** Also the name that screen readers announce. Large text displays only “Search”, which fits. */
   placeholder: string;
   /** Uses the muted background, for a field on a card or in a sheet. */
   isMuted?: boolean;
@@ -22,6 +23,7 @@ interface SearchFieldProps {
 
 export function SearchField({ isMuted = false, ...inputProps }: SearchFieldProps) {
   const palette = usePalette();
+  const hasLargeText = useHasLargeText();
 
   return (
     <View style={[styles.field, { backgroundColor: isMuted ? palette.muted : palette.surface }]}>
@@ -29,6 +31,7 @@ export function SearchField({ isMuted = false, ...inputProps }: SearchFieldProps
       <AppTextInput
         maxLength={apiLimits.SearchQuery.maxLength}
         {...inputProps}
+        placeholder={hasLargeText ? 'Search' : inputProps.placeholder}
         role="searchbox"
         aria-label={inputProps.placeholder}
         autoCapitalize="none"

@@ -91,7 +91,7 @@ export function DealForm({ deal, initialGroupId, onSave, onSaved }: DealFormProp
         control={control}
         name="sponsor"
         label="Sponsor"
-        placeholder="The firm or person offering it"
+        placeholder="Who’s offering it?"
         autoCapitalize="words"
         returnKeyType="done"
       />

@@ -44,7 +44,7 @@ export function useDealActions(deal: Deal): SheetAction[] {
 
   const closeAction: SheetAction = {
     label: 'Close deal',
-    description: 'Stop taking interest',
+    description: 'Mark it as no longer open',
     icon: 'lock-closed',
     ...onlineState,
     onPress: confirmClosing,

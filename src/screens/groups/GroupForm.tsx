@@ -87,7 +87,7 @@ export function GroupForm({ title, submitLabel, group, onSave, onSaved }: GroupF
         control={control}
         name="name"
         label="Group name"
-        placeholder="For example, Multifamily Club"
+        placeholder="e.g. Rental Club"
         autoCapitalize="words"
         returnKeyType="next"
         onSubmitEditing={() => form.setFocus('description')}

@@ -70,7 +70,7 @@ export function PlanCreateScreen({ navigation, route }: AppScreenProps<'PlanCrea
         control={control}
         name="title"
         label="Title"
-        placeholder="For example, Retire at 60"
+        placeholder="e.g. Retire at 60"
         returnKeyType="next"
         onSubmitEditing={() => form.setFocus('scenario')}
       />
@@ -87,7 +87,7 @@ export function PlanCreateScreen({ navigation, route }: AppScreenProps<'PlanCrea
         name="goals"
         label="Goals"
         addLabel="Add a goal"
-        placeholder="What do you want to achieve?"
+        placeholder="e.g. Retire early"
         maxItems={planLimits.goals.maxItems}
         suggestions={goalSuggestions}
       />

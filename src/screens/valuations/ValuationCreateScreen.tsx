@@ -62,7 +62,7 @@ export function ValuationCreateScreen({ navigation }: AppScreenProps<'ValuationC
         control={control}
         name="category"
         label="Category"
-        placeholder="What kind of asset is it?"
+        placeholder="Kind of asset"
         options={categoryOptions}
       />
       <AssetFields category={category} photoPicker={photoPicker} />
@@ -72,7 +72,7 @@ export function ValuationCreateScreen({ navigation }: AppScreenProps<'ValuationC
         name="title"
         label="Name"
         hint="Optional. Leave it empty and we’ll name it for you."
-        placeholder="For example, 1968 roadster"
+        placeholder="e.g. 1968 roadster"
         returnKeyType="done"
       />
     </AssetForm>
