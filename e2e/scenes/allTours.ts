@@ -1,4 +1,5 @@
 import { accountTours } from './accountTours';
+import { failureTours } from './failureTours';
 import { financeTours } from './financeTours';
 import { longContentTour } from './longContentTour';
 import { socialTours } from './socialTours';
@@ -10,4 +11,5 @@ export const allTours = [
   longContentTour,
   ...accountTours,
   ...stateTours,
+  ...failureTours,
 ];

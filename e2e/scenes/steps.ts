@@ -50,6 +50,11 @@ export const waitForText =
   (page) =>
     page.getByText(text).filter({ visible: true }).first().waitFor();
 
+export const waitForTextHidden =
+  (text: Name): Step =>
+  (page) =>
+    page.getByText(text).first().waitFor({ state: 'hidden' });
+
 export const scrollToText =
   (text: Name): Step =>
   (page) =>
@@ -88,16 +93,12 @@ export const holdRequests =
     await page.route(API_URL + path, () => undefined);
   };
 
-/** Answers the API requests that match the glob `path` with a server error. */
+/** Answers the API requests that match the glob `path` with an error, by default a server error. */
 export const failRequests =
-  (path: string): Step =>
+  (path: string, { status, code } = { status: 500, code: 'internal_error' }): Step =>
   (page) =>
     page.route(API_URL + path, (route) =>
-      route.fulfill({
-        status: 500,
-        headers: CORS_HEADERS,
-        json: { code: 'internal_error' },
-      }),
+      route.fulfill({ status, headers: CORS_HEADERS, json: { status, code } }),
     );
 
 /** Answers the API requests that match the glob `path` with an item that no screen can render. */
@@ -131,12 +132,29 @@ export const lockApp: Step = async (page) => {
   await page.reload();
 };
 
-/** Answers an open file sheet with a PDF. */
-export const choosePdf: Step = async (page) => {
-  const buffer = await page.pdf({ pageRanges: '1' });
+async function chooseFile(page: Page, buffer: Buffer) {
   const fileChooser = page.waitForEvent('filechooser');
   await press(/Choose a file/)(page);
   await (
     await fileChooser
   ).setFiles({ name: 'Cedar Ridge K-1.pdf', mimeType: 'application/pdf', buffer });
+}
+
+/** Answers an open file sheet with a PDF. */
+export const choosePdf: Step = async (page) =>
+  chooseFile(page, await page.pdf({ pageRanges: '1' }));
+
+/** Answers an open file sheet with an encrypted PDF whose password hashes match no password. */
+export const chooseEncryptedPdf: Step = (page) => {
+  const hash = `<${'00'.repeat(32)}>`;
+  const lines = [
+    '%PDF-1.4',
+    '1 0 obj << /Type /Catalog /Pages 2 0 R >> endobj',
+    '2 0 obj << /Type /Pages /Kids [3 0 R] /Count 1 >> endobj',
+    '3 0 obj << /Type /Page /Parent 2 0 R /MediaBox [0 0 612 792] >> endobj',
+    `4 0 obj << /Filter /Standard /V 1 /R 2 /P -4 /O ${hash} /U ${hash} >> endobj`,
+    `trailer << /Root 1 0 R /Encrypt 4 0 R /ID [${hash} ${hash}] >>`,
+    '%%EOF\n',
+  ];
+  return chooseFile(page, Buffer.from(lines.join('\n')));
 };
