@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { FadeOutDown, useReducedMotion } from 'react-native-reanimated';
@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radii, spacing, TRANSITION_DURATION_MS } from '../../constants/tokens';
 import { usePalette } from '../../contexts/PaletteContext';
+import { useHideSnackbar } from '../../contexts/SnackbarContext';
 import { AppText } from '../common/AppText';
 import { IconButton } from '../common/IconButton';
 import { Overlay } from './Overlay';
@@ -40,6 +41,10 @@ export function BottomSheet({
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const prefersReducedMotion = useReducedMotion();
+  const hideSnackbar = useHideSnackbar();
+
+  // An earlier snackbar would cover the sheet's controls.
+  useEffect(() => hideSnackbar(), [hideSnackbar]);
 
   return (
     <Overlay label={title} onClose={onClose}>
