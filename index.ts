@@ -7,6 +7,7 @@ import { expoPushNotifications } from './src/platform/native/expoPushNotificatio
 import { keychainStorage } from './src/platform/native/keychainStorage';
 import { NativeDatePicker } from './src/platform/native/NativeDatePicker';
 import { NativePdfView } from './src/platform/native/NativePdfView';
+import { requestPhotoPermission } from './src/platform/native/photoPermission';
 import { createUploadPart } from './src/platform/native/uploadPart';
 
 registerApp({
@@ -18,5 +19,6 @@ registerApp({
   DatePicker: NativeDatePicker,
   deviceFiles,
   PdfView: NativePdfView,
+  requestPhotoPermission,
   secretStorage: keychainStorage,
 });

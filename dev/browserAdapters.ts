@@ -32,6 +32,9 @@ export const browserAdapters: Adapters = {
   DatePicker: BrowserDatePicker,
   deviceFiles: browserDeviceFiles,
   PdfView: BrowserPdfView,
+  // `localStorage['camera:permission'] = 'denied'` denies the camera, and likewise `library`.
+  requestPhotoPermission: (source) =>
+    Promise.resolve(localStorage.getItem(`${source}:permission`) !== 'denied'),
   secretStorage: {
     getItem: (key) => Promise.resolve(localStorage.getItem(`keychain:${key}`)),
     setItem: (key, value) => Promise.resolve(localStorage.setItem(`keychain:${key}`, value)),

@@ -40,6 +40,7 @@ export function createFakeAdapters(): Adapters {
       removeResizedPhotos: jest.fn(),
     },
     PdfView: jest.fn().mockReturnValue(null),
+    requestPhotoPermission: jest.fn().mockResolvedValue(true),
     secretStorage: createMemorySecretStorage(),
   };
 }

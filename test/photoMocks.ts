@@ -3,20 +3,9 @@ import * as ImagePicker from 'expo-image-picker';
 
 export const photoResizeMock = jest.fn().mockReturnThis();
 
-function mockPermission(granted: boolean) {
-  const permission = { granted } as ImagePicker.PermissionResponse;
-  jest.mocked(ImagePicker.requestCameraPermissionsAsync).mockResolvedValue(permission);
-  jest.mocked(ImagePicker.requestMediaLibraryPermissionsAsync).mockResolvedValue(permission);
-}
-
-export function mockDeniedPhotoPermission() {
-  mockPermission(false);
-}
-
 /** Makes the camera and the library return one photo. */
 export function mockPickedPhoto(size = { width: 800, height: 600 }) {
   const result = { canceled: false as const, assets: [{ uri: 'file:///original.heic', ...size }] };
-  mockPermission(true);
   jest.mocked(ImagePicker.launchCameraAsync).mockResolvedValue(result);
   jest.mocked(ImagePicker.launchImageLibraryAsync).mockResolvedValue(result);
 

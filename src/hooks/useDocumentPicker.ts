@@ -1,13 +1,13 @@
 import { useAdapters } from '../contexts/AdaptersContext';
 import { useActionSheet } from '../contexts/DialogContext';
 import { useSnackbar } from '../contexts/SnackbarContext';
+import type { PhotoSource } from '../platform/photoPermission';
 import {
   pickDeviceFile,
   validatePickedFile,
   type FileRefusal,
   type PickedFile,
 } from '../services/documentPicker';
-import type { PhotoSource } from '../services/photoPicker';
 import { formatFullDate } from '../utils/dates';
 import { usePhotoPicker } from './usePhotoPicker';
 

@@ -5,11 +5,11 @@ import type { SheetAction } from '../components/modals/ActionSheet';
 import { useAdapters } from '../contexts/AdaptersContext';
 import { useActionSheet, useConfirmation } from '../contexts/DialogContext';
 import { useSnackbar } from '../contexts/SnackbarContext';
+import type { PhotoSource } from '../platform/photoPermission';
 import {
   pickResizedPhotos,
   type LocalPhoto,
   type PhotoPickerOptions,
-  type PhotoSource,
 } from '../services/photoPicker';
 
 const DENIAL_EXPLANATIONS: Record<PhotoSource, { title: string; message: string }> = {
@@ -35,7 +35,7 @@ interface PhotoSheetOptions extends PhotoPickerOptions {
 
 /** Picks photos, resized for upload, and explains a denied permission or an unreadable photo. */
 export function usePhotoPicker() {
-  const { crashReporter } = useAdapters();
+  const { crashReporter, requestPhotoPermission } = useAdapters();
   const requestConfirmation = useConfirmation();
   const showActionSheet = useActionSheet();
   const showSnackbar = useSnackbar();
@@ -55,7 +55,7 @@ export function usePhotoPicker() {
   async function pickPhotos(source: PhotoSource, options: PhotoPickerOptions = {}) {
     setIsPicking(true);
     try {
-      const result = await pickResizedPhotos(source, options);
+      const result = await pickResizedPhotos(requestPhotoPermission, source, options);
       if (result !== 'permissionDenied') return result;
       await explainDenial(source);
     } catch (error) {

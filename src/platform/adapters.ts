@@ -5,6 +5,7 @@ import type { CrashReporter } from './crashReporter';
 import type { DatePickerProps } from './datePicker';
 import type { DeviceFiles } from './deviceFiles';
 import type { PdfViewProps } from './pdfView';
+import type { RequestPhotoPermission } from './photoPermission';
 import type { PushNotifications } from './pushNotifications';
 import type { SecretStorage } from './secretStorage';
 import type { CreateUploadPart } from './uploadPart';
@@ -20,5 +21,6 @@ export interface Adapters {
   DatePicker: ComponentType<DatePickerProps>;
   deviceFiles: DeviceFiles;
   PdfView: ComponentType<PdfViewProps>;
+  requestPhotoPermission: RequestPhotoPermission;
   secretStorage: SecretStorage;
 }

@@ -1,14 +1,12 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
-import { Platform } from 'react-native';
 
+import type { PhotoSource, RequestPhotoPermission } from '../platform/photoPermission';
 import type { LocalFile } from '../platform/uploadPart';
 import { runWithSystemScreen } from '../utils/systemScreen';
 
 const MAX_EDGE_PIXELS = 1600;
 const JPEG_QUALITY = 0.85;
-
-export type PhotoSource = 'camera' | 'library';
 
 export interface LocalPhoto extends LocalFile {
   width: number;
@@ -38,18 +36,8 @@ async function convertToJpeg(uri: string): Promise<LocalPhoto> {
   return { uri: saved.uri, name: 'photo.jpg', mimeType: 'image/jpeg', width, height };
 }
 
-async function requestPermission(source: PhotoSource): Promise<boolean> {
-  if (source === 'camera') return (await ImagePicker.requestCameraPermissionsAsync()).granted;
-  // Android's photo picker needs no permission. Up to Android 12 the request asks for storage
-  // access, which the manifest omits, so it would always be denied.
-  if (Platform.OS === 'android') return true;
-  return (await ImagePicker.requestMediaLibraryPermissionsAsync()).granted;
-}
-
 async function launchPicker(source: PhotoSource, options: PhotoPickerOptions) {
   const { selectionLimit = 1, isSquare = false } = options;
-  if (!(await requestPermission(source))) return null;
-
   const launch =
     source === 'camera' ? ImagePicker.launchCameraAsync : ImagePicker.launchImageLibraryAsync;
   const { assets } = await launch({
@@ -64,10 +52,13 @@ async function launchPicker(source: PhotoSource, options: PhotoPickerOptions) {
 
 /** Returns JPEGs of at most 1600 px on the long edge: none if the member canceled. */
 export async function pickResizedPhotos(
+  requestPermission: RequestPhotoPermission,
   source: PhotoSource,
   options: PhotoPickerOptions,
 ): Promise<LocalPhoto[] | 'permissionDenied'> {
-  const assets = await runWithSystemScreen(() => launchPicker(source, options));
+  const assets = await runWithSystemScreen(async () =>
+    (await requestPermission(source)) ? launchPicker(source, options) : null,
+  );
   if (!assets) return 'permissionDenied';
 
   // One at a time, because a decoded camera photo takes up to 200 MB.

@@ -3,7 +3,7 @@ import { Linking } from 'react-native';
 
 import { buildCurrentUser, buildSignedImage } from '../../../test/builders';
 import { pressButton } from '../../../test/interactions';
-import { mockDeniedPhotoPermission, mockPickedPhoto } from '../../../test/photoMocks';
+import { mockPickedPhoto } from '../../../test/photoMocks';
 import { renderApp } from '../../../test/render';
 import { createDeferredResponse, createProblem } from '../../../test/responses';
 
@@ -93,9 +93,9 @@ it('retries a failed upload without picking again', async () => {
 });
 
 it('links to Settings when the camera permission is denied', async () => {
-  await renderProfileEdit();
+  const { adapters } = await renderProfileEdit();
   const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
-  mockDeniedPhotoPermission();
+  jest.mocked(adapters.requestPhotoPermission).mockResolvedValue(false);
 
   await pressButton('Add photo');
   await pressButton('Take photo');

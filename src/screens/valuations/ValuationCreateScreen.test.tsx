@@ -3,17 +3,18 @@ import { ImageManipulator } from 'expo-image-manipulator';
 
 import { FakeServer } from '../../../test/fakeServer';
 import { pressButton } from '../../../test/interactions';
-import { mockDeniedPhotoPermission, mockPickedPhoto } from '../../../test/photoMocks';
+import { mockPickedPhoto } from '../../../test/photoMocks';
 import { renderApp } from '../../../test/render';
 import { createDeferredResponse, createProblem } from '../../../test/responses';
 import { buildPendingValuation } from '../../../test/valuationBuilders';
 import { aiConsentGranted } from '../../store/aiConsentSlice';
 
-async function renderForm({ hasConsent = true } = {}) {
+async function renderForm({ hasConsent = true, hasPhotoPermission = true } = {}) {
   const server = new FakeServer();
   server.on('POST /files', () => ({ key: 'photo-key', mimeType: 'image/jpeg', sizeBytes: 1 }));
   server.on('POST /valuations', () => buildPendingValuation());
-  const { store } = await renderApp({ server, route: { name: 'ValuationCreate' } });
+  const { store, adapters } = await renderApp({ server, route: { name: 'ValuationCreate' } });
+  jest.mocked(adapters.requestPhotoPermission).mockResolvedValue(hasPhotoPermission);
   if (hasConsent) {
     act(() => {
       store.dispatch(aiConsentGranted());
@@ -64,8 +65,7 @@ it('sends a photo without a description, in the currency of the device', async (
 });
 
 it('sends a description after photo access is denied', async () => {
-  mockDeniedPhotoPermission();
-  const server = await renderForm();
+  const server = await renderForm({ hasPhotoPermission: false });
   await pressButton('Add photo');
   await pressButton('Take photo');
   await pressButton('Not now');
