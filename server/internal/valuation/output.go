@@ -5,6 +5,7 @@ import (
 	"errors"
 	"fmt"
 	"slices"
+	"strconv"
 	"strings"
 	"time"
 
@@ -20,7 +21,7 @@ const (
 	maxReasoningLength = 3000
 )
 
-// modelOutput keeps amounts as text, so that none passes through a float.
+// modelOutput keeps amounts as text, so that none is rounded.
 type modelOutput struct {
 	IsIdentified *bool       `json:"isIdentified"`
 	AssetName    string      `json:"assetName"`
@@ -59,9 +60,9 @@ func applyOutput(valuation *Valuation, content string, now time.Time) error {
 }
 
 func parseEstimate(output modelOutput, currency money.Currency) (Estimate, error) {
-	low, lowErr := currency.ParseAmount("low", output.Low.String())
-	mid, midErr := currency.ParseAmount("mid", output.Mid.String())
-	high, highErr := currency.ParseAmount("high", output.High.String())
+	low, lowErr := currency.ParseAmount("low", expandExponent(output.Low))
+	mid, midErr := currency.ParseAmount("mid", expandExponent(output.Mid))
+	high, highErr := currency.ParseAmount("high", expandExponent(output.High))
 	if err := errors.Join(lowErr, midErr, highErr); err != nil {
 		return Estimate{}, err
 	}
@@ -72,6 +73,16 @@ func parseEstimate(output modelOutput, currency money.Currency) (Estimate, error
 		return Estimate{}, fmt.Errorf("confidence must be low, medium or high, got %.16q", output.Confidence)
 	}
 	return Estimate{Low: low, Mid: mid, High: high, Confidence: output.Confidence}, nil
+}
+
+// expandExponent returns a number such as 1.5e6 as a plain decimal, and any other unchanged. This
+// is exact, because a valid amount has at most 15 significant digits, which a float64 preserves.
+func expandExponent(number json.Number) string {
+	value, err := number.Float64()
+	if err != nil || !strings.ContainsAny(number.String(), "eE") {
+		return number.String()
+	}
+	return strconv.FormatFloat(value, 'f', -1, 64)
 }
 
 // formatTitle truncates a long name, since that is no reason to discard a valid estimate.

@@ -31,6 +31,8 @@ func TestApplyOutput_RejectsInvalidOutput(t *testing.T) {
 		"grouping point":     buildOutput("1", `"48.500"`, "60000"),
 		"null amount":        buildOutput("null", "2", "3"),
 		"amount of 10^12":    buildOutput("1", "2", "1000000000000"),
+		"exponent of 12":     buildOutput("1", "2", "1e12"),
+		"exponent overflow":  buildOutput("1", "2", "1e999999999"),
 		"unknown confidence": strings.Replace(validOutput, "medium", "certain", 1),
 		"blank reasoning":    strings.Replace(validOutput, "Good condition.", " ", 1),
 	} {
@@ -48,6 +50,14 @@ func TestApplyOutput_AcceptsEqualAmounts(t *testing.T) {
 	require.NoError(t, applyOutput(&valuation, buildOutput("1.234", "1.234", "1.234"), time.Now()))
 
 	assert.Equal(t, Estimate{Low: "1.234", Mid: "1.234", High: "1.234", Confidence: "medium"}, valuation.Estimate)
+}
+
+func TestApplyOutput_AcceptsExponentNotation(t *testing.T) {
+	valuation := Valuation{Currency: "KWD"}
+
+	require.NoError(t, applyOutput(&valuation, buildOutput("125e-2", "1e6", "9.99999999999999E+11"), time.Now()))
+
+	assert.Equal(t, Estimate{Low: "1.250", Mid: "1000000.000", High: "999999999999.999", Confidence: "medium"}, valuation.Estimate)
 }
 
 func TestApplyOutput_TruncatesLongAssetName(t *testing.T) {
