@@ -1,6 +1,8 @@
 import type { ExpoConfig } from 'expo/config';
 
 const APPLICATION_ID = 'com.covestly.app';
+/** Both stores refuse an upload whose build number is not above the last one's. */
+const BUILD_NUMBER = 1;
 const BRAND_COLOR = '#2563EB';
 const DARK_BRAND_COLOR = '#172554';
 const FACE_ID_PERMISSION = 'Covestly uses Face ID to unlock the app when App lock is on.';
@@ -18,6 +20,7 @@ const config: ExpoConfig = {
   icon: './assets/icon.png',
   ios: {
     bundleIdentifier: APPLICATION_ID,
+    buildNumber: String(BUILD_NUMBER),
     config: { usesNonExemptEncryption: false },
     infoPlist: {
       // Only a development build uses HTTP. Android permits it in the debug variant alone.
@@ -32,6 +35,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: APPLICATION_ID,
+    versionCode: BUILD_NUMBER,
     allowBackup: false,
     googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
     adaptiveIcon: {
