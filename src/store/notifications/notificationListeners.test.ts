@@ -7,6 +7,7 @@ import { restartTestApp, signInAs, startTestApp, type TestApp } from '../../../t
 import type { NotificationPermission } from '../../platform/pushNotifications';
 import type { UserSummary } from '../../services/generated/schema';
 import { peopleApi } from '../../services/peopleApi';
+import { valuationApi } from '../../services/valuationApi';
 import { messageReceived } from '../chat/chatEvents';
 import { appForegrounded } from '../refetchListeners';
 import { signOut } from '../sessionThunks';
@@ -112,6 +113,16 @@ describe('permission prompt', () => {
     server.on('POST /connections', () => ({ id: 'connection-1' }));
 
     await store.dispatch(peopleApi.endpoints.requestConnection.initiate(MARCUS.id));
+
+    expect(pushNotifications.requestPermission).toHaveBeenCalledTimes(1);
+  });
+
+  it('follows a valuation request', async () => {
+    const { store, server, pushNotifications } = await startWithPermission('requestable');
+    server.on('POST /valuations', () => ({ id: 'valuation-1' }));
+    const request = { category: 'watch', currency: 'USD', description: 'A dive watch' } as const;
+
+    await store.dispatch(valuationApi.endpoints.createValuation.initiate(request));
 
     expect(pushNotifications.requestPermission).toHaveBeenCalledTimes(1);
   });
