@@ -2,6 +2,7 @@ import {
   createContext,
   useId,
   useLayoutEffect,
+  useMemo,
   useState,
   type Dispatch,
   type PropsWithChildren,
@@ -9,12 +10,18 @@ import {
   type SetStateAction,
 } from 'react';
 import { StyleSheet, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import { useRequiredContext } from '../hooks/useRequiredContext';
 
-type OverlayMap = ReadonlyMap<string, ReactNode>;
+type OverlayMap = ReadonlyMap<string, { content: ReactNode; onClose: () => void }>;
 
-const OverlayContext = createContext<Dispatch<SetStateAction<OverlayMap>> | null>(null);
+interface OverlayControls {
+  setOverlays: Dispatch<SetStateAction<OverlayMap>>;
+  closeOverlays: () => void;
+}
+
+const OverlayContext = createContext<OverlayControls | null>(null);
 
 /**
  * Draws sheets and dialogs above `children`, and hides what they cover from screen readers.
@@ -25,14 +32,20 @@ const OverlayContext = createContext<Dispatch<SetStateAction<OverlayMap>> | null
 export function OverlayProvider({ children }: PropsWithChildren) {
   const [overlays, setOverlays] = useState<OverlayMap>(new Map());
 
+  // The topmost closes first, because closing a lower one can open a confirmation.
+  const closeOverlays = useLatestCallback(() =>
+    [...overlays.values()].reverse().forEach(({ onClose }) => onClose()),
+  );
+  const controls = useMemo(() => ({ setOverlays, closeOverlays }), [closeOverlays]);
+
   return (
-    <OverlayContext value={setOverlays}>
+    <OverlayContext value={controls}>
       <View role="main" collapsable={false} aria-hidden={overlays.size > 0} style={styles.content}>
         {children}
       </View>
-      {Array.from(overlays, ([id, overlay], index) => (
+      {Array.from(overlays, ([id, { content }], index) => (
         <View key={id} aria-hidden={index < overlays.size - 1} style={StyleSheet.absoluteFill}>
-          {overlay}
+          {content}
         </View>
       ))}
     </OverlayContext>
@@ -40,13 +53,13 @@ export function OverlayProvider({ children }: PropsWithChildren) {
 }
 
 /** Renders `children` in the OverlayProvider. They see only the contexts above that provider. */
-export function OverlayPortal({ children }: PropsWithChildren) {
-  const setOverlays = useRequiredContext(OverlayContext, 'OverlayProvider');
+export function OverlayPortal({ onClose, children }: PropsWithChildren<{ onClose: () => void }>) {
+  const { setOverlays } = useRequiredContext(OverlayContext, 'OverlayProvider');
   const id = useId();
 
   useLayoutEffect(() => {
-    setOverlays((overlays) => new Map(overlays).set(id, children));
-  }, [children, id, setOverlays]);
+    setOverlays((overlays) => new Map(overlays).set(id, { content: children, onClose }));
+  }, [children, id, onClose, setOverlays]);
 
   useLayoutEffect(
     () => () => setOverlays((overlays) => new Map([...overlays].filter(([key]) => key !== id))),
@@ -54,6 +67,11 @@ export function OverlayPortal({ children }: PropsWithChildren) {
   );
 
   return null;
+}
+
+/** Returns a function that closes every sheet and dialog, as a press on each one's scrim would. */
+export function useCloseOverlays() {
+  return useRequiredContext(OverlayContext, 'OverlayProvider').closeOverlays;
 }
 
 const styles = StyleSheet.create({

@@ -4,6 +4,7 @@ import { Linking } from 'react-native';
 import { shallowEqual } from 'react-redux';
 
 import { useAdapters } from '../contexts/AdaptersContext';
+import { useCloseOverlays } from '../contexts/OverlayContext';
 import type { PushTarget } from '../services/generated/schema';
 import type { AppRoutes } from '../types/routes/appRoutes';
 import { navigationRef } from './navigationRef';
@@ -58,6 +59,7 @@ function isCurrentRoute({ name, params }: { name: string; params?: object }): bo
  */
 export function useDeepLinks(canNavigate: boolean): void {
   const { pushNotifications } = useAdapters();
+  const closeOverlays = useCloseOverlays();
   const [link, setLink] = useState<{ url: string }>();
   const handledLinkRef = useRef(link);
 
@@ -82,8 +84,10 @@ export function useDeepLinks(canNavigate: boolean): void {
     }
     handledLinkRef.current = link;
     const route = parseDeepLink(link.url);
-    if (route && !isCurrentRoute(route)) {
+    if (!route) return;
+    closeOverlays();
+    if (!isCurrentRoute(route)) {
       navigationRef.dispatch(StackActions.push(route.name, route.params));
     }
-  }, [canNavigate, link]);
+  }, [canNavigate, closeOverlays, link]);
 }

@@ -1,6 +1,7 @@
-import { act } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 
 import { createFakeAdapters } from '../../test/fakeAdapters';
+import { pressButton } from '../../test/interactions';
 import { advanceTime, renderApp } from '../../test/render';
 import type { TestApp } from '../../test/testApp';
 import { navigationRef } from './navigationRef';
@@ -47,6 +48,26 @@ it('opens no second copy of the screen that is showing', async () => {
   await tapNotification(app, { target: 'plan', targetId: 'id-1' });
 
   expect(getStackNames()).toEqual(['Home', 'PlanDetail']);
+});
+
+it('closes the sheet that would cover the screen', async () => {
+  const app = await renderApp({ route: { name: 'MyProfile' } });
+  await pressButton(/^Appearance/);
+
+  await tapNotification(app, { target: 'invitations' });
+
+  expect(screen.getByRole('heading', { name: 'Invitations' })).toBeOnTheScreen();
+});
+
+it('closes a dialog without confirming it', async () => {
+  const app = await renderApp({ route: { name: 'SupportTicketCreate' } });
+  await userEvent.paste(screen.getByLabelText('Subject'), 'Missing K-1');
+  await pressButton('Back');
+
+  await tapNotification(app, { target: 'invitations' });
+
+  expect(screen.queryByText('Discard your changes?')).not.toBeOnTheScreen();
+  expect(getStackNames()).toEqual(['Home', 'SupportTicketCreate', 'Invitations']);
 });
 
 it.each([{}, { target: 'unknown' }, { target: 'plan', targetId: '../users/me' }])(

@@ -11,7 +11,7 @@ interface OverlayProps extends PropsWithChildren {
   /** The name that screen readers announce. */
   label: string;
   role?: 'dialog' | 'alertdialog';
-  /** Called for a press on the scrim, the Android back button and the VoiceOver escape gesture. */
+  /** Called for the scrim, Android's back button, VoiceOver's escape gesture and a deep link. */
   onClose: () => void;
 }
 
@@ -36,7 +36,7 @@ export function Overlay({ label, role = 'dialog', onClose, children }: OverlayPr
   useLayoutEffect(() => Keyboard.dismiss(), []);
 
   return (
-    <OverlayPortal>
+    <OverlayPortal onClose={onClose}>
       <NavigationContext value={navigation}>
         <NavigationRouteContext value={route}>
           <View
