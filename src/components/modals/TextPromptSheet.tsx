@@ -2,6 +2,7 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm } from 'react-hook-form';
 import { object, type StringSchema } from 'yup';
 
+import { useDiscardConfirmation } from '../../hooks/useUnsavedChangesGuard';
 import { getErrorMessage, type ErrorMessages } from '../../services/apiError';
 import { Button } from '../common/Button';
 import { TextField } from '../forms/TextField';
@@ -32,7 +33,8 @@ export function TextPromptSheet({
   errorMessages,
   onClose,
 }: TextPromptSheetProps) {
-  const { control, handleSubmit, setError, formState } = useForm({
+  const confirmDiscard = useDiscardConfirmation();
+  const { control, getValues, handleSubmit, setError, formState } = useForm({
     defaultValues: { text: initialValue },
     resolver: yupResolver(object({ text: schema })),
   });
@@ -46,10 +48,15 @@ export function TextPromptSheet({
     }
   });
 
+  async function handleClose() {
+    const hasUnsavedText = !isSecret && getValues('text') !== initialValue;
+    if (!hasUnsavedText || (await confirmDiscard())) onClose();
+  }
+
   return (
     <BottomSheet
       title={title}
-      onClose={onClose}
+      onClose={handleClose}
       footer={<Button label={submitLabel} isBusy={formState.isSubmitting} onPress={submitText} />}
     >
       <TextField
