@@ -1,15 +1,11 @@
 import { randomUUID } from 'expo-crypto';
 import { useRef } from 'react';
 
-import { isApiError } from '../services/apiError';
+import { isClientError } from '../services/apiError';
 
 interface UpsertRequests<Saved> {
   create: (id: string) => Promise<Saved>;
-  update: (id: string) => Promise<Saved>;
-}
-
-function isClientError(error: unknown): boolean {
-  return isApiError(error) && error.status >= 400 && error.status < 500;
+  update: (id: string, stored: Saved) => Promise<Saved>;
 }
 
 /**
@@ -24,7 +20,7 @@ export function useUpsert() {
     const id = uncertainIdRef.current ?? randomUUID();
     try {
       const created = await create(id);
-      const saved = isRetry ? await update(id) : created;
+      const saved = isRetry ? await update(id, created) : created;
       uncertainIdRef.current = undefined;
       return saved;
     } catch (error) {

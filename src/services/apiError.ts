@@ -4,8 +4,8 @@ import type { FieldError, StorageUsage } from './generated/schema';
 /** A failed request. It is a plain object because RTK Query keeps it in the store. */
 export interface ApiError {
   /**
-   * The server's problem code, or one of the client's own: `timeout`, `unreachable`, `canceled`
-   * and `unexpected_response`.
+   * The server's problem code, or one of the client's own: `timeout`, `unreachable`, `canceled`,
+   * `unexpected_response` and `local_file_missing`.
    */
   code: string;
   /** The HTTP status, or 0 when there was no response. */
@@ -49,6 +49,11 @@ const COMMON_MESSAGES: ErrorMessages = {
 
 export function isApiError(error: unknown): error is ApiError {
   return typeof error === 'object' && error !== null && 'code' in error && 'status' in error;
+}
+
+/** Returns whether the server refused a request. After any other error, it may have stored it. */
+export function isClientError(error: unknown): boolean {
+  return isApiError(error) && error.status >= 400 && error.status < 500;
 }
 
 export function hasErrorCode(error: unknown, ...codes: string[]): boolean {

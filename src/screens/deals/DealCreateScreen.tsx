@@ -1,13 +1,32 @@
-import { useRequestId } from '../../hooks/useRequestId';
-import { useCreateDealMutation } from '../../services/dealsApi';
-import type { Deal } from '../../services/generated/schema';
+import { useUpsert } from '../../hooks/useUpsert';
+import {
+  useCreateDealMutation,
+  useDeleteDealMutation,
+  useUpdateDealMutation,
+} from '../../services/dealsApi';
+import type { Deal, DealRequest } from '../../services/generated/schema';
 import type { AppScreenProps } from '../../types/routes/appRoutes';
 import { DealForm } from './DealForm';
 
 export function DealCreateScreen({ navigation, route }: AppScreenProps<'DealCreate'>) {
   const groupId = route.params?.groupId;
   const [createDeal] = useCreateDealMutation();
-  const addRequestId = useRequestId();
+  const [updateDeal] = useUpdateDealMutation();
+  const [deleteDeal] = useDeleteDealMutation();
+  const upsert = useUpsert();
+
+  function saveDeal(request: DealRequest) {
+    const create = (id: string) => createDeal({ ...request, id }).unwrap();
+
+    async function update(dealId: string, storedDeal: Deal) {
+      if (storedDeal.group?.id === request.groupId) return updateDeal({ dealId, request }).unwrap();
+      // An update cannot change the audience.
+      await deleteDeal(dealId).unwrap();
+      return create(dealId);
+    }
+
+    return upsert({ create, update });
+  }
 
   function showDeal({ id: dealId }: Deal) {
     // A form that was opened from a group's chat returns to it, where the card appears.
@@ -15,11 +34,5 @@ export function DealCreateScreen({ navigation, route }: AppScreenProps<'DealCrea
     else navigation.replace('DealDetail', { dealId });
   }
 
-  return (
-    <DealForm
-      initialGroupId={groupId}
-      onSave={(request) => createDeal(addRequestId(request)).unwrap()}
-      onSaved={showDeal}
-    />
-  );
+  return <DealForm initialGroupId={groupId} onSave={saveDeal} onSaved={showDeal} />;
 }

@@ -6,7 +6,7 @@ import { pressButton } from '../../../test/interactions';
 import { buildGroup } from '../../../test/peopleBuilders';
 import { advanceTime, renderApp } from '../../../test/render';
 import { createProblem } from '../../../test/responses';
-import type { Group } from '../../services/generated/schema';
+import type { Deal, Group } from '../../services/generated/schema';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 
@@ -122,6 +122,35 @@ describe('sharing a deal', () => {
 
     const [firstBody] = getBodies();
     expect(getBodies()).toEqual([firstBody, firstBody]);
+  });
+});
+
+describe('an edit after a lost response', () => {
+  async function submitEditedForm(storedDeal: Partial<Deal>) {
+    const { server, getBodies } = await openCompletedForm();
+    server.on('POST /deals', () => createProblem(504, 'unavailable'));
+    await pressButton('Share deal');
+    const id = String(getBodies()[0]?.id);
+    server.on('POST /deals', () => buildOwnDeal({ id, ...storedDeal }));
+    server.on(`PUT /deals/${id}`, () => buildOwnDeal({ id }));
+    server.on(`DELETE /deals/${id}`, () => '');
+    await enterText('Title', 'Birch Lane');
+    await pressButton('Share deal');
+    return { server, getBodies, id };
+  }
+
+  it('updates the stored deal', async () => {
+    const { server, getBodies, id } = await submitEditedForm({});
+
+    expect(getBodies().map((body) => body.id)).toEqual([id, id]);
+    expect(server.getRequests(`PUT /deals/${id}`)[0]?.body.title).toBe('Birch Lane');
+  });
+
+  it('replaces a stored deal that has another audience', async () => {
+    const { server, getBodies, id } = await submitEditedForm({ group: buildGroup() });
+
+    expect(server.getRequests(`DELETE /deals/${id}`)).toHaveLength(1);
+    expect(getBodies()[2]).toMatchObject({ id, title: 'Birch Lane' });
   });
 });
 

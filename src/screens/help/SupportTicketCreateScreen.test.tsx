@@ -54,6 +54,35 @@ it('repeats the same text and id after a failure', async () => {
   expect(second?.body).toEqual(first?.body);
 });
 
+describe('an edit after a lost response', () => {
+  async function submitEditedTicket({ storedBody }: { storedBody?: string }) {
+    const { server } = await renderTicketForm();
+    server.on(TICKET_ROUTE, () => createProblem(504, 'unavailable'));
+    await submitTicket();
+    server.on(TICKET_ROUTE, ({ body: request }) => ({
+      ...request,
+      body: storedBody ?? request.body,
+      reference: '4FA2C91B',
+    }));
+    await userEvent.paste(screen.getByLabelText('Message'), 'It is for 2025.');
+    await pressSend();
+    return server;
+  }
+
+  it('becomes the only ticket if the server stored nothing', async () => {
+    const server = await submitEditedTicket({});
+
+    expect(await screen.findByText(/Your reference is 4FA2C91B/)).toBeOnTheScreen();
+    expect(new Set(server.getRequests(TICKET_ROUTE).map(({ body }) => body.id)).size).toBe(1);
+  });
+
+  it('needs a confirmation if the server stored the earlier text', async () => {
+    await submitEditedTicket({ storedBody: 'It is not in the checklist.' });
+
+    expect(await screen.findByText('Send a second message?')).toBeOnTheScreen();
+  });
+});
+
 it('disables sending offline and says why', async () => {
   const { store } = await renderTicketForm();
 

@@ -1,4 +1,5 @@
 import { yupResolver } from '@hookform/resolvers/yup';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { object } from 'yup';
 
@@ -11,12 +12,13 @@ import { FormScreen } from '../../components/layout/FormScreen';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
 import { StackHeader } from '../../components/layout/StackHeader';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useCreateOnce } from '../../hooks/useCreateOnce';
 import { useFormSubmission } from '../../hooks/useFormSubmission';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { useRequestId } from '../../hooks/useRequestId';
 import { useCurrentUser } from '../../hooks/useSession';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import { apiLimits } from '../../services/generated/apiLimits';
+import type { CreateSupportTicketRequest, SupportTicket } from '../../services/generated/schema';
 import { useCreateSupportTicketMutation } from '../../services/helpApi';
 import type { AppScreenProps } from '../../types/routes/appRoutes';
 import { createRequiredTextSchema } from '../../utils/fieldSchemas';
@@ -29,19 +31,36 @@ const ticketSchema = object({
   body: createRequiredTextSchema(limits.body, 'Tell us how we can help.'),
 });
 
+const duplicateConfirmation = {
+  title: 'Send a second message?',
+  message: 'Your first try reached us, without your latest changes.',
+  confirmLabel: 'Send second message',
+};
+
 export function SupportTicketCreateScreen({ navigation }: AppScreenProps<'SupportTicketCreate'>) {
   const { email } = useCurrentUser();
   const isOnline = useIsOnline();
-  const [createTicket, { data: ticket }] = useCreateSupportTicketMutation();
-  const addRequestId = useRequestId();
+  const [ticket, setTicket] = useState<SupportTicket>();
+  const [createTicket] = useCreateSupportTicketMutation();
+  const createTicketOnce = useCreateOnce({
+    create: (request: CreateSupportTicketRequest) => createTicket(request).unwrap(),
+    // The API cannot read a ticket, but it answers a repeated id with the stored text.
+    async isEarlierVersionStored(request) {
+      const { subject, body } = await createTicket(request).unwrap();
+      return subject !== request.subject || body !== request.body;
+    },
+    duplicateConfirmation,
+  });
   const form = useForm({
     resolver: yupResolver(ticketSchema),
     defaultValues: { subject: '', body: '' },
   });
   useUnsavedChangesGuard(form.formState.isDirty && !ticket);
   const submission = useFormSubmission(form, async (values) => {
-    await createTicket(addRequestId(values)).unwrap();
+    const savedTicket = await createTicketOnce(values);
+    if (!savedTicket) return;
     playHaptic('success');
+    setTicket(savedTicket);
   });
 
   const header = <StackHeader title="Contact support" />;

@@ -127,17 +127,6 @@ describe('PlanCreateScreen', () => {
     expect(secondBody?.id).toBe(firstBody?.id);
   });
 
-  it('sends a request that was edited after a failure with a new id', async () => {
-    const { server, getBodies } = await renderCompletedForm();
-    server.on('POST /plans', () => createProblem(504, 'unavailable'));
-    await pressButton('Create plan');
-    await enterText('Title', 'Sell the duplex');
-
-    await pressButton('Create plan');
-
-    expect(new Set(getBodies().map(({ id }) => id)).size).toBe(2);
-  });
-
   it('asks before leaving the edited form, and keeps its text', async () => {
     await renderCompletedForm();
 
@@ -145,5 +134,42 @@ describe('PlanCreateScreen', () => {
     await pressButton('Keep editing');
 
     expect(screen.getByLabelText('Add a goal')).toHaveDisplayValue(/Retire early/);
+  });
+});
+
+describe('an edit after a lost response', () => {
+  async function submitEditedForm({ isFirstAttemptStored }: { isFirstAttemptStored: boolean }) {
+    const { server, getBodies } = await renderCompletedForm();
+    server.on('POST /plans', () => createProblem(504, 'unavailable'));
+    await pressButton('Create plan');
+    const firstId = String(getBodies()[0]?.id);
+    if (isFirstAttemptStored) server.on(`GET /plans/${firstId}`, () => buildPlanWithoutResult());
+    await enterText('Title', 'Sell the duplex');
+    await pressButton('Create plan');
+    return { firstId, getBodies };
+  }
+
+  it('is sent under the same id if the server stored nothing', async () => {
+    const { firstId, getBodies } = await submitEditedForm({ isFirstAttemptStored: false });
+
+    expect(getBodies()[1]).toMatchObject({ id: firstId, title: 'Sell the duplex' });
+  });
+
+  it('stays in the form if the member declines a second plan', async () => {
+    const { getBodies } = await submitEditedForm({ isFirstAttemptStored: true });
+
+    await pressButton('Not now');
+
+    expect(getBodies()).toHaveLength(1);
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Sell the duplex');
+  });
+
+  it('is sent under a new id if the member confirms a second plan', async () => {
+    const { firstId, getBodies } = await submitEditedForm({ isFirstAttemptStored: true });
+
+    await pressButton('Create second plan');
+
+    expect(getBodies()[1]?.title).toBe('Sell the duplex');
+    expect(getBodies()[1]?.id).not.toBe(firstId);
   });
 });

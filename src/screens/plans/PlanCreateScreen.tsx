@@ -9,10 +9,13 @@ import { TextField } from '../../components/forms/TextField';
 import { FormScreen } from '../../components/layout/FormScreen';
 import { StackHeader } from '../../components/layout/StackHeader';
 import { useAiConsent } from '../../hooks/useAiConsent';
+import { useCreateOnce } from '../../hooks/useCreateOnce';
 import { useFormSubmission } from '../../hooks/useFormSubmission';
-import { useRequestId } from '../../hooks/useRequestId';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
+import type { CreatePlanRequest } from '../../services/generated/schema';
 import { useCreatePlanMutation } from '../../services/planApi';
+import { checkRecordExists } from '../../services/recordExistence';
+import { useAppDispatch } from '../../store/hooks';
 import type { AppScreenProps } from '../../types/routes/appRoutes';
 import { formatCount } from '../../utils/formatting';
 import { playHaptic } from '../../utils/haptics';
@@ -37,9 +40,21 @@ const goalSuggestions = [
 
 const riskOptions = planLimits.risk.enum.map((risk) => ({ value: risk, label: riskLabels[risk] }));
 
+const duplicateConfirmation = {
+  title: 'Create a second plan?',
+  message:
+    'Your first try went through and is in Plans, without your latest changes. A second plan counts toward your daily limit.',
+  confirmLabel: 'Create second plan',
+};
+
 export function PlanCreateScreen({ navigation, route }: AppScreenProps<'PlanCreate'>) {
-  const addRequestId = useRequestId();
+  const dispatch = useAppDispatch();
   const [createPlan] = useCreatePlanMutation();
+  const createPlanOnce = useCreateOnce({
+    create: (request: CreatePlanRequest) => createPlan(request).unwrap(),
+    isEarlierVersionStored: ({ id }) => dispatch(checkRecordExists(`/plans/${id}`)).unwrap(),
+    duplicateConfirmation,
+  });
   const { requestAiConsent, aiConsentSheet } = useAiConsent();
   const form = useForm<PlanFormValues>({
     resolver: yupResolver(planFormSchema),
@@ -50,7 +65,8 @@ export function PlanCreateScreen({ navigation, route }: AppScreenProps<'PlanCrea
 
   const submission = useFormSubmission(form, async (values) => {
     if (!(await requestAiConsent())) return;
-    const plan = await createPlan(addRequestId(buildPlanRequest(values))).unwrap();
+    const plan = await createPlanOnce(buildPlanRequest(values));
+    if (!plan) return;
     playHaptic('success');
     leaveScreen(() => navigation.replace('PlanDetail', { planId: plan.id }));
   });

@@ -16,7 +16,7 @@ import type { AssetValues } from './valuationForm';
 
 const VALUATION_ERROR_MESSAGES: ErrorMessages = {
   ...UPLOAD_ERROR_MESSAGES,
-  file_unavailable: 'The photos need to be sent again. Please try once more.',
+  file_unavailable: 'A photo is no longer available. Remove it and add it again.',
   request_in_progress: 'An estimate is already on its way. Try again once it’s ready.',
 };
 
@@ -26,7 +26,8 @@ interface AssetFormProps<Values extends AssetValues> extends PropsWithChildren {
   submitLabel: string;
   /** Disables submission, which would leave out the photos that are still being resized. */
   isPickingPhotos: boolean;
-  sendRequest: (values: Values, photoKeys: string[]) => Promise<Valuation>;
+  /** Resolves to undefined if the member cancels. */
+  sendRequest: (values: Values, photoKeys: string[]) => Promise<Valuation | undefined>;
   /** Leaves the screen after a successful request. */
   onSent: (valuation: Valuation) => void;
 }
@@ -45,18 +46,22 @@ export function AssetForm<Values extends AssetValues>({
   const { uploadPhotos, cancelUpload, clearUploads, progress } = usePhotoUploads();
   const leaveScreen = useUnsavedChangesGuard(form.formState.isDirty);
 
+  async function uploadAndSend(values: Values) {
+    const photoKeys = await uploadPhotos(values.photos);
+    return photoKeys ? sendRequest(values, photoKeys) : undefined;
+  }
+
   async function submitRequest(values: Values) {
     if (!(await requestAiConsent())) return;
-    const photoKeys = await uploadPhotos(values.photos);
-    if (!photoKeys) return;
-    try {
-      const valuation = await sendRequest(values, photoKeys);
-      playHaptic('success');
-      leaveScreen(() => onSent(valuation));
-    } catch (error) {
-      if (hasErrorCode(error, 'file_unavailable')) clearUploads();
-      throw error;
-    }
+    const valuation = await uploadAndSend(values).catch((error: unknown) => {
+      if (!hasErrorCode(error, 'file_unavailable')) throw error;
+      // The uploads have expired, or an earlier attempt has attached them.
+      clearUploads();
+      return uploadAndSend(values);
+    });
+    if (!valuation) return;
+    playHaptic('success');
+    leaveScreen(() => onSent(valuation));
   }
 
   const { submit, errorMessage } = useFormSubmission(form, submitRequest, VALUATION_ERROR_MESSAGES);

@@ -118,11 +118,26 @@ it('uploads the photos again after the server refused their keys', async () => {
   const server = await renderForm();
   server.on('POST /valuations', () => createProblem(422, 'file_unavailable'));
   await addPhoto();
-  await pressButton('Get estimate');
 
   await pressButton('Get estimate');
 
   expect(server.getRequests('POST /files')).toHaveLength(2);
+});
+
+it('asks before an edit repeats a request that the server stored', async () => {
+  const server = await renderForm();
+  server.on('POST /valuations', ({ body }) => {
+    server.on(`GET /valuations/${String(body.id)}`, () => buildPendingValuation());
+    return createProblem(504, 'unavailable');
+  });
+  await addPhoto();
+  await pressButton('Get estimate');
+  await userEvent.paste(screen.getByLabelText('Name'), 'Roadster');
+
+  await pressButton('Get estimate');
+
+  expect(await screen.findByText('Get a second estimate?')).toBeOnTheScreen();
+  expect(server.getRequests('POST /valuations')).toHaveLength(1);
 });
 
 it('cannot be sent while a picked photo is being resized', async () => {

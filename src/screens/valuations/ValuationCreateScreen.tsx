@@ -5,9 +5,12 @@ import { CurrencyField } from '../../components/forms/CurrencyField';
 import { SelectField } from '../../components/forms/SelectField';
 import { TextField } from '../../components/forms/TextField';
 import { StackHeader } from '../../components/layout/StackHeader';
+import { useCreateOnce } from '../../hooks/useCreateOnce';
 import { usePhotoPicker } from '../../hooks/usePhotoPicker';
-import { useRequestId } from '../../hooks/useRequestId';
+import type { CreateValuationRequest } from '../../services/generated/schema';
+import { checkRecordExists } from '../../services/recordExistence';
 import { useCreateValuationMutation } from '../../services/valuationApi';
+import { useAppDispatch } from '../../store/hooks';
 import type { AppScreenProps } from '../../types/routes/appRoutes';
 import { getDeviceCurrency } from '../../utils/currencies';
 import { AssetFields } from './AssetFields';
@@ -21,9 +24,21 @@ const categoryOptions = valuationLimits.category.enum.map((value) => ({
   icon: categoryStyles[value].icon,
 }));
 
+const duplicateConfirmation = {
+  title: 'Get a second estimate?',
+  message:
+    'Your first try went through and is in Valuations, without your latest changes. A second estimate counts toward your daily limit.',
+  confirmLabel: 'Get second estimate',
+};
+
 export function ValuationCreateScreen({ navigation }: AppScreenProps<'ValuationCreate'>) {
-  const addRequestId = useRequestId();
+  const dispatch = useAppDispatch();
   const [createValuation] = useCreateValuationMutation();
+  const createValuationOnce = useCreateOnce({
+    create: (request: CreateValuationRequest) => createValuation(request).unwrap(),
+    isEarlierVersionStored: ({ id }) => dispatch(checkRecordExists(`/valuations/${id}`)).unwrap(),
+    duplicateConfirmation,
+  });
   const photoPicker = usePhotoPicker();
   const form = useForm<NewValuationValues>({
     resolver: yupResolver(newValuationSchema),
@@ -39,14 +54,13 @@ export function ValuationCreateScreen({ navigation }: AppScreenProps<'ValuationC
   const category = useWatch({ control, name: 'category' });
 
   function sendRequest(values: NewValuationValues, photoKeys: string[]) {
-    const request = addRequestId({
+    return createValuationOnce({
       title: values.title || undefined,
       category: values.category,
       currency: values.currency,
       description: values.description,
       photoKeys,
     });
-    return createValuation(request).unwrap();
   }
 
   return (
