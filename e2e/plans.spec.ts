@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { expect, type Page } from '@playwright/test';
 
 import { openTab, test } from './support/fixtures';
+import { holdPendingRecord } from './support/pendingRecords';
 
 const THIRTY_CHARACTER_SCENARIO = 'I own a duplex and rent a unit';
 const DAILY_PLAN_LIMIT = 20;
@@ -33,10 +34,12 @@ test('a plan goes from pending to ready, with steps and the notice', async ({
   openApp,
 }) => {
   const page = await openApp(await createMember());
+  const releaseRecord = await holdPendingRecord(page, '/plans');
 
   await submitPlan(page, THIRTY_CHARACTER_SCENARIO);
 
   await expect(page.getByRole('heading', { name: 'Writing your plan…' })).toBeVisible();
+  await releaseRecord();
   await expect(page.getByRole('heading', { name: 'Steps' })).toBeVisible();
   await expect(page.getByRole('checkbox').first()).toBeVisible();
   await expect(page.getByText(/Not financial advice/).filter({ visible: true })).toBeVisible();

@@ -1,6 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
 import { openTab, test } from './support/fixtures';
+import { holdPendingRecord } from './support/pendingRecords';
 import { choosePhotoFromLibrary } from './support/photos';
 
 async function openNewValuation(page: Page) {
@@ -26,10 +27,12 @@ test('one photo without a description gets low ≤ mid ≤ high in the chosen cu
   await page.getByRole('button', { name: /^Currency/ }).click();
   await page.getByRole('searchbox').fill('euro');
   await page.getByRole('radio', { name: /^EUR/ }).click();
+  const releaseRecord = await holdPendingRecord(page, '/valuations');
 
   await submitFirstRequest(page);
 
   await expect(page.getByRole('heading', { name: 'Estimating the value…' })).toBeVisible();
+  await releaseRecord();
   const range = page.getByRole('img', { name: /^From €.+ to €.+, most likely €/ });
   const summary = (await range.getAttribute('aria-label')) ?? '';
   const [low, high, mid] = [...summary.matchAll(/€([\d,]+)/g)].map(([amount]) =>
