@@ -10,6 +10,12 @@ export const browserDeviceFiles: DeviceFiles = {
     return URL.createObjectURL(content);
   },
 
+  hasFile: (uri) =>
+    fetch(uri).then(
+      () => true,
+      () => false,
+    ),
+
   async inspectFile(uri, headerLength) {
     const content = await (await fetch(uri)).blob();
     const header = new Uint8Array(await content.slice(0, headerLength).arrayBuffer());

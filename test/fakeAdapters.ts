@@ -31,6 +31,7 @@ export function createFakeAdapters(): Adapters {
     DatePicker: jest.fn().mockReturnValue(null),
     deviceFiles: {
       downloadFile: jest.fn().mockResolvedValue('file:///cache/download'),
+      hasFile: jest.fn().mockResolvedValue(true),
       inspectFile: jest
         .fn()
         .mockResolvedValue({ sizeBytes: 2048, header: new TextEncoder().encode('%PDF-1.7') }),

@@ -18,6 +18,8 @@ interface FileInspection {
 export interface DeviceFiles {
   /** Streams a URL to a temporary file and returns its URI. A failed download leaves no file. */
   downloadFile(request: DownloadRequest): Promise<string>;
+  /** The system may purge a temporary file at any time. */
+  hasFile(uri: string): Promise<boolean>;
   inspectFile(uri: string, headerLength: number): Promise<FileInspection>;
   /** Resolves when the share sheet closes. */
   shareFile(file: LocalFile): Promise<void>;

@@ -42,3 +42,13 @@ it('times out after 30 s without progress', async () => {
 
   await expect(upload.unwrap()).rejects.toMatchObject({ code: 'timeout' });
 });
+
+it('fails without a request when the system has purged the file', async () => {
+  const { store, server, adapters } = await startTestApp();
+  jest.mocked(adapters.deviceFiles.hasFile).mockResolvedValue(false);
+
+  const upload = store.dispatch(uploadFile({ file, purpose: 'document' }));
+
+  await expect(upload.unwrap()).rejects.toMatchObject({ code: 'local_file_missing' });
+  expect(server.getRequests(UPLOAD_ROUTE)).toEqual([]);
+});

@@ -21,6 +21,7 @@ export const UPLOAD_ERROR_MESSAGES: ErrorMessages = {
   file_too_large: 'File exceeds 25 MB.',
   file_unavailable: 'The upload has expired. Please choose the file again.',
   image_too_large: 'This image has too many pixels. Choose a smaller one.',
+  local_file_missing: 'The file is no longer on this device. Please choose it again.',
   storage_quota_exceeded: getQuotaMessage,
   unsupported_file_type: 'This type of file isn’t supported.',
 };
@@ -40,6 +41,10 @@ export const uploadFile = createRequestThunk<UploadedFile, UploadRequest>(
     const abortRequest = () => controller.abort();
     signal.addEventListener('abort', abortRequest);
 
+    // The transport would report an absent file as a network failure.
+    if (!(await extra.adapters.deviceFiles.hasFile(file.uri))) {
+      return rejectWithValue({ code: 'local_file_missing', status: 0 });
+    }
     const data = new FormData();
     data.append('file', await extra.adapters.createUploadPart(file));
 

@@ -38,6 +38,15 @@ it('keeps two downloads of one name apart', async () => {
   expect([new File(firstUri).exists, new File(secondUri).exists]).toEqual([false, true]);
 });
 
+it('reports whether a file is present', async () => {
+  const { uri } = createCachedFile('ImagePicker');
+  expect(await deviceFiles.hasFile(uri)).toBe(true);
+
+  deviceFiles.removeFile(uri);
+
+  expect(await deviceFiles.hasFile(uri)).toBe(false);
+});
+
 it('leaves no partial file after a failed download', async () => {
   jest.spyOn(File, 'downloadFileAsync').mockImplementationOnce(async (_, destination) => {
     (destination as File).write('partial');

@@ -36,6 +36,8 @@ export const deviceFiles: DeviceFiles = {
     }
   },
 
+  hasFile: async (uri) => new File(uri).exists,
+
   async inspectFile(uri, headerLength) {
     const file = new File(uri);
     const handle = file.open(FileMode.ReadOnly);
