@@ -20,6 +20,7 @@ import { createProblem } from '../../../test/responses';
 import type { Conversation, Message } from '../../services/generated/schema';
 import { appLockRestored } from '../../store/appLockSlice';
 import { SEND_TIMEOUT_MS } from '../../store/chat/outboxListeners';
+import { messageQueued } from '../../store/chat/outboxSlice';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
 
@@ -60,6 +61,18 @@ describe('sending', () => {
     expect(screen.getByText('Not sent. Tap to retry')).toBeOnTheScreen();
     await pressButton('Retry');
     expect(screen.getByText('Sending…')).toBeOnTheScreen();
+  });
+
+  it('offers Delete in place of Retry when the system has purged the photo', async () => {
+    const { adapters, store } = await openConversation();
+    jest.mocked(adapters.deviceFiles.hasFile).mockResolvedValue(false);
+    const image = { uri: 'file:///cache/photo.jpg', name: 'photo.jpg', mimeType: 'image/jpeg' };
+
+    await act(async () => store.dispatch(messageQueued(CONVERSATION_ID, { text: '', image })));
+
+    expect(await screen.findByText(/The photo is no longer on this device/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Delete' })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Retry' })).not.toBeOnTheScreen();
   });
 
   it.each([

@@ -13,6 +13,7 @@ const FAILURE_MESSAGES: ErrorMessages = {
   ...UPLOAD_ERROR_MESSAGES,
   connection_required: 'You’re no longer connected.',
   file_unavailable: 'Tap to retry',
+  local_file_missing: 'The photo is no longer on this device.',
   rate_limited: 'You’re sending too fast. Wait a moment, then tap to retry.',
 };
 

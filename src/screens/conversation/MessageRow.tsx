@@ -10,7 +10,7 @@ import { DealMessageCard } from '../deals/DealMessageCard';
 import { MessageBubble } from './MessageBubble';
 import { PlaceholderBubble } from './PlaceholderBubble';
 import { SenderAvatar } from './SenderAvatar';
-import { isFailed, isStored, type TimelineMessage } from './timeline';
+import { isPhotoMissing, isStored, type TimelineMessage } from './timeline';
 import { useMessageActions } from './useMessageActions';
 
 /** Every prop is a primitive or has a stable identity, so that the row renders only on a change. */
@@ -32,7 +32,7 @@ interface MessageRowProps {
 export const MessageRow = memo(function MessageRow(props: MessageRowProps) {
   const { itemKey, message, isOwn, isGroupStart, groupId, canPost, canDelete } = props;
   const [isRevealed, setIsRevealed] = useRecyclingState(false, [itemKey]);
-  const { retryMessage, showActions } = useMessageActions(message, {
+  const { canRetry, confirmDeletion, retryMessage, showActions } = useMessageActions(message, {
     canPost,
     canDelete,
     canReport: !isOwn,
@@ -43,7 +43,6 @@ export const MessageRow = memo(function MessageRow(props: MessageRowProps) {
   const dealId = isStored(message) ? message.dealId : undefined;
   const showsSender = hasSenderColumn && isGroupStart && !isCollapsed;
   const attributedMessage = showsSender && isStored(message) ? message : undefined;
-  const canRetry = isFailed(message) && canPost;
 
   function renderContent() {
     if (isStored(message) && message.isDeleted) {
@@ -98,6 +97,14 @@ export const MessageRow = memo(function MessageRow(props: MessageRowProps) {
       {hasSenderColumn && <SenderAvatar message={attributedMessage} />}
       {canRetry && (
         <IconButton icon="refresh" label="Retry" variant="danger" onPress={retryMessage} />
+      )}
+      {isPhotoMissing(message) && (
+        <IconButton
+          icon="trash-outline"
+          label="Delete"
+          variant="danger"
+          onPress={confirmDeletion}
+        />
       )}
       {renderContent()}
     </View>

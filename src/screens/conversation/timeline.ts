@@ -54,6 +54,11 @@ export function isFailed(message: TimelineMessage): message is OutboxEntry & { s
   return !isStored(message) && message.status === 'failed';
 }
 
+/** Returns whether the system has purged the photo of an unsent message. No retry can send it. */
+export function isPhotoMissing(message: TimelineMessage): boolean {
+  return isFailed(message) && message.failureCode === 'local_file_missing';
+}
+
 function getSenderId(message: TimelineMessage, currentUserId: string): string | undefined {
   return isStored(message) ? message.senderId : currentUserId;
 }

@@ -15,7 +15,7 @@ import { formatRelativeDay, formatTime } from '../../utils/dates';
 import { playHaptic } from '../../utils/haptics';
 import { splitLinks } from '../../utils/textLinks';
 import { createQuote } from '../chats/chatText';
-import { isFailed, isStored, type TimelineMessage } from './timeline';
+import { isFailed, isPhotoMissing, isStored, type TimelineMessage } from './timeline';
 
 const MAX_LINK_ACTION_COUNT = 3;
 
@@ -38,7 +38,7 @@ function describeDeletion(message: TimelineMessage): string {
     : 'It will be deleted for everyone in this chat.';
 }
 
-/** Returns the handlers of a message's long press and of its Retry button. */
+/** Returns the handlers of a message's long press and of the button beside an unsent one. */
 export function useMessageActions(message: TimelineMessage, permissions: MessagePermissions) {
   const createReportAction = useReportAction();
   const dispatch = useAppDispatch();
@@ -46,6 +46,7 @@ export function useMessageActions(message: TimelineMessage, permissions: Message
   const requestConfirmation = useConfirmation();
   const showActionSheet = useActionSheet();
   const showSnackbar = useSnackbar();
+  const canRetry = isFailed(message) && !isPhotoMissing(message) && permissions.canPost;
 
   function retryMessage() {
     playHaptic('impact');
@@ -84,7 +85,7 @@ export function useMessageActions(message: TimelineMessage, permissions: Message
     if (isStored(message) && permissions.canPost) {
       actions.push({ label: 'Reply', icon: 'arrow-undo', onPress: () => startReply(message) });
     }
-    if (isFailed(message) && permissions.canPost) {
+    if (canRetry) {
       actions.push({ label: 'Retry', icon: 'refresh', onPress: retryMessage });
     }
     if (message.text !== '') actions.push({ label: 'Copy', icon: 'copy', onPress: copyText });
@@ -112,5 +113,5 @@ export function useMessageActions(message: TimelineMessage, permissions: Message
     showActionSheet({ title: getSheetTitle(message), actions });
   }
 
-  return { retryMessage, showActions };
+  return { canRetry, confirmDeletion, retryMessage, showActions };
 }
