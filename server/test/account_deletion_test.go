@@ -17,7 +17,9 @@ import (
 )
 
 // tablesWithoutMemberData are the tables in which a populatedAccount needs no row.
-var tablesWithoutMemberData = []string{"deleted_files", "goose_db_version", "sqlite_sequence"}
+var tablesWithoutMemberData = []string{
+	"deleted_accounts", "deleted_conversations", "deleted_files", "deleted_senders", "goose_db_version", "sqlite_sequence",
+}
 
 func (m *member) sendAccountDeletion(password string) *response {
 	return m.sendJSON(http.MethodDelete, "/users/me", object{"password": password})
@@ -26,6 +28,14 @@ func (m *member) sendAccountDeletion(password string) *response {
 func (m *member) deleteAccount() {
 	m.server.t.Helper()
 	m.sendAccountDeletion(testPassword).requireStatus(http.StatusNoContent)
+}
+
+// runDeletionJobs runs the periodic jobs that finish a deletion, which the fake clock holds back.
+func (s *testServer) runDeletionJobs() {
+	s.t.Helper()
+	require.NoError(s.t, s.app.Services.Accounts.FinishDeletions(s.t.Context()))
+	require.NoError(s.t, s.app.Services.Chat.PurgeDeletedConversations(s.t.Context()))
+	require.NoError(s.t, s.app.Services.Files.RemoveDeletedFiles(s.t.Context()))
 }
 
 // readChangedResources returns "RESOURCE ID" for each of the next count resource.changed events.
@@ -54,7 +64,7 @@ func TestDeleteAccount_LeavesNoTraceInAnyTable(t *testing.T) {
 	traces := account.listTraces()
 
 	account.alex.deleteAccount()
-	require.NoError(t, account.server.app.Services.Files.RemoveDeletedFiles(t.Context()))
+	account.server.runDeletionJobs()
 
 	assert.Empty(t, account.server.listTablesContaining(traces))
 }
@@ -64,6 +74,7 @@ func TestDeleteAccount_OverwritesTextInDatabaseFile(t *testing.T) {
 	account := startPopulatedAccount(t)
 
 	account.alex.deleteAccount()
+	account.server.runDeletionJobs()
 	account.server.stop()
 
 	content, err := os.ReadFile(filepath.Join(account.server.environment["DATA_DIRECTORY"], database.FileName))
@@ -81,7 +92,7 @@ func TestDeleteAccount_RemovesOnlyOwnBlobs(t *testing.T) {
 	require.NotEmpty(t, otherPaths)
 
 	account.alex.deleteAccount()
-	require.NoError(t, account.server.app.Services.Files.RemoveDeletedFiles(t.Context()))
+	account.server.runDeletionJobs()
 
 	assert.Equal(t, otherPaths, account.server.listBlobPaths())
 }
@@ -192,6 +203,7 @@ func TestDeleteAccount_DiscardsPendingPlanOfGroupOwner(t *testing.T) {
 	alex.deleteAccount()
 	call.respondWithSample()
 	server.waitForIdleQueue()
+	server.runDeletionJobs()
 
 	assert.Empty(t, server.listTablesContaining([]string{alex.id, group.ID, plan.ID}))
 }

@@ -229,8 +229,9 @@ func TestDeletedAccount_LastParticipantTakesTheConversationAlong(t *testing.T) {
 
 	direct.alex.deleteAccount()
 	direct.marcus.deleteAccount()
+	direct.server.runDeletionJobs()
 
-	hasMessages, err := database.Exists(direct.server.app.DB.Read(t.Context()).Model(&chat.Message{}))
+	hasMessages, err := database.Exists(direct.server.app.DB.Read(t.Context()).Table("messages"))
 	require.NoError(t, err)
 	assert.False(t, hasMessages)
 }

@@ -3,43 +3,22 @@ package account
 import (
 	"context"
 	"database/sql"
+	"errors"
 	"fmt"
 
 	"gorm.io/gorm"
 
 	"covestly/internal/auth"
+	"covestly/internal/database"
 	"covestly/internal/group"
-	"covestly/internal/realtime"
+	"covestly/internal/user"
 )
 
-// selectStaleRecords lists what other members' apps must refetch once @userID is deleted.
-const selectStaleRecords = `
-	WITH peers (id) AS (
-		SELECT addressee_id FROM connections WHERE requester_id = @userID
-		UNION SELECT requester_id FROM connections WHERE addressee_id = @userID
-		UNION SELECT blocker_id FROM blocks WHERE blocked_id = @userID
-		UNION SELECT user_id FROM participants WHERE peer_id = @userID
-	), affected_groups (id) AS (
-		SELECT group_id FROM group_members WHERE user_id = @userID
-		UNION SELECT group_id FROM group_invites WHERE invitee_id = @userID AND status = 'pending'
-		-- A group that the member has left still holds their messages.
-		UNION SELECT group_id FROM conversations WHERE id IN (SELECT conversation_id FROM messages WHERE sender_id = @userID)
-	), affected_deals (id, audience_id) AS (
-		-- One event refreshes every deal on a screen, so one deal stands for each audience.
-		SELECT max(id), audience_id FROM deals WHERE poster_id = @userID OR group_id IN (SELECT id FROM groups WHERE owner_id = @userID)
-		GROUP BY audience_id
-	)
-	SELECT 'connection' AS resource, @userID AS id, id AS recipient_id FROM peers
-	UNION SELECT 'group', group_id, user_id FROM group_members WHERE group_id IN affected_groups
-	UNION SELECT 'group', group_id, invitee_id FROM group_invites WHERE inviter_id = @userID AND status = 'pending'
-	UNION SELECT 'deal', id, peer_id FROM affected_deals JOIN connection_edges ON user_id = audience_id
-	UNION SELECT 'deal', id, user_id FROM affected_deals JOIN group_members ON group_id = audience_id
-	UNION SELECT 'deal', id, poster_id FROM deals WHERE id IN (SELECT deal_id FROM deal_interests WHERE user_id = @userID)`
-
-type staleRecord struct {
-	Resource    realtime.Resource
-	ID          string
-	RecipientID string
+// deletedAccount records a deletion until the user's row is gone.
+type deletedAccount struct {
+	UserID string `gorm:"primaryKey"`
+	// IsDetached means that nothing of the account can be read any more.
+	IsDetached bool
 }
 
 // ListOwnedGroups returns the groups that Delete would delete, largest first.
@@ -51,35 +30,113 @@ func (s *Service) ListOwnedGroups(ctx context.Context, userID string) ([]group.G
 	return groups, nil
 }
 
-// Delete deletes an account in one transaction. The schema's cascades and triggers remove everything
-// that depends on the user's row, and queue the blobs for the cleanup job.
-// It returns the errors of auth.Service.ConfirmPassword.
+// Delete deletes an account in short transactions, of which the first makes the deletion irreversible.
+// When it returns nil, nothing of the account can be read. FinishDeletions does the rest, also after
+// a failure. It returns the errors of auth.Service.ConfirmPassword.
 func (s *Service) Delete(ctx context.Context, userID, password string) error {
 	member, err := s.auth.ConfirmPassword(ctx, userID, "password", password)
 	if err != nil {
 		return err
 	}
+	// A large account can outlast the request's timeout.
+	ctx = context.WithoutCancel(ctx)
+	if err := s.db.Write(ctx, func(tx *gorm.DB) error { return s.recordDeletion(tx, member) }); err != nil {
+		return fmt.Errorf("record deletion of account %s: %w", userID, err)
+	}
+	// The app signs out when its socket closes, and would not wait for the response.
+	defer s.hub.CloseUserSockets(userID)
+	return s.detachAccount(ctx, userID)
+}
 
-	var staleRecords []staleRecord
-	// A long message history can outlast the request's timeout, which would undo every attempt.
-	err = s.db.Write(context.WithoutCancel(ctx), func(tx *gorm.DB) error {
-		if err := tx.Raw(selectStaleRecords, sql.Named("userID", userID)).Scan(&staleRecords).Error; err != nil {
-			return fmt.Errorf("list stale records: %w", err)
+// recordDeletion leaves the member suspended, a state that every feature handles, until they are detached.
+func (s *Service) recordDeletion(tx *gorm.DB, member user.User) error {
+	// The password may have changed while bcrypt ran.
+	update := tx.Model(&user.User{ID: member.ID}).Where("password_hash = ?", member.PasswordHash).
+		Updates(map[string]any{"password_hash": "", "suspended_at": s.clock.Now()})
+	if update.Error != nil {
+		return update.Error
+	}
+	if update.RowsAffected == 0 {
+		return auth.ErrIncorrectPassword
+	}
+	// Device tokens cascade from sessions.
+	if err := tx.Where("user_id = ?", member.ID).Delete(&auth.Session{}).Error; err != nil {
+		return err
+	}
+	return tx.Create(&deletedAccount{UserID: member.ID}).Error
+}
+
+// detachAccount removes or hides everything of a deleted account, unless that is done. A request and
+// the periodic job that call it at the same time share one run.
+func (s *Service) detachAccount(ctx context.Context, userID string) error {
+	_, err, _ := s.detachments.Do(userID, func() (any, error) {
+		isPending, err := database.Exists(s.db.Read(ctx).Model(&deletedAccount{}).Where("user_id = ? AND NOT is_detached", userID))
+		if err != nil || !isPending {
+			return nil, err
 		}
-		// The password may have changed while bcrypt ran.
-		deletion := tx.Where("password_hash = ?", member.PasswordHash).Delete(&member)
-		if deletion.Error == nil && deletion.RowsAffected == 0 {
-			return auth.ErrIncorrectPassword
-		}
-		return deletion.Error
+		return nil, s.removeAccountRecords(ctx, userID)
 	})
 	if err != nil {
-		return fmt.Errorf("delete account: %w", err)
-	}
-
-	s.hub.CloseUserSockets(userID)
-	for _, record := range staleRecords {
-		s.hub.PublishResourceChanged(record.Resource, record.ID, record.RecipientID)
+		return fmt.Errorf("detach account %s: %w", userID, err)
 	}
 	return nil
+}
+
+func (s *Service) removeAccountRecords(ctx context.Context, userID string) error {
+	stale := staleRecords{}
+	// A later attempt cannot tell whom the batches of a failed one affected.
+	defer stale.publish(s.hub)
+	if err := stale.addRelations(s.db.Read(ctx), userID); err != nil {
+		return err
+	}
+	for _, write := range accountRemovals {
+		if err := s.db.WriteInBatches(database.WithoutOwnerScope(ctx), write, sql.Named("userID", userID)); err != nil {
+			return err
+		}
+	}
+	conversationIDs, err := s.chat.HideSenderMessages(ctx, userID)
+	if err != nil {
+		return err
+	}
+	if err := stale.addConversations(s.db.Read(ctx), userID, conversationIDs); err != nil {
+		return err
+	}
+	return s.db.Write(ctx, func(tx *gorm.DB) error { return anonymizeUser(tx, userID) })
+}
+
+// anonymizeUser frees the email address and the handle: an id is valid as neither.
+func anonymizeUser(tx *gorm.DB, userID string) error {
+	err := tx.Model(&user.User{ID: userID}).Updates(map[string]any{
+		"email": userID, "handle": userID, "display_name": "", "about_me": "", "interests": "[]", "photo_key": nil,
+	}).Error
+	if err != nil {
+		return err
+	}
+	return tx.Model(&deletedAccount{UserID: userID}).Update("is_detached", true).Error
+}
+
+// FinishDeletions resumes the deletions that were interrupted, and then removes what is left of each
+// deleted account: its messages' content and the user's row.
+func (s *Service) FinishDeletions(ctx context.Context) error {
+	var userIDs []string
+	err := s.db.Read(ctx).Model(&deletedAccount{}).Order("is_detached").Pluck("user_id", &userIDs).Error
+	if err != nil {
+		return fmt.Errorf("list deleted accounts: %w", err)
+	}
+	// One account's failure must not hold up the others.
+	for _, userID := range userIDs {
+		err = errors.Join(err, s.finishDeletion(ctx, userID))
+	}
+	return err
+}
+
+func (s *Service) finishDeletion(ctx context.Context, userID string) error {
+	if err := s.detachAccount(ctx, userID); err != nil {
+		return err
+	}
+	if err := s.chat.PurgeSenderMessages(ctx, userID); err != nil {
+		return err
+	}
+	// The cascades remove any row that a request in flight wrote during the deletion.
+	return s.db.Write(ctx, func(tx *gorm.DB) error { return tx.Delete(&user.User{ID: userID}).Error })
 }

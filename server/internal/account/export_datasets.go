@@ -70,8 +70,9 @@ var datasets = []dataset{
 			", (SELECT group_id FROM conversations WHERE id = conversation_id) AS group_id",
 	},
 	{
-		fileName: "sent_messages.json", table: "messages", condition: "sender_id = @userID", keyColumn: "client_id", order: "sent_at, id",
-		columns: "id, conversation_id, text, image_key, reply_to_message_id, deal_id, is_deleted, sent_at",
+		fileName: "sent_messages.json", table: "messages", keyColumn: "client_id", order: "sent_at, id",
+		condition: "sender_id = @userID AND conversation_id NOT IN deleted_conversations",
+		columns:   "id, conversation_id, text, image_key, reply_to_message_id, deal_id, is_deleted, sent_at",
 	},
 	{
 		fileName: "plans.json", table: "plans", model: &plan.Plan{}, keyColumn: "id", order: "created_at",

@@ -3,8 +3,10 @@ package account
 
 import (
 	"github.com/jonboulle/clockwork"
+	"golang.org/x/sync/singleflight"
 
 	"covestly/internal/auth"
+	"covestly/internal/chat"
 	"covestly/internal/database"
 	"covestly/internal/file"
 	"covestly/internal/ratelimit"
@@ -17,6 +19,7 @@ type Dependencies struct {
 	DB            *database.DB
 	Clock         clockwork.Clock
 	Auth          *auth.Service
+	Chat          *chat.Service
 	Files         *file.Service
 	Hub           *realtime.Hub
 	Signer        *signedurl.Signer
@@ -28,10 +31,12 @@ type Service struct {
 	db            *database.DB
 	clock         clockwork.Clock
 	auth          *auth.Service
+	chat          *chat.Service
 	files         *file.Service
 	hub           *realtime.Hub
 	signer        *signedurl.Signer
 	exportLimiter *ratelimit.Limiter
+	detachments   singleflight.Group
 }
 
 // NewService returns a Service.
@@ -40,6 +45,7 @@ func NewService(dependencies Dependencies) *Service {
 		db:            dependencies.DB,
 		clock:         dependencies.Clock,
 		auth:          dependencies.Auth,
+		chat:          dependencies.Chat,
 		files:         dependencies.Files,
 		hub:           dependencies.Hub,
 		signer:        dependencies.Signer,

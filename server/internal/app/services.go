@@ -71,6 +71,7 @@ func (a *App) buildServices(cfg config.Config, dependencies Dependencies, limite
 		Notifications:  notifications,
 		MessageLimiter: limiters.New(cfg.RateLimits.MessagesPerMember),
 	})
+	a.addPeriodicJob("conversation purge", chat.PurgeInterval, a.Services.Chat.PurgeDeletedConversations)
 	a.Services.Groups = group.NewService(group.Dependencies{
 		DB:            a.DB,
 		Clock:         a.clock,
@@ -108,11 +109,13 @@ func (a *App) buildServices(cfg config.Config, dependencies Dependencies, limite
 		DB:            a.DB,
 		Clock:         a.clock,
 		Auth:          a.Services.Auth,
+		Chat:          a.Services.Chat,
 		Files:         files,
 		Hub:           hub,
 		Signer:        signer,
 		ExportLimiter: limiters.New(cfg.RateLimits.ExportsPerMember),
 	})
+	a.addPeriodicJob("account deletion", chat.PurgeInterval, a.Services.Accounts.FinishDeletions)
 
 	a.Services.Moderation = moderation.NewService(moderation.Dependencies{
 		DB:            a.DB,

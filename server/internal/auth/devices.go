@@ -25,5 +25,5 @@ func (s *Service) EndSession(ctx context.Context, userID, sessionID string) erro
 	if _, err := database.FindOne[Session](s.db.Read(ctx).Where("id = ? AND user_id = ?", sessionID, userID)); err != nil {
 		return err
 	}
-	return s.endSessions(ctx, "id = ?", sessionID)
+	return s.deleteSession(ctx, sessionID)
 }

@@ -65,7 +65,7 @@ func (s *Service) Refresh(ctx context.Context, refreshToken string) (Grant, erro
 		return err
 	})
 	if errors.Is(err, apperror.ErrNotFound) {
-		if err := s.endSessions(ctx, "id = ?", claims.SessionID); err != nil {
+		if err := s.deleteSession(ctx, claims.SessionID); err != nil {
 			return Grant{}, err
 		}
 		return Grant{}, ErrInvalidRefreshToken
@@ -100,18 +100,18 @@ func (s *Service) SignOut(ctx context.Context, refreshToken string) error {
 	if !isValid {
 		return nil
 	}
-	return s.endSessions(ctx, "id = ?", claims.SessionID)
+	return s.deleteSession(ctx, claims.SessionID)
 }
 
 // DeleteExpired removes idle sessions and expired reset codes.
 func (s *Service) DeleteExpired(ctx context.Context) error {
 	now := s.clock.Now()
-	if err := s.endSessions(ctx, "last_used_at <= ?", now.Add(-sessionIdleTimeout)); err != nil {
+	// An idle session has no socket to close, because its last access token has expired.
+	idleSessions := database.BulkWrite{Table: "sessions", Condition: "last_used_at <= ?"}
+	if err := s.db.WriteInBatches(ctx, idleSessions, now.Add(-sessionIdleTimeout)); err != nil {
 		return err
 	}
-	return s.db.Write(ctx, func(tx *gorm.DB) error {
-		return tx.Where("expires_at <= ?", now).Delete(&passwordReset{}).Error
-	})
+	return s.db.WriteInBatches(ctx, database.BulkWrite{Table: "password_resets", Condition: "expires_at <= ?"}, now)
 }
 
 func (s *Service) startSession(tx *gorm.DB, member user.User, deviceName string) (Grant, error) {
@@ -131,10 +131,10 @@ func (s *Service) startSession(tx *gorm.DB, member user.User, deviceName string)
 	return s.tokens.issueGrant(session, member)
 }
 
-func (s *Service) endSessions(ctx context.Context, condition string, args ...any) error {
+func (s *Service) deleteSession(ctx context.Context, sessionID string) error {
 	var endedSessions []Session
 	err := s.db.Write(ctx, func(tx *gorm.DB) (err error) {
-		endedSessions, err = deleteSessions(tx.Where(condition, args...))
+		endedSessions, err = deleteSessions(tx.Where("id = ?", sessionID))
 		return err
 	})
 	if err != nil {

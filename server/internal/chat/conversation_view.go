@@ -15,6 +15,7 @@ const unreadCountExpression = `(SELECT count(*) FROM (
 	SELECT 1 FROM messages
 	WHERE conversation_id = participant.conversation_id AND sequence_number > participant.read_sequence_number
 		AND sender_id <> participant.user_id AND NOT is_deleted
+		AND NOT EXISTS (SELECT 1 FROM deleted_senders WHERE conversation_id = messages.conversation_id AND sender_id = messages.sender_id)
 		AND (sender_id = participant.peer_id
 			OR NOT EXISTS (SELECT 1 FROM blocks WHERE blocker_id = participant.user_id AND blocked_id = sender_id))
 	LIMIT 100) AS unread)`

@@ -56,7 +56,7 @@ func clearContent(tx *gorm.DB, message Message) error {
 	if err != nil {
 		return err
 	}
-	return tx.Model(&Message{ID: message.ID}).Updates(map[string]any{
+	return tx.Table("messages").Where("id = ?", message.ID).Updates(map[string]any{
 		"text":                "",
 		"image_key":           nil,
 		"reply_to_message_id": nil,

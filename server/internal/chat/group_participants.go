@@ -38,7 +38,7 @@ func RemoveGroupParticipant(tx *gorm.DB, groupID, userID string) error {
 
 // HasGroupMessagesFromOthers reports whether anyone but ownerID has posted in a group.
 func HasGroupMessagesFromOthers(tx *gorm.DB, groupID, ownerID string) (bool, error) {
-	return database.Exists(tx.Model(&Message{}).
+	return database.Exists(tx.Table("messages").
 		Where("conversation_id = (SELECT id FROM conversations WHERE group_id = ?)", groupID).
 		Where("sender_id IS DISTINCT FROM ?", ownerID))
 }

@@ -70,6 +70,9 @@ func (s *Service) ListChanges(ctx context.Context, userID, conversationID string
 			SELECT id FROM messages WHERE conversation_id = @conversation AND sequence_number > @revision
 			UNION
 			SELECT id FROM messages WHERE conversation_id = @conversation AND revision > @revision AND revision > sequence_number
+			UNION
+			SELECT id FROM deleted_senders AS deletion CROSS JOIN messages INDEXED BY messages_by_sequence_number USING (conversation_id, sender_id)
+			WHERE conversation_id = @conversation AND deletion.revision > @revision
 		)`, map[string]any{"conversation": conversationID, "revision": afterRevision}).Limit(MaxChangeCount + 1))
 		return err
 	})
@@ -91,7 +94,7 @@ func (s *Service) GetMessage(ctx context.Context, userID, conversationID, messag
 func findReadableMessage(query *gorm.DB, userID, conversationID, messageID string) (Message, error) {
 	return findMessage(query.
 		Where("id = ? AND conversation_id = ?", messageID, conversationID).
-		Where("EXISTS (SELECT 1 FROM participants WHERE conversation_id = messages.conversation_id AND user_id = ?)", userID))
+		Where("EXISTS (SELECT 1 FROM participants WHERE conversation_id = visible_messages.conversation_id AND user_id = ?)", userID))
 }
 
 func findMessage(query *gorm.DB) (Message, error) {

@@ -36,6 +36,10 @@ type Message struct {
 	SentAt           time.Time
 }
 
+// TableName makes GORM read messages through the view that applies unfinished deletions. A write
+// names the table messages.
+func (Message) TableName() string { return "visible_messages" }
+
 type conversation struct {
 	ID            string
 	Kind          Kind

@@ -31,7 +31,7 @@ func (s *Service) Block(ctx context.Context, blockerID, blockedID string) error 
 	}
 	var isVisibleToBlocked bool
 	err := s.db.Write(ctx, func(tx *gorm.DB) error {
-		if _, err := database.FindOne[user.Summary](tx.Where("id = ?", blockedID)); err != nil {
+		if _, err := database.FindOne[user.Summary](tx.Where("id = ?", blockedID).Scopes(user.ExcludeDeleted)); err != nil {
 			return err
 		}
 		// A declined request stays, or a block and an unblock would reset its cooldown.
@@ -80,7 +80,7 @@ func (s *Service) ListBlocks(ctx context.Context, blockerID string, request data
 // CheckContactable returns nil if senderID may send recipientID a request or an
 // invite, and otherwise apperror.ErrNotFound, ErrMemberBlocked or ErrMemberUnavailable.
 func CheckContactable(tx *gorm.DB, senderID, recipientID string) error {
-	recipient, err := database.FindOne[user.User](tx.Select("id", "suspended_at").Where("id = ?", recipientID))
+	recipient, err := database.FindOne[user.User](tx.Select("id", "suspended_at").Where("id = ?", recipientID).Scopes(user.ExcludeDeleted))
 	if err != nil {
 		return err
 	}

@@ -172,7 +172,7 @@ func deleteDeal(tx *gorm.DB, deal Deal) (change, error) {
 }
 
 func clearCard(tx *gorm.DB, dealID string) (*chat.Change, error) {
-	card, err := database.FindOne[chat.Message](tx.Select("id").Where("deal_id = ?", dealID))
+	card, err := database.FindOne[chat.Message](tx.Table("messages").Select("id").Where("deal_id = ?", dealID))
 	if err != nil {
 		return nil, fmt.Errorf("find message of deal %s: %w", dealID, err)
 	}

@@ -69,7 +69,7 @@ func (s *Service) GetSignedTaxPackage(ctx context.Context, ownerID string, taxYe
 	if err := s.signer.Verify(getTaxPackagePath(ownerID, taxYear), grant); err != nil {
 		return TaxPackage{}, err
 	}
-	if _, err := database.FindOne[user.Summary](s.db.Read(ctx).Where("id = ?", ownerID)); err != nil {
+	if _, err := database.FindOne[user.Summary](s.db.Read(ctx).Where("id = ?", ownerID).Scopes(user.ExcludeDeleted)); err != nil {
 		return TaxPackage{}, err
 	}
 	return s.GetTaxPackage(database.WithOwner(ctx, ownerID), taxYear)

@@ -8,6 +8,8 @@ import (
 	"time"
 
 	"gorm.io/gorm"
+
+	"covestly/internal/database"
 )
 
 const (
@@ -28,10 +30,8 @@ type deletedFile struct {
 // RemoveDeletedFiles deletes the uploads that stayed unattached for 24 hours, then removes the
 // blobs of every deleted row. It waits while a backup holds the removal lock.
 func (s *Service) RemoveDeletedFiles(ctx context.Context) error {
-	err := s.db.Write(ctx, func(tx *gorm.DB) error {
-		return tx.Where("NOT is_attached AND created_at <= ?", s.clock.Now().Add(-unattachedLifetime)).Delete(&File{}).Error
-	})
-	if err != nil {
+	expiredUploads := database.BulkWrite{Table: "files", Condition: "NOT is_attached AND created_at <= ?"}
+	if err := s.db.WriteInBatches(ctx, expiredUploads, s.clock.Now().Add(-unattachedLifetime)); err != nil {
 		return fmt.Errorf("delete unattached files: %w", err)
 	}
 	return s.runWithRemovalLock(ctx, func() error {

@@ -7,6 +7,8 @@ import (
 	"strings"
 	"time"
 
+	"gorm.io/gorm"
+
 	"covestly/internal/database"
 	"covestly/internal/signedurl"
 )
@@ -21,6 +23,10 @@ const (
 )
 
 const blobNameSeparator = "."
+
+// isOutsideDeletedConversation drops a message's photo whose row awaits the purge of its conversation.
+const isOutsideDeletedConversation = `NOT EXISTS (
+	SELECT 1 FROM messages WHERE image_key = files.key AND +conversation_id IN deleted_conversations)`
 
 // SignedImage gives access to a photo and its thumbnail.
 type SignedImage struct {
@@ -59,17 +65,17 @@ func (s *Service) SignOwnUpload(ctx context.Context, uploaderID, key string) (si
 }
 
 // OpenSigned opens the file of a signed URL. It returns the errors of signedurl.Signer.Verify, and
-// apperror.ErrNotFound once the file's row is deleted.
+// apperror.ErrNotFound once the file's row or the conversation of its message is deleted.
 func (s *Service) OpenSigned(ctx context.Context, key string, variant Variant, grant signedurl.Grant) (Download, error) {
 	if err := s.signer.Verify(getURLPath(key, variant), grant); err != nil {
 		return Download{}, err
 	}
-	return s.openVariant(ctx, key, variant)
+	return s.openVariant(s.db.Read(ctx).Where(isOutsideDeletedConversation), key, variant)
 }
 
 // OpenContent opens a file for the server's own use, without an access check.
 func (s *Service) OpenContent(ctx context.Context, key string) (io.ReadCloser, error) {
-	download, err := s.openVariant(ctx, key, VariantContent)
+	download, err := s.openVariant(s.db.Read(ctx), key, VariantContent)
 	return download.Content, err
 }
 
@@ -99,8 +105,8 @@ func (s *Service) ReadContent(ctx context.Context, key string) ([]byte, error) {
 	return s.readBlob(getBlobName(stored.Key, VariantContent))
 }
 
-func (s *Service) openVariant(ctx context.Context, key string, variant Variant) (Download, error) {
-	stored, err := findFile(s.db.Read(ctx), key)
+func (s *Service) openVariant(query *gorm.DB, key string, variant Variant) (Download, error) {
+	stored, err := findFile(query, key)
 	if err != nil {
 		return Download{}, err
 	}

@@ -120,9 +120,10 @@ func updateSearchIndex(tx *gorm.DB, group Group) error {
 	return search.IndexGroup(tx, group.ID, group.Name, group.Description)
 }
 
-// Delete deletes a group with its invites, conversation and messages (owner only).
+// Delete deletes a group with its invites and deals (owner only). A trigger makes its conversation
+// unreachable, and chat.Service.PurgeDeletedConversations removes the messages.
 func (s *Service) Delete(ctx context.Context, ownerID, groupID string) error {
-	// A long message history can outlast the request's timeout, which would undo every attempt.
+	// A group with very many deals can outlast the request's timeout, which would undo every attempt.
 	return s.writeAndPublish(context.WithoutCancel(ctx), ownerID, groupID, func(tx *gorm.DB) error {
 		view, err := findOwnedView(tx, ownerID, groupID)
 		if err != nil {

@@ -126,9 +126,8 @@ func (s *Service) ResolveReport(ctx context.Context, reportID string, annotation
 
 // DeleteExpiredReports deletes the reports that were resolved 90 days ago, and releases their files.
 func (s *Service) DeleteExpiredReports(ctx context.Context) error {
-	return s.db.Write(ctx, func(tx *gorm.DB) error {
-		return tx.Where("resolved_at <= ?", s.dependencies.Clock.Now().Add(-resolvedReportRetention)).Delete(&Report{}).Error
-	})
+	expiredReports := database.BulkWrite{Table: "reports", Condition: "resolved_at <= ?"}
+	return s.db.WriteInBatches(ctx, expiredReports, s.dependencies.Clock.Now().Add(-resolvedReportRetention))
 }
 
 func selectReports(query *gorm.DB) *gorm.DB {

@@ -81,5 +81,6 @@ func (s *Service) sendNotice(member user.User, subject, body string) {
 // findMember accepts an id, a handle or an email address. No text is valid as two of them.
 func findMember(query *gorm.DB, identifier string) (user.User, error) {
 	key := strings.ToLower(strings.TrimPrefix(strings.TrimSpace(identifier), "@"))
-	return findNamed[user.User](query.Where("id = ? OR handle = ? OR email = ?", key, key, key), TargetMember, identifier)
+	matches := query.Where("id = ? OR handle = ? OR email = ?", key, key, key).Scopes(user.ExcludeDeleted)
+	return findNamed[user.User](matches, TargetMember, identifier)
 }
