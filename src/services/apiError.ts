@@ -43,7 +43,7 @@ const COMMON_MESSAGES: ErrorMessages = {
   rate_limited: 'Too many attempts. Wait a moment, then try again.',
   timeout: 'The server is taking too long to answer. Please try again.',
   unavailable: 'Covestly is unavailable right now. Please try again shortly.',
-  unreachable: 'We can’t reach Covestly. Check your connection and try again.',
+  unreachable: 'We couldn’t reach Covestly. Check your connection and try again.',
   validation_failed: 'Some of what you entered wasn’t accepted. Check it and try again.',
 };
 

@@ -54,7 +54,7 @@ it('offers no confirmation while the owned groups are unknown', async () => {
 
   await submitPassword();
 
-  expect(await screen.findByText(/We can’t reach Covestly/)).toBeOnTheScreen();
+  expect(await screen.findByText(/We couldn’t reach Covestly/)).toBeOnTheScreen();
   expect(screen.queryByText('Delete your account?')).toBeNull();
 });
 

@@ -83,7 +83,7 @@ it('hides the previous confirmation when a save fails', async () => {
 
   await pressButton('Save issuer');
 
-  expect(screen.getByText(/can’t reach Covestly/)).toBeOnTheScreen();
+  expect(screen.getByText(/couldn’t reach Covestly/)).toBeOnTheScreen();
   expect(screen.queryByText('Harbor saved')).toBeNull();
 });
 

@@ -88,7 +88,7 @@ describe('GroupInfoScreen', () => {
     await userEvent.press(screen.getByRole('button', { name: 'Delete group' }));
     await userEvent.press(screen.getByRole('button', { name: 'Delete' }));
 
-    expect(await screen.findAllByText(/can’t reach Covestly/)).not.toEqual([]);
+    expect(await screen.findAllByText(/couldn’t reach Covestly/)).not.toEqual([]);
     expect(screen.getByText('Group info')).toBeOnTheScreen();
   });
 

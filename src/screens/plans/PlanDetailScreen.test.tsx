@@ -117,7 +117,7 @@ describe('PlanDetailScreen', () => {
 
     await userEvent.press(await screen.findByRole('checkbox', { name: /Raise your 401/ }));
 
-    expect(await screen.findByText(/can’t reach Covestly/)).toBeOnTheScreen();
+    expect(await screen.findByText(/couldn’t reach Covestly/)).toBeOnTheScreen();
     expect(screen.getByText('1 of 2 done')).toBeOnTheScreen();
   });
 
