@@ -30,6 +30,7 @@ function createSessionThunk<Request extends object>(url: string, needsProfileSet
 
 export const signUp = createSessionThunk<SignUpRequest>('/auth/signup', true);
 export const signIn = createSessionThunk<SignInRequest>('/auth/login');
+export const resumeSignUp = createSessionThunk<SignInRequest>('/auth/login', true);
 export const confirmPasswordReset = createSessionThunk<ConfirmPasswordResetRequest>(
   '/auth/password-reset/confirm',
 );

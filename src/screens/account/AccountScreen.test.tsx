@@ -27,6 +27,17 @@ describe('changing the password', () => {
     });
   });
 
+  it('confirms a retry when an attempt whose response was lost has changed it', async () => {
+    const server = await submitPasswordChange(createProblem(504, 'unavailable'));
+    server.on('PUT /users/me/password', ({ body }) =>
+      body.currentPassword === ' new password ' ? {} : createProblem(400, 'incorrect_password'),
+    );
+
+    await pressButton('Save password');
+
+    expect(await screen.findByText(/^Password changed/)).toBeOnTheScreen();
+  });
+
   it('explains an incorrect current password', async () => {
     const fieldErrors = [{ field: 'currentPassword', code: 'invalid', message: '' }];
 

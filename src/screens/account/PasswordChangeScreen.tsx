@@ -8,6 +8,7 @@ import { FormScreen } from '../../components/layout/FormScreen';
 import { StackHeader } from '../../components/layout/StackHeader';
 import { useSnackbar } from '../../contexts/SnackbarContext';
 import { useFormSubmission } from '../../hooks/useFormSubmission';
+import { useRetryRecovery } from '../../hooks/useRetryRecovery';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import { useChangePasswordMutation } from '../../services/accountApi';
 import { NEW_PASSWORD_HINT, passwordChangeSchema } from '../auth/authSchemas';
@@ -16,6 +17,7 @@ import { PASSWORD_ERROR_MESSAGES } from './accountErrors';
 export function PasswordChangeScreen() {
   const showSnackbar = useSnackbar();
   const [changePassword] = useChangePasswordMutation();
+  const sendWithRecovery = useRetryRecovery('incorrect_password');
   const form = useForm({
     resolver: yupResolver(passwordChangeSchema),
     defaultValues: { currentPassword: '', newPassword: '' },
@@ -24,7 +26,10 @@ export function PasswordChangeScreen() {
   const submission = useFormSubmission(
     form,
     async (values) => {
-      await changePassword(values).unwrap();
+      await sendWithRecovery({
+        send: () => changePassword(values).unwrap(),
+        recover: () => changePassword({ ...values, currentPassword: values.newPassword }).unwrap(),
+      });
       showSnackbar({ kind: 'success', message: 'Password changed' });
       leaveScreen();
     },

@@ -3,6 +3,7 @@ import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { buildCurrentUser } from '../../../test/builders';
 import { TEST_RESET_CODE } from '../../../test/inMemoryAuth';
 import { renderApp } from '../../../test/render';
+import { createProblem } from '../../../test/responses';
 
 const email = 'alex@example.com';
 
@@ -32,6 +33,19 @@ it('explains a wrong code', async () => {
   await submitCode('ZZZZZZZZ');
 
   expect(await screen.findByText(/wrong or has expired/)).toBeOnTheScreen();
+});
+
+it('signs in when an attempt whose response was lost has used the code', async () => {
+  const { server } = await renderPasswordReset();
+  server.isReachable = false;
+  await submitCode(TEST_RESET_CODE);
+  server.isReachable = true;
+  server.auth.addAccount(buildCurrentUser({ email }), 'a new password');
+  server.on('POST /auth/password-reset/confirm', () => createProblem(400, 'invalid_reset_code'));
+
+  await submitCode(TEST_RESET_CODE);
+
+  expect(await screen.findByRole('tab', { name: 'Plans' })).toBeOnTheScreen();
 });
 
 it('requests a new code for the same address', async () => {

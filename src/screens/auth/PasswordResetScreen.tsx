@@ -10,7 +10,8 @@ import { StackHeader } from '../../components/layout/StackHeader';
 import { useSnackbar } from '../../contexts/SnackbarContext';
 import { useFormSubmission } from '../../hooks/useFormSubmission';
 import { useMutationFeedback } from '../../hooks/useMutationFeedback';
-import { confirmPasswordReset, requestPasswordReset } from '../../store/authThunks';
+import { useRetryRecovery } from '../../hooks/useRetryRecovery';
+import { confirmPasswordReset, requestPasswordReset, signIn } from '../../store/authThunks';
 import { useAppDispatch } from '../../store/hooks';
 import type { AppScreenProps } from '../../types/routes/appRoutes';
 import { NEW_PASSWORD_HINT, passwordResetSchema, RESET_CODE_LENGTH } from './authSchemas';
@@ -25,6 +26,7 @@ export function PasswordResetScreen({ route }: AppScreenProps<'PasswordReset'>) 
   const dispatch = useAppDispatch();
   const reportMutation = useMutationFeedback();
   const showSnackbar = useSnackbar();
+  const sendWithRecovery = useRetryRecovery('invalid_reset_code');
   const form = useForm({
     resolver: yupResolver(passwordResetSchema),
     defaultValues: { code: '', password: '' },
@@ -32,7 +34,10 @@ export function PasswordResetScreen({ route }: AppScreenProps<'PasswordReset'>) 
   const submission = useFormSubmission(
     form,
     async (values) => {
-      await dispatch(confirmPasswordReset({ ...values, email })).unwrap();
+      await sendWithRecovery({
+        send: () => dispatch(confirmPasswordReset({ ...values, email })).unwrap(),
+        recover: () => dispatch(signIn({ email, password: values.password })).unwrap(),
+      });
       showSnackbar({ kind: 'success', message: 'Password changed. Other devices are signed out.' });
     },
     RESET_ERROR_MESSAGES,

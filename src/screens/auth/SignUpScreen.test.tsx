@@ -48,6 +48,29 @@ it('says when the email address already has an account', async () => {
   expect(await screen.findByText(/already has an account/)).toBeOnTheScreen();
 });
 
+describe('a retry after a lost response', () => {
+  async function retrySignUp({ storedPassword }: { storedPassword: string }) {
+    const { server } = await renderSignUp();
+    server.isReachable = false;
+    await submitForm();
+    server.isReachable = true;
+    server.auth.addAccount(buildCurrentUser(), storedPassword);
+    await submitForm();
+  }
+
+  it('continues to the profile setup if the first attempt created the account', async () => {
+    await retrySignUp({ storedPassword: TEST_PASSWORD });
+
+    expect(await screen.findByText('Set up your profile')).toBeOnTheScreen();
+  });
+
+  it('still reports an account that has another password', async () => {
+    await retrySignUp({ storedPassword: 'another password' });
+
+    expect(await screen.findByText(/already has an account/)).toBeOnTheScreen();
+  });
+});
+
 it('opens My Profile once the profile is set up', async () => {
   await renderSignUp();
   await submitForm();

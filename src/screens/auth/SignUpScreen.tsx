@@ -8,8 +8,9 @@ import { TextField } from '../../components/forms/TextField';
 import { FormScreen } from '../../components/layout/FormScreen';
 import { StackHeader } from '../../components/layout/StackHeader';
 import { useFormSubmission } from '../../hooks/useFormSubmission';
+import { useRetryRecovery } from '../../hooks/useRetryRecovery';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
-import { signUp } from '../../store/authThunks';
+import { resumeSignUp, signUp } from '../../store/authThunks';
 import { useAppDispatch } from '../../store/hooks';
 import type { AppScreenProps } from '../../types/routes/appRoutes';
 import { NEW_PASSWORD_HINT, signUpSchema } from './authSchemas';
@@ -23,6 +24,7 @@ const SIGN_UP_ERROR_MESSAGES = {
 
 export function SignUpScreen({ navigation }: AppScreenProps<'SignUp'>) {
   const dispatch = useAppDispatch();
+  const sendWithRecovery = useRetryRecovery('email_taken');
   const form = useForm({
     resolver: yupResolver(signUpSchema),
     defaultValues: { displayName: '', email: '', password: '' },
@@ -30,7 +32,11 @@ export function SignUpScreen({ navigation }: AppScreenProps<'SignUp'>) {
   const leaveScreen = useUnsavedChangesGuard(form.formState.isDirty);
   const submission = useFormSubmission(
     form,
-    (values) => dispatch(signUp(values)).unwrap(),
+    ({ displayName, ...credentials }) =>
+      sendWithRecovery({
+        send: () => dispatch(signUp({ displayName, ...credentials })).unwrap(),
+        recover: () => dispatch(resumeSignUp(credentials)).unwrap(),
+      }),
     SIGN_UP_ERROR_MESSAGES,
   );
 
