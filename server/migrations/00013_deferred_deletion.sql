@@ -1,12 +1,17 @@
 -- +goose Up
 
--- A deletion hides messages through these tables, and periodic jobs then remove them in batches.
+-- A large deletion takes many short transactions. These tables hold its state between them.
 
 -- Accounts whose deletion is irreversible and unfinished. Once is_detached is set, only the messages
 -- and an anonymous row in users remain.
 CREATE TABLE deleted_accounts (
     user_id     TEXT PRIMARY KEY REFERENCES users (id) ON DELETE CASCADE,
     is_detached BOOLEAN NOT NULL
+) WITHOUT ROWID;
+
+-- Groups whose deletion is irreversible and unfinished.
+CREATE TABLE deleted_groups (
+    group_id TEXT PRIMARY KEY REFERENCES groups (id) ON DELETE CASCADE
 ) WITHOUT ROWID;
 
 -- Every message of sender_id in the conversation counts as cleared in this revision.

@@ -18,7 +18,8 @@ import (
 
 // tablesWithoutMemberData are the tables in which a populatedAccount needs no row.
 var tablesWithoutMemberData = []string{
-	"deleted_accounts", "deleted_conversations", "deleted_files", "deleted_senders", "goose_db_version", "sqlite_sequence",
+	"deleted_accounts", "deleted_conversations", "deleted_files", "deleted_groups", "deleted_senders",
+	"goose_db_version", "sqlite_sequence",
 }
 
 func (m *member) sendAccountDeletion(password string) *response {
@@ -34,6 +35,7 @@ func (m *member) deleteAccount() {
 func (s *testServer) runDeletionJobs() {
 	s.t.Helper()
 	require.NoError(s.t, s.app.Services.Accounts.FinishDeletions(s.t.Context()))
+	require.NoError(s.t, s.app.Services.Groups.FinishDeletions(s.t.Context()))
 	require.NoError(s.t, s.app.Services.Chat.PurgeDeletedConversations(s.t.Context()))
 	require.NoError(s.t, s.app.Services.Files.RemoveDeletedFiles(s.t.Context()))
 }

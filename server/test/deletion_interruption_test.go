@@ -107,6 +107,20 @@ func TestInterruptedAccountDeletion_TellsPeerWhenResumed(t *testing.T) {
 	assert.Equal(t, []string{"connection " + direct.alex.id}, socket.readChangedResources(1))
 }
 
+func TestInterruptedGroupDeletion_FinishesAfterRestart(t *testing.T) {
+	t.Parallel()
+	group := startGroupChat(t)
+	deal := group.priya.createDeal(object{"groupId": group.groupID})
+	group.marcus.addDealInterest(deal.ID)
+	allowWrites := group.server.failWrites("DELETE ON deals")
+	group.alex.delete("/groups/" + group.groupID).requireStatus(http.StatusInternalServerError)
+	allowWrites()
+
+	group.server.restart()
+
+	group.server.waitUntilNoTableContains(group.groupID)
+}
+
 func TestInterruptedSenderPurge_ChangesNoRead(t *testing.T) {
 	t.Parallel()
 	direct := startDirectChat(t)

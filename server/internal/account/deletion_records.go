@@ -3,8 +3,8 @@ package account
 import "covestly/internal/database"
 
 const (
-	isInOwnedGroup = "group_id IN (SELECT id FROM groups WHERE owner_id = @userID)"
-	isOfPostedDeal = "deal_id IN (SELECT id FROM deals WHERE poster_id = @userID)"
+	isInOwnedGroup  = "group_id IN (SELECT id FROM groups WHERE owner_id = @userID)"
+	isOfDeletedDeal = "deal_id IN (SELECT id FROM deals WHERE poster_id = @userID OR " + isInOwnedGroup + ")"
 )
 
 // accountRemovals does to every table but messages what the schema's cascades would do in one
@@ -15,7 +15,7 @@ var accountRemovals = []database.BulkWrite{
 
 	// Deals come before connections and memberships, whose triggers read the audience's deals.
 	{Table: "deal_interests", Key: "user_id, deal_id", Condition: "user_id = @userID"},
-	{Table: "deal_interests", Key: "user_id, deal_id", Condition: isOfPostedDeal},
+	{Table: "deal_interests", Key: "user_id, deal_id", Condition: isOfDeletedDeal},
 	{Table: "deals", Condition: "poster_id = @userID"},
 	{Table: "deals", Condition: isInOwnedGroup},
 

@@ -20,6 +20,7 @@ var tablesWithoutDataset = map[string]string{
 	"files":                 "written by writeFiles",
 	"deleted_files":         "keys of deleted files",
 	"deleted_accounts":      "an unfinished deletion",
+	"deleted_groups":        "an unfinished deletion",
 	"deleted_senders":       "an unfinished deletion",
 	"deleted_conversations": "an unfinished deletion",
 	"password_resets":       "a credential",

@@ -81,6 +81,7 @@ func (a *App) buildServices(cfg config.Config, dependencies Dependencies, limite
 		CreateLimiter: limiters.New(cfg.RateLimits.GroupsPerMember),
 		InviteLimiter: limiters.New(cfg.RateLimits.GroupInvitesPerMember),
 	})
+	a.addPeriodicJob("group deletion", chat.PurgeInterval, a.Services.Groups.FinishDeletions)
 	a.Services.Deals = deal.NewService(deal.Dependencies{
 		DB:            a.DB,
 		Clock:         a.clock,

@@ -120,29 +120,6 @@ func updateSearchIndex(tx *gorm.DB, group Group) error {
 	return search.IndexGroup(tx, group.ID, group.Name, group.Description)
 }
 
-// Delete deletes a group with its invites and deals (owner only). A trigger makes its conversation
-// unreachable, and chat.Service.PurgeDeletedConversations removes the messages.
-func (s *Service) Delete(ctx context.Context, ownerID, groupID string) error {
-	// A group with very many deals can outlast the request's timeout, which would undo every attempt.
-	return s.writeAndPublish(context.WithoutCancel(ctx), ownerID, groupID, func(tx *gorm.DB) error {
-		view, err := findOwnedView(tx, ownerID, groupID)
-		if err != nil {
-			return err
-		}
-		return tx.Delete(&view.Group).Error
-	})
-}
-
-// Remove is Delete for an operator: it checks no permission, and runs recordAction in its transaction.
-func (s *Service) Remove(ctx context.Context, group Group, recordAction func(*gorm.DB) error) error {
-	return s.writeAndPublish(context.WithoutCancel(ctx), group.OwnerID, group.ID, func(tx *gorm.DB) error {
-		if err := recordAction(tx); err != nil {
-			return err
-		}
-		return tx.Delete(&group).Error
-	})
-}
-
 // changeGroup is writeAndPublish for a write after which actorID still sees the group.
 func (s *Service) changeGroup(ctx context.Context, actorID, groupID string, write func(*gorm.DB) error) (view View, err error) {
 	err = s.writeAndPublish(ctx, actorID, groupID, func(tx *gorm.DB) error {

@@ -76,7 +76,8 @@ func addMember(tx *gorm.DB, userID, groupID string) error {
 // Leave removes userID from a group. An owner gets ErrOwnerCannotLeave while
 // other members remain, and otherwise deletes the group by leaving.
 func (s *Service) Leave(ctx context.Context, userID, groupID string) error {
-	return s.writeAndPublish(ctx, userID, groupID, func(tx *gorm.DB) error {
+	var isDeleted bool
+	err := s.writeAndPublish(ctx, userID, groupID, func(tx *gorm.DB) error {
 		view, err := findView(tx, userID, groupID)
 		switch {
 		case err != nil:
@@ -86,9 +87,14 @@ func (s *Service) Leave(ctx context.Context, userID, groupID string) error {
 		case view.MemberCount > 1:
 			return ErrOwnerCannotLeave
 		default:
-			return tx.Delete(&view.Group).Error
+			isDeleted = true
+			return recordDeletion(tx, groupID)
 		}
 	})
+	if err != nil || !isDeleted {
+		return err
+	}
+	return s.finishDeletion(ctx, Group{ID: groupID, OwnerID: userID})
 }
 
 // RemoveMember removes userID from a group until they are invited again (owner
