@@ -4,7 +4,7 @@ import type {
   MessageQuote,
   UserSummary,
 } from '../../services/generated/schema';
-import { isSenderBlocked } from '../../store/chat/conversationsSlice';
+import { isSenderBlocked, type ConversationDetails } from '../../store/chat/conversationsSlice';
 
 export const BLOCKED_MESSAGE_TEXT = 'Message from a blocked member';
 export const DELETED_MESSAGE_TEXT = 'Message deleted';
@@ -18,7 +18,7 @@ function getFirstName(displayName: string): string {
   return displayName.split(/\s/)[0] ?? displayName;
 }
 
-export function getConversationTitle({ group, peer }: Conversation): string {
+export function getConversationTitle({ group, peer }: ConversationDetails): string {
   return group?.name ?? getMemberName(peer);
 }
 

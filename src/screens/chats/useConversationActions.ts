@@ -3,12 +3,12 @@ import { useNavigation } from '@react-navigation/native';
 import type { SheetAction } from '../../components/modals/ActionSheet';
 import { useSnackbar } from '../../contexts/SnackbarContext';
 import { getErrorMessage } from '../../services/apiError';
-import type { Conversation } from '../../services/generated/schema';
+import type { ConversationDetails } from '../../store/chat/conversationsSlice';
 import { setConversationMuted } from '../../store/chat/conversationThunks';
 import { useAppDispatch } from '../../store/hooks';
 
 /** Returns the actions that a chats list row and the conversation's header both offer. */
-export function useConversationActions({ id, group, peer, isMuted }: Conversation) {
+export function useConversationActions({ id, group, peer, isMuted }: ConversationDetails) {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const showSnackbar = useSnackbar();

@@ -1,10 +1,10 @@
-import type { Conversation } from '../../services/generated/schema';
+import type { ConversationDetails } from '../../store/chat/conversationsSlice';
 import { selectTypists } from '../../store/chat/typingSlice';
 import { useAppSelector } from '../../store/hooks';
 import { getTypingText } from './chatText';
 
 /** Returns who is typing in a conversation, blocked members aside, or an empty string. */
-export function useTypingText({ id, blockedUserIds }: Conversation): string {
+export function useTypingText({ id, blockedUserIds }: ConversationDetails): string {
   return useAppSelector((state) =>
     getTypingText(
       selectTypists(state)

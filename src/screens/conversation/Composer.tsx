@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useRef } from 'react';
+import { memo, useEffect, useRef } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
 
 import { AppTextInput } from '../../components/common/AppTextInput';
@@ -29,7 +29,7 @@ interface ComposerProps {
 }
 
 /** Edits the conversation's draft. Nothing above it subscribes to the draft. */
-export function Composer({ conversationId, groupId, onSend }: ComposerProps) {
+export const Composer = memo(function Composer({ conversationId, groupId, onSend }: ComposerProps) {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const palette = usePalette();
@@ -101,7 +101,7 @@ export function Composer({ conversationId, groupId, onSend }: ComposerProps) {
       </View>
     </ScreenFooter>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },

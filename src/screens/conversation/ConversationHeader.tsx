@@ -1,8 +1,10 @@
+import { memo } from 'react';
+
 import { IconButton } from '../../components/common/IconButton';
 import { StackHeader } from '../../components/layout/StackHeader';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import type { Conversation } from '../../services/generated/schema';
+import type { ConversationDetails } from '../../store/chat/conversationsSlice';
 import { selectIsSocketReady } from '../../store/chat/socketSlice';
 import { useAppSelector } from '../../store/hooks';
 import { formatCount } from '../../utils/formatting';
@@ -11,12 +13,18 @@ import { useConversationActions } from '../chats/useConversationActions';
 
 const CONNECTING_DELAY_MS = 1000;
 
-function getSubtitle({ group, peer }: Conversation): string | undefined {
+function getSubtitle({ group, peer }: ConversationDetails): string | undefined {
   if (!group) return peer && `@${peer.handle}`;
   return `${formatCount(group.memberCount, 'member')} · ${group.isPrivate ? 'Private' : 'Public'}`;
 }
 
-export function ConversationHeader({ conversation }: { conversation: Conversation }) {
+interface ConversationHeaderProps {
+  conversation: ConversationDetails;
+}
+
+export const ConversationHeader = memo(function ConversationHeader({
+  conversation,
+}: ConversationHeaderProps) {
   const { muteAction, detailsAction } = useConversationActions(conversation);
   const isOnline = useIsOnline();
   const isSocketReady = useAppSelector(selectIsSocketReady);
@@ -43,4 +51,4 @@ export function ConversationHeader({ conversation }: { conversation: Conversatio
       )}
     />
   );
-}
+});

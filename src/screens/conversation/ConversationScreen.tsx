@@ -1,9 +1,10 @@
 import { useCallback, useEffect } from 'react';
+import { shallowEqual } from 'react-redux';
 
 import { Screen } from '../../components/layout/Screen';
 import { StackHeader } from '../../components/layout/StackHeader';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { selectConversation } from '../../store/chat/conversationsSlice';
+import { getConversationDetails, selectConversation } from '../../store/chat/conversationsSlice';
 import { loadConversation } from '../../store/chat/conversationThunks';
 import { useAppSelector } from '../../store/hooks';
 import type { AppScreenProps } from '../../types/routes/appRoutes';
@@ -19,7 +20,10 @@ export function ConversationScreen({ route }: AppScreenProps<'Conversation'>) {
 
 function ConversationLoader({ conversationId }: { conversationId: string }) {
   const isOnline = useIsOnline();
-  const conversation = useAppSelector((state) => selectConversation(state, conversationId));
+  const conversation = useAppSelector((state) => {
+    const heldConversation = selectConversation(state, conversationId);
+    return heldConversation && getConversationDetails(heldConversation);
+  }, shallowEqual);
   const { status, error, sendRequest } = useChatRequest();
   const load = useCallback(
     () => sendRequest(loadConversation(conversationId)),

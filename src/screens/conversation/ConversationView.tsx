@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useCallback, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
@@ -7,36 +7,25 @@ import { Screen } from '../../components/layout/Screen';
 import { ScreenFooter } from '../../components/layout/ScreenFooter';
 import { usePalette } from '../../contexts/PaletteContext';
 import { useBottomInset } from '../../hooks/useBottomInset';
-import type { ApiError } from '../../services/apiError';
-import type { Conversation } from '../../services/generated/schema';
-import { selectHistory } from '../../store/chat/historiesSlice';
-import { useAppSelector } from '../../store/hooks';
+import type { ConversationDetails } from '../../store/chat/conversationsSlice';
 import { Composer } from './Composer';
 import { ConversationHeader } from './ConversationHeader';
-import { ConversationPlaceholder } from './ConversationPlaceholder';
-import { MessageList, type MessageListHandle } from './MessageList';
-import { useTimeline } from './useTimeline';
+import { ConversationMessages, type ConversationProps } from './ConversationMessages';
+import type { MessageListHandle } from './MessageList';
 
-interface ConversationViewProps {
-  conversation: Conversation;
-  isFetchSettled: boolean;
-  error?: ApiError;
-  onRetry: () => Promise<void>;
-}
-
-function getReadOnlyReason({ peer }: Conversation): string {
+function getReadOnlyReason({ peer }: ConversationDetails): string {
   return peer
     ? `You and ${peer.displayName} are no longer connected. You can read this chat, but not send messages.`
     : 'This account was deleted. You can read this chat, but not send messages.';
 }
 
-export function ConversationView(props: ConversationViewProps) {
-  const { conversation, isFetchSettled, error, onRetry } = props;
+/** The frame around the messages. A message or a read marker does not render it again. */
+export function ConversationView(props: ConversationProps) {
+  const { conversation } = props;
   const palette = usePalette();
   const bottomInset = useBottomInset();
   const listRef = useRef<MessageListHandle>(null);
-  const history = useAppSelector((state) => selectHistory(state, conversation.id));
-  const { items, unreadStart } = useTimeline(conversation, history, isFetchSettled);
+  const scrollToLatest = useCallback(() => listRef.current?.scrollToLatest(), []);
 
   return (
     <KeyboardAvoidingView
@@ -46,26 +35,12 @@ export function ConversationView(props: ConversationViewProps) {
       style={[styles.fill, { backgroundColor: palette.surface }]}
     >
       <Screen header={<ConversationHeader conversation={conversation} />}>
-        {items.length > 0 ? (
-          <MessageList
-            ref={listRef}
-            conversation={conversation}
-            history={history}
-            items={items}
-            unreadStart={unreadStart}
-          />
-        ) : (
-          <ConversationPlaceholder
-            isEmpty={history !== undefined}
-            error={error}
-            onRetry={onRetry}
-          />
-        )}
+        <ConversationMessages {...props} listRef={listRef} />
         {conversation.canPost ? (
           <Composer
             conversationId={conversation.id}
             groupId={conversation.groupId}
-            onSend={() => listRef.current?.scrollToLatest()}
+            onSend={scrollToLatest}
           />
         ) : (
           <ScreenFooter>

@@ -7,7 +7,7 @@ import { getErrorMessage, type ErrorMessages } from '../../services/apiError';
 import { UPLOAD_ERROR_MESSAGES } from '../../services/fileUpload';
 import { formatTime } from '../../utils/dates';
 import { SENDER_AVATAR_SIZE } from './SenderAvatar';
-import { isFailed, type FooterItem } from './timeline';
+import { isFailed, type RowContent } from './timeline';
 
 const FAILURE_MESSAGES: ErrorMessages = {
   ...UPLOAD_ERROR_MESSAGES,
@@ -17,7 +17,7 @@ const FAILURE_MESSAGES: ErrorMessages = {
   rate_limited: 'You’re sending too fast. Wait a moment, then tap to retry.',
 };
 
-function getFooterText({ lastItem: { message, time }, status }: FooterItem): string {
+function getFooterText({ message, time, status }: RowContent): string {
   if (isFailed(message)) {
     const code = message.failureCode;
     const reason = code ? getErrorMessage({ code, status: 0 }, FAILURE_MESSAGES) : 'Tap to retry';
@@ -29,15 +29,15 @@ function getFooterText({ lastItem: { message, time }, status }: FooterItem): str
 }
 
 interface GroupFooterProps {
-  item: FooterItem;
+  /** The last row of the group. */
+  row: RowContent;
   isInGroup: boolean;
 }
 
 /** The time or the delivery status under a group of bubbles. */
-export function GroupFooter({ item, isInGroup }: GroupFooterProps) {
-  const { isOwn } = item.lastItem;
-  const hasFailed = item.status === 'failed';
-  const text = getFooterText(item);
+export function GroupFooter({ row, isInGroup }: GroupFooterProps) {
+  const hasFailed = row.status === 'failed';
+  const text = getFooterText(row);
   useAnnouncement(hasFailed ? text : undefined);
 
   return (
@@ -45,7 +45,7 @@ export function GroupFooter({ item, isInGroup }: GroupFooterProps) {
       variant="caption"
       weight="medium"
       color={hasFailed ? 'danger' : 'secondaryText'}
-      align={isOwn ? 'right' : undefined}
+      align={row.isOwn ? 'right' : undefined}
       style={[styles.footer, isInGroup && styles.besideAvatar]}
     >
       {text}

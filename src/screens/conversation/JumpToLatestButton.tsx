@@ -3,15 +3,20 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/common/IconButton';
 import { elevations, radii, spacing } from '../../constants/tokens';
 import { usePalette } from '../../contexts/PaletteContext';
+import { selectConversation } from '../../store/chat/conversationsSlice';
+import { useAppSelector } from '../../store/hooks';
 
 interface JumpToLatestButtonProps {
-  unreadCount: number;
+  conversationId: string;
   onPress: () => void;
 }
 
 /** Floats over the lower right corner of the message list. */
-export function JumpToLatestButton({ unreadCount, onPress }: JumpToLatestButtonProps) {
+export function JumpToLatestButton({ conversationId, onPress }: JumpToLatestButtonProps) {
   const palette = usePalette();
+  const unreadCount = useAppSelector(
+    (state) => selectConversation(state, conversationId)?.unreadCount,
+  );
 
   return (
     <View style={[styles.frame, { backgroundColor: palette.surface, borderColor: palette.border }]}>

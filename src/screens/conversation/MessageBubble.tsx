@@ -1,4 +1,4 @@
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
 
 import { AppText } from '../../components/common/AppText';
 import { radii, sizes, spacing } from '../../constants/tokens';
@@ -80,9 +80,12 @@ export function MessageBubble(props: MessageBubbleProps) {
       )}
       {image && <MessageImage itemKey={itemKey} message={message} />}
       {text !== '' && (
-        <View style={[styles.text, senderName && !image && !replyTo && styles.underName]}>
-          <MessageText text={text} isOwn={isOwn} onLongPress={onLongPress} />
-        </View>
+        <MessageText
+          text={text}
+          isOwn={isOwn}
+          onLongPress={onLongPress}
+          style={[styles.text, senderName && !image && !replyTo && styles.underName]}
+        />
       )}
     </Pressable>
   );

@@ -1,23 +1,25 @@
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
-import { useImperativeHandle, useRef, useState, type Ref } from 'react';
+import { memo, useCallback, useImperativeHandle, useMemo, useRef, useState, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { LIST_DRAW_DISTANCE } from '../../constants/tokens';
-import { useCurrentUser } from '../../hooks/useSession';
-import type { Conversation } from '../../services/generated/schema';
-import type { MessageHistory } from '../../store/chat/historiesSlice';
-import { GroupFooter } from './GroupFooter';
+import type { ConversationDetails } from '../../store/chat/conversationsSlice';
 import { JumpToLatestButton } from './JumpToLatestButton';
 import { MessageImageViewer } from './MessageImageViewer';
-import { MessageRow } from './MessageRow';
 import { OlderMessagesStatus } from './OlderMessagesStatus';
-import { isStored, type TimelineItem } from './timeline';
-import { DaySeparator, UnreadDivider } from './TimelineDividers';
+import { ReadMarkerTracker } from './ReadMarkerTracker';
+import {
+  getMessageKey,
+  getRowContent,
+  isStored,
+  type Timeline,
+  type TimelineMessage,
+} from './timeline';
+import { TimelineRow } from './TimelineRow';
 import { TypingLine } from './TypingLine';
 import { END_THRESHOLD, useListEnd } from './useListEnd';
 import { useMessageSeek } from './useMessageSeek';
 import { useOlderMessages } from './useOlderMessages';
-import { useReadMarker } from './useReadMarker';
 
 const SCROLL_ANCHORING = {
   startRenderingFromBottom: true,
@@ -31,69 +33,73 @@ export interface MessageListHandle {
 
 interface MessageListProps {
   ref: Ref<MessageListHandle>;
-  conversation: Conversation;
-  history?: MessageHistory;
-  items: TimelineItem[];
+  conversation: ConversationDetails;
+  timeline: Timeline;
+  startSequenceNumber: number;
   unreadStart?: number;
 }
 
-const getItemKey = (item: TimelineItem) => item.key;
-const getItemType = (item: TimelineItem) => item.type;
+/** Rows of one type share a height estimate and a recycling pool. */
+function getItemType(message: TimelineMessage): string {
+  if (isStored(message) && message.dealId) return 'deal';
+  return message.image ? 'image' : 'text';
+}
 
-export function MessageList({ ref, conversation, history, items, unreadStart }: MessageListProps) {
-  const { blockedUserIds, canPost, group } = conversation;
-  const currentUser = useCurrentUser();
-  const listRef = useRef<FlashListRef<TimelineItem>>(null);
+export const MessageList = memo(function MessageList(props: MessageListProps) {
+  const { ref, conversation, timeline, startSequenceNumber, unreadStart } = props;
+  const { messages, currentUserId, firstUnreadId, hasOlderMessages } = timeline;
+  const listRef = useRef<FlashListRef<TimelineMessage>>(null);
   const [isListReady, setIsListReady] = useState(false);
   const { isAtEnd, scrollToLatest, handleScroll, handleLayout } = useListEnd(listRef);
   const [viewedItemKey, setViewedItemKey] = useState<string>();
-  const [initialIndex] = useState(() => items.findIndex(({ type }) => type === 'unread'));
+  const [initialIndex] = useState(() =>
+    messages.findIndex((message) => isStored(message) && message.id === firstUnreadId),
+  );
 
-  const startSequenceNumber = history?.startSequenceNumber ?? 0;
-  const hasOlderMessages = startSequenceNumber > 0;
   const { hasFailed, loadOlderMessages } = useOlderMessages(conversation.id, hasOlderMessages);
   const seekMessage = useMessageSeek({
     listRef,
     isListReady,
-    items,
+    messages,
     startSequenceNumber,
     initialSequenceNumber: unreadStart,
     loadOlderMessages,
   });
-  useReadMarker(conversation, history, isAtEnd);
   useImperativeHandle(ref, () => ({ scrollToLatest }));
 
-  function renderItem({ item }: ListRenderItemInfo<TimelineItem>) {
-    if (item.type === 'day') return <DaySeparator time={item.time} />;
-    if (item.type === 'unread') return <UnreadDivider />;
-    if (item.type === 'footer') return <GroupFooter item={item} isInGroup={Boolean(group)} />;
-
-    const { message } = item;
-    const isBlocked = (userId = '') => blockedUserIds.includes(userId);
-    return (
-      <MessageRow
-        itemKey={item.key}
-        message={message}
-        isOwn={item.isOwn}
-        isGroupStart={item.isGroupStart}
-        groupId={conversation.groupId}
-        isSenderBlocked={isStored(message) && isBlocked(message.senderId)}
-        isQuotedSenderBlocked={isBlocked(message.replyTo?.sender?.id)}
-        canPost={canPost}
-        canDelete={item.isOwn || group?.ownerId === currentUser.id}
+  const renderItem = useCallback(
+    ({ item, index }: ListRenderItemInfo<TimelineMessage>) => (
+      <TimelineRow
+        {...getRowContent(timeline, item, index)}
+        conversation={conversation}
+        currentUserId={timeline.currentUserId}
         onImagePress={setViewedItemKey}
         onQuotePress={seekMessage}
       />
-    );
-  }
+    ),
+    [conversation, seekMessage, timeline],
+  );
+  const header = useMemo(
+    () => (
+      <OlderMessagesStatus
+        hasOlderMessages={hasOlderMessages}
+        hasFailed={hasFailed}
+        onRetry={loadOlderMessages}
+      />
+    ),
+    [hasFailed, hasOlderMessages, loadOlderMessages],
+  );
+  const footer = useMemo(() => <TypingLine conversation={conversation} />, [conversation]);
 
-  const viewedItem = viewedItemKey && items.find(({ key }) => key === viewedItemKey);
+  const getItemKey = (message: TimelineMessage) => getMessageKey(message, currentUserId);
+  const viewedMessage =
+    viewedItemKey && messages.find((message) => getItemKey(message) === viewedItemKey);
 
   return (
     <View style={styles.fill} onLayout={handleLayout}>
       <FlashList
         ref={listRef}
-        data={items}
+        data={messages}
         drawDistance={LIST_DRAW_DISTANCE}
         renderItem={renderItem}
         keyExtractor={getItemKey}
@@ -106,27 +112,20 @@ export function MessageList({ ref, conversation, history, items, unreadStart }: 
         onStartReachedThreshold={1}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
-        ListFooterComponent={<TypingLine conversation={conversation} />}
-        ListHeaderComponent={
-          <OlderMessagesStatus
-            hasOlderMessages={hasOlderMessages}
-            hasFailed={hasFailed}
-            onRetry={loadOlderMessages}
-          />
-        }
+        ListFooterComponent={footer}
+        ListHeaderComponent={header}
       />
-      {!isAtEnd && (
-        <JumpToLatestButton unreadCount={conversation.unreadCount} onPress={scrollToLatest} />
+      {isAtEnd ? (
+        <ReadMarkerTracker conversationId={conversation.id} />
+      ) : (
+        <JumpToLatestButton conversationId={conversation.id} onPress={scrollToLatest} />
       )}
-      {viewedItem && viewedItem.type === 'message' && (
-        <MessageImageViewer
-          message={viewedItem.message}
-          onClose={() => setViewedItemKey(undefined)}
-        />
+      {viewedMessage && (
+        <MessageImageViewer message={viewedMessage} onClose={() => setViewedItemKey(undefined)} />
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type StyleProp, type TextStyle } from 'react-native';
 
 import { AppText } from '../../components/common/AppText';
 import { useOpenLink } from '../../hooks/useOpenLink';
@@ -9,13 +9,14 @@ interface MessageTextProps {
   isOwn: boolean;
   /** A link takes the touch from its bubble, so it repeats the bubble's long press. */
   onLongPress: () => void;
+  style: StyleProp<TextStyle>;
 }
 
-export function MessageText({ text, isOwn, onLongPress }: MessageTextProps) {
+export function MessageText({ text, isOwn, onLongPress, style }: MessageTextProps) {
   const openLink = useOpenLink();
 
   return (
-    <AppText color={isOwn ? 'onFilled' : 'text'}>
+    <AppText color={isOwn ? 'onFilled' : 'text'} style={style}>
       {splitLinks(text).map(({ text: segmentText, startIndex, url }) =>
         url ? (
           <AppText

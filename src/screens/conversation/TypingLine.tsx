@@ -2,11 +2,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/common/AppText';
 import { spacing } from '../../constants/tokens';
-import type { Conversation } from '../../services/generated/schema';
+import type { ConversationDetails } from '../../store/chat/conversationsSlice';
 import { useTypingText } from '../chats/useTypingText';
 
 /** Keeps its height while nobody is typing, so that the messages do not move. */
-export function TypingLine({ conversation }: { conversation: Conversation }) {
+export function TypingLine({ conversation }: { conversation: ConversationDetails }) {
   return (
     <View style={styles.line}>
       <AppText variant="caption" weight="medium" color="secondaryText" numberOfLines={1}>

@@ -1,6 +1,6 @@
 import { ALEX, buildMessage, CONVERSATION_ID } from '../../../test/chatBuilders';
 import type { OutboxEntry } from '../../store/chat/outboxSlice';
-import { buildTimeline } from './timeline';
+import { buildTimeline, getRowContent } from './timeline';
 
 type TimelineInput = Parameters<typeof buildTimeline>[0];
 
@@ -15,17 +15,25 @@ function buildEntry(text: string, overrides: Partial<OutboxEntry> = {}): OutboxE
   return { ...fields, text, status: 'sending', ...overrides };
 }
 
-function buildItems(input: Partial<TimelineInput>) {
+function buildRows(input: Partial<TimelineInput>) {
   const defaults = { messages: [], outboxEntries: [], peerReadSequenceNumber: 0 };
-  return buildTimeline({ ...defaults, hasOlderMessages: false, currentUserId: ALEX.id, ...input });
+  const timeline = buildTimeline({
+    ...defaults,
+    hasOlderMessages: false,
+    currentUserId: ALEX.id,
+    ...input,
+  });
+  return timeline.messages.map((message, index) => getRowContent(timeline, message, index));
 }
 
-/** Names each item by its text, its status or its type. */
+/** Names each part of each row by its text, its status or its type. */
 function describeItems(input: Partial<TimelineInput>): string[] {
-  return buildItems(input).map((item) => {
-    if (item.type === 'message') return item.message.text;
-    return (item.type === 'footer' && item.status) || item.type;
-  });
+  return buildRows(input).flatMap((row) => [
+    ...(row.isConversationStart ? ['day'] : []),
+    row.message.text,
+    ...(row.isGroupEnd ? [row.status ?? 'footer'] : []),
+    ...(row.nextDayTime ? ['day'] : []),
+  ]);
 }
 
 it('groups one sender’s messages that are at most five minutes apart', () => {
@@ -82,8 +90,10 @@ it('starts no earlier day for a message queued after the clock was set back', ()
 });
 
 it('keeps the keys when the server’s copy replaces an outbox entry', () => {
-  const queuedItems = buildItems({ outboxEntries: [buildEntry('a')] });
-  const storedItems = buildItems({ messages: [buildMessage(1, { sender: ALEX, clientId: 'a' })] });
+  const queuedRows = buildRows({ outboxEntries: [buildEntry('a')] });
+  const storedRows = buildRows({ messages: [buildMessage(1, { sender: ALEX, clientId: 'a' })] });
 
-  expect(storedItems.map(({ key }) => key)).toEqual(queuedItems.map(({ key }) => key));
+  expect(storedRows.map(({ itemKey }) => itemKey)).toEqual(
+    queuedRows.map(({ itemKey }) => itemKey),
+  );
 });

@@ -10,40 +10,39 @@ export type TimelineMessage = Message | OutboxEntry;
 
 type DeliveryStatus = OutboxEntry['status'] | 'sent' | 'seen';
 
-interface MessageItem {
-  type: 'message';
-  key: string;
-  message: TimelineMessage;
-  time: number;
-  isOwn: boolean;
-  isGroupStart: boolean;
-}
-
-/**
- * The time and status under a group. It is an item of its own, so that a message row depends only
- * on what precedes it, and a new message changes no existing message row.
- */
-export interface FooterItem {
-  type: 'footer';
-  key: string;
-  lastItem: MessageItem;
-  status?: DeliveryStatus;
-}
-
-export type TimelineItem =
-  | MessageItem
-  | FooterItem
-  | { type: 'day'; key: string; time: number }
-  | { type: 'unread'; key: string };
-
-interface TimelineInput {
-  messages: Message[];
-  outboxEntries: OutboxEntry[];
+export interface Timeline {
+  /** The list's items: oldest first, with unsent messages after the stored ones. */
+  messages: TimelineMessage[];
   hasOlderMessages: boolean;
   currentUserId: string;
   /** The message above which the unread divider goes. */
   firstUnreadId?: string;
+  /** The only stored message that shows a delivery status. */
+  lastOwnMessage?: Message;
   peerReadSequenceNumber: number;
+}
+
+type TimelineInput = Omit<Timeline, 'messages' | 'lastOwnMessage'> & {
+  messages: Message[];
+  outboxEntries: OutboxEntry[];
+};
+
+/** A message and what surrounds it. Every other field is a primitive, for `memo` to compare. */
+export interface RowContent {
+  itemKey: string;
+  message: TimelineMessage;
+  time: number;
+  isOwn: boolean;
+  isConversationStart: boolean;
+  isFirstUnread: boolean;
+  isGroupStart: boolean;
+  isGroupEnd: boolean;
+  status?: DeliveryStatus;
+  /**
+   * The time of the next message, if it starts a day. The list keeps its position by the top of its
+   * first visible row, so an older page must bring the separator that follows it.
+   */
+  nextDayTime?: number;
 }
 
 export function isStored(message: TimelineMessage): message is Message {
@@ -63,58 +62,81 @@ function getSenderId(message: TimelineMessage, currentUserId: string): string | 
   return isStored(message) ? message.senderId : currentUserId;
 }
 
-function getDeliveryStatus(message: TimelineMessage, peerReadSequenceNumber: number) {
+function getDeliveryStatus(timeline: Timeline, message: TimelineMessage) {
   if (!isStored(message)) return message.status;
-  if (message.isDeleted) return undefined;
-  return message.sequenceNumber <= peerReadSequenceNumber ? 'seen' : 'sent';
+  if (message.isDeleted || message !== timeline.lastOwnMessage) return undefined;
+  return message.sequenceNumber <= timeline.peerReadSequenceNumber ? 'seen' : 'sent';
 }
 
-/** Returns the list's items, oldest first, with unsent messages after the stored ones. */
-export function buildTimeline(input: TimelineInput): TimelineItem[] {
-  const { messages, outboxEntries, currentUserId, firstUnreadId, peerReadSequenceNumber } = input;
-  const lastOwnMessage = messages.findLast(({ senderId }) => senderId === currentUserId);
-  const items: TimelineItem[] = [];
-  let previous: MessageItem | undefined;
-
-  function addFooter(lastItem: MessageItem) {
-    const { key, message } = lastItem;
-    const hasStatus = !isStored(message) || message === lastOwnMessage;
-    const status = hasStatus ? getDeliveryStatus(message, peerReadSequenceNumber) : undefined;
-    items.push({ type: 'footer', key: `footer:${key}`, lastItem, status });
+/** An unsent message is never earlier than the one before it, though the clock may be set back. */
+function getTime({ messages }: Timeline, index: number): number {
+  let time = 0;
+  for (let message = messages[index]; message; message = messages[--index]) {
+    if (isStored(message)) return Math.max(time, Date.parse(message.sentAt));
+    time = Math.max(time, message.queuedAt);
   }
+  return time;
+}
 
-  for (const message of [...messages, ...outboxEntries]) {
-    const senderId = getSenderId(message, currentUserId);
-    const isOwn = senderId === currentUserId;
-    // An own message keeps its key when the server's copy replaces the outbox entry.
-    const key = isStored(message) && !isOwn ? message.id : `own:${message.clientId}`;
-    const time = isStored(message)
-      ? Date.parse(message.sentAt)
-      : Math.max(message.queuedAt, previous?.time ?? 0);
+function isFirstUnread({ firstUnreadId }: Timeline, message: TimelineMessage): boolean {
+  return isStored(message) && message.id === firstUnreadId;
+}
 
-    // The list keeps its position by its first visible item, so that item must outlive the next
-    // older page, which a day separator above the first loaded message would not.
-    const isNewDay = previous
-      ? countCalendarDays(previous.time, time) !== 0
-      : !input.hasOlderMessages;
-    const isFirstUnread = key === firstUnreadId;
-    const isGroupStart =
-      !previous ||
-      isNewDay ||
-      isFirstUnread ||
-      isFailed(message) ||
-      isFailed(previous.message) ||
-      // A deleted message has no bubble to carry the sender's name.
-      (isStored(previous.message) && previous.message.isDeleted) ||
-      getSenderId(previous.message, currentUserId) !== senderId ||
-      time - previous.time > MAX_GROUP_GAP_MS;
+/** Returns what separates the message at `index` from the one before it. */
+function getBoundary(timeline: Timeline, index: number): 'day' | 'group' | undefined {
+  const { messages, currentUserId } = timeline;
+  const [previous, message] = [messages[index - 1], messages[index]];
+  if (!previous || !message) return 'group';
 
-    if (previous && isGroupStart) addFooter(previous);
-    if (isNewDay) items.push({ type: 'day', key: `day:${key}`, time });
-    if (isFirstUnread) items.push({ type: 'unread', key: 'unread' });
-    previous = { type: 'message', key, message, time, isOwn, isGroupStart };
-    items.push(previous);
-  }
-  if (previous) addFooter(previous);
-  return items;
+  const [previousTime, time] = [getTime(timeline, index - 1), getTime(timeline, index)];
+  if (countCalendarDays(previousTime, time) !== 0) return 'day';
+  const isGroupStart =
+    isFirstUnread(timeline, message) ||
+    isFailed(message) ||
+    isFailed(previous) ||
+    // A deleted message has no bubble to carry the sender's name.
+    (isStored(previous) && previous.isDeleted) ||
+    getSenderId(previous, currentUserId) !== getSenderId(message, currentUserId) ||
+    time - previousTime > MAX_GROUP_GAP_MS;
+  return isGroupStart ? 'group' : undefined;
+}
+
+export function isOwnMessage(message: TimelineMessage, currentUserId: string): boolean {
+  return getSenderId(message, currentUserId) === currentUserId;
+}
+
+/** An own message keeps its key when the server's copy replaces the outbox entry. */
+export function getMessageKey(message: TimelineMessage, currentUserId: string): string {
+  return isStored(message) && !isOwnMessage(message, currentUserId)
+    ? message.id
+    : `own:${message.clientId}`;
+}
+
+export function buildTimeline({ messages, outboxEntries, ...fields }: TimelineInput): Timeline {
+  return {
+    ...fields,
+    messages: [...messages, ...outboxEntries],
+    lastOwnMessage: messages.findLast(({ senderId }) => senderId === fields.currentUserId),
+  };
+}
+
+/** Derives a row from its neighbours, so that a long history costs only its mounted rows. */
+export function getRowContent(
+  timeline: Timeline,
+  message: TimelineMessage,
+  index: number,
+): RowContent {
+  const nextBoundary = getBoundary(timeline, index + 1);
+  return {
+    itemKey: getMessageKey(message, timeline.currentUserId),
+    message,
+    time: getTime(timeline, index),
+    isOwn: isOwnMessage(message, timeline.currentUserId),
+    isConversationStart: index === 0 && !timeline.hasOlderMessages,
+    isFirstUnread: isFirstUnread(timeline, message),
+    isGroupStart: getBoundary(timeline, index) !== undefined,
+    isGroupEnd: nextBoundary !== undefined,
+    status: getDeliveryStatus(timeline, message),
+    nextDayTime: nextBoundary === 'day' ? getTime(timeline, index + 1) : undefined,
+  };
 }

@@ -3,13 +3,13 @@ import { useRef, useState, type RefObject } from 'react';
 import type { LayoutChangeEvent, NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import type { TimelineItem } from './timeline';
+import type { TimelineMessage } from './timeline';
 
 /** Within this fraction of its height from the end, the list follows new messages. */
 export const END_THRESHOLD = 0.25;
 
 /** Tracks whether the list shows its newest messages, and keeps them in view as it shrinks. */
-export function useListEnd(listRef: RefObject<FlashListRef<TimelineItem> | null>) {
+export function useListEnd(listRef: RefObject<FlashListRef<TimelineMessage> | null>) {
   const prefersReducedMotion = useReducedMotion();
   const [isAtEnd, setIsAtEnd] = useState(true);
   const heightRef = useRef(0);

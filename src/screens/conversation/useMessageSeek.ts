@@ -1,7 +1,7 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState, type RefObject } from 'react';
 
-import { isStored, type TimelineItem } from './timeline';
+import { isStored, type TimelineMessage } from './timeline';
 
 /** A message that is more revisions than this before the loaded pages is not sought. */
 const MAX_SEEK_DISTANCE = 500;
@@ -11,27 +11,24 @@ const VIEW_POSITION = 0.2;
 const SETTLE_DELAY_MS = 150;
 
 interface MessageSeekOptions {
-  listRef: RefObject<FlashListRef<TimelineItem> | null>;
+  listRef: RefObject<FlashListRef<TimelineMessage> | null>;
   isListReady: boolean;
-  items: TimelineItem[];
+  messages: TimelineMessage[];
   startSequenceNumber: number;
   /** Where the list scrolls to once, as soon as it is known. */
   initialSequenceNumber?: number;
   loadOlderMessages: () => unknown;
 }
 
-function findMessageIndex(items: TimelineItem[], sequenceNumber: number): number {
-  return items.findIndex(
-    (item) =>
-      item.type === 'message' &&
-      isStored(item.message) &&
-      item.message.sequenceNumber >= sequenceNumber,
+function findMessageIndex(messages: TimelineMessage[], sequenceNumber: number): number {
+  return messages.findIndex(
+    (message) => isStored(message) && message.sequenceNumber >= sequenceNumber,
   );
 }
 
 /** Returns a function that scrolls to a sequence number, loading older pages up to it. */
 export function useMessageSeek(options: MessageSeekOptions) {
-  const { listRef, isListReady, items, startSequenceNumber, initialSequenceNumber } = options;
+  const { listRef, isListReady, messages, startSequenceNumber, initialSequenceNumber } = options;
   const { loadOlderMessages } = options;
   const [request, setRequest] = useState<{ sequenceNumber: number }>();
   if (!request && initialSequenceNumber) setRequest({ sequenceNumber: initialSequenceNumber });
@@ -51,13 +48,13 @@ export function useMessageSeek(options: MessageSeekOptions) {
 
     const timer = setTimeout(() => {
       finishedRequestRef.current = request;
-      const index = findMessageIndex(items, request.sequenceNumber);
+      const index = findMessageIndex(messages, request.sequenceNumber);
       const { startIndex = 0, endIndex = 0 } = listRef.current?.computeVisibleIndices() ?? {};
       if (index > startIndex && index <= endIndex) return;
       void listRef.current?.scrollToIndex({ index, viewPosition: VIEW_POSITION });
     }, SETTLE_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [isListReady, items, listRef, loadOlderMessages, request, startSequenceNumber]);
+  }, [isListReady, messages, listRef, loadOlderMessages, request, startSequenceNumber]);
 
   return setRequest;
 }

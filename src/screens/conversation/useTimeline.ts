@@ -1,29 +1,37 @@
 import { useMemo, useState } from 'react';
 
 import { useCurrentUser } from '../../hooks/useSession';
-import type { Conversation } from '../../services/generated/schema';
-import { isSenderBlocked } from '../../store/chat/conversationsSlice';
+import {
+  isSenderBlocked,
+  selectConversation,
+  type ConversationDetails,
+} from '../../store/chat/conversationsSlice';
 import { getLoadedMessages, type MessageHistory } from '../../store/chat/historiesSlice';
 import { selectConversationOutbox } from '../../store/chat/outboxSlice';
 import { useAppSelector } from '../../store/hooks';
 import { buildTimeline } from './timeline';
 
 /**
- * Returns the list's items, and the sequence number at which the unread messages start. The
+ * Returns the timeline, and the sequence number at which the unread messages start. The
  * divider marks only what was unread at the opening, and stays while the screen is open.
  */
 export function useTimeline(
-  conversation: Conversation,
+  conversation: ConversationDetails,
   history: MessageHistory | undefined,
   isOpeningFetchSettled: boolean,
 ) {
   const { id: currentUserId } = useCurrentUser();
   const outboxEntries = useAppSelector((state) => selectConversationOutbox(state, conversation.id));
+  const {
+    readSequenceNumber = 0,
+    peerReadSequenceNumber = 0,
+    revision = 0,
+  } = useAppSelector((state) => selectConversation(state, conversation.id)) ?? {};
 
-  const [openingReadMarker] = useState(conversation.readSequenceNumber);
+  const [openingReadMarker] = useState(readSequenceNumber);
   const [openingRevision, setOpeningRevision] = useState(Infinity);
   if (isOpeningFetchSettled && openingRevision === Infinity) {
-    setOpeningRevision(conversation.revision);
+    setOpeningRevision(revision);
   }
 
   const messages = useMemo(() => (history ? getLoadedMessages(history) : []), [history]);
@@ -39,8 +47,7 @@ export function useTimeline(
   const isUnreadStartLoaded = startSequenceNumber <= openingReadMarker + 1;
   const firstUnreadId = isUnreadStartLoaded ? firstUnreadMessage?.id : undefined;
 
-  const { peerReadSequenceNumber } = conversation;
-  const items = useMemo(
+  const timeline = useMemo(
     () =>
       buildTimeline({
         messages,
@@ -59,5 +66,5 @@ export function useTimeline(
       peerReadSequenceNumber,
     ],
   );
-  return { items, unreadStart };
+  return { timeline, unreadStart };
 }

@@ -14,6 +14,12 @@ const MAX_UNREAD_COUNT = 100;
 
 export type ConversationsById = Record<string, Conversation>;
 
+/** The fields of a conversation that no message or read marker changes. */
+export type ConversationDetails = Pick<
+  Conversation,
+  'blockedUserIds' | 'canPost' | 'group' | 'groupId' | 'id' | 'isMuted' | 'peer'
+>;
+
 const initialState: { byId: ConversationsById; isListLoaded: boolean } = {
   byId: {},
   isListLoaded: false,
@@ -46,7 +52,7 @@ function mergeConversation(held: Conversation, fetched: Conversation): Conversat
   return copyWithStructuralSharing(held, merged);
 }
 
-export function isSenderBlocked(conversation: Conversation, { senderId }: Message): boolean {
+export function isSenderBlocked(conversation: ConversationDetails, { senderId }: Message): boolean {
   return senderId !== undefined && conversation.blockedUserIds.includes(senderId);
 }
 
@@ -115,6 +121,12 @@ export const conversationsSlice = createSlice({
 export const { conversationListLoaded, conversationRead } = conversationsSlice.actions;
 export const { selectConversation, selectConversationsById, selectIsConversationListLoaded } =
   conversationsSlice.selectors;
+
+/** Returns a new object on each call, so a component compares it with `shallowEqual`. */
+export function getConversationDetails(conversation: Conversation): ConversationDetails {
+  const { blockedUserIds, canPost, group, groupId, id, isMuted, peer } = conversation;
+  return { blockedUserIds, canPost, group, groupId, id, isMuted, peer };
+}
 
 /** Selects every conversation, latest message first. */
 export const selectConversations = createSelector(selectConversationsById, (byId) =>
