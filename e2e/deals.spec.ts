@@ -1,6 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
 import { getButton } from './support/controls';
+import { API_URL } from './support/environment';
 import { openTab, test } from './support/fixtures';
 
 const TITLE = 'Birch Lane Storage';
@@ -98,4 +99,30 @@ test('a group’s card follows its deal through an edit, closing and deletion', 
   await getButton(adaPage, 'Delete').click();
   await expect(card).toBeHidden();
   await expect(benPage.getByText('Message deleted').last()).toBeVisible();
+});
+
+test('a deal whose audience changes after a lost response is shared once', async ({
+  createMember,
+  openApp,
+}) => {
+  const member = await createMember();
+  const group = { name: 'Storage Club', visibility: 'private' };
+  await expect(await member.api.post('/groups', { data: group })).toBeOK();
+  const page = await openApp(member);
+  await openFeed(page);
+  await getButton(page, 'Share a deal').click();
+  await fillRequiredTerms(page);
+  await page.route(`${API_URL}/deals`, (route) => route.fetch().then(() => route.abort()), {
+    times: 1,
+  });
+  await getButton(page, 'Share deal').click();
+  await expect(page.getByText(/couldn’t reach Covestly/)).toBeVisible();
+
+  await getButton(page, /^Share with/).click();
+  await page.getByRole('radio', { name: /Storage Club/ }).click();
+  await getButton(page, 'Share deal').click();
+
+  await expect(page.getByText('Shared with Storage Club')).toBeVisible();
+  const { items } = await (await member.api.get('/deals')).json();
+  expect(items).toMatchObject([{ title: TITLE, group: { name: group.name } }]);
 });
