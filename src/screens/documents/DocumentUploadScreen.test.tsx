@@ -183,6 +183,21 @@ describe('K-1 fields', () => {
     expect(getSavedDetails()).toMatchObject([{ issuerId: 'issuer-new' }]);
   });
 
+  it('rename a new issuer whose name was edited after a lost response', async () => {
+    const { server } = await renderUpload();
+    server.on('POST /issuers', () => createProblem(504, 'unavailable'));
+    await pressButton('Add an issuer');
+    await userEvent.paste(screen.getByLabelText('Partnership name'), 'Harbour');
+    await pressButton('Add');
+    const id = String(server.getRequests('POST /issuers')[0]?.body.id);
+    server.on('POST /issuers', () => buildIssuer({ id, name: 'Harbour' }));
+    await userEvent.paste(screen.getByLabelText('Partnership name'), 'Harbor');
+
+    await pressButton('Add');
+
+    expect(server.getRequests(`PATCH /issuers/${id}`)[0]?.body).toEqual({ name: 'Harbor' });
+  });
+
   it('drop the replaced K-1 when the tax year changes', async () => {
     const app = await renderUpload({ issuerId: issuer.id, replacesDocumentId: original.id });
     await chooseOption('Tax year', '2019');

@@ -1,14 +1,13 @@
-import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/common/Button';
 import { SelectField } from '../../components/forms/SelectField';
-import { TextPromptSheet } from '../../components/modals/TextPromptSheet';
-import { useCreateIssuerMutation, useListIssuersQuery } from '../../services/issuersApi';
+import { useListIssuersQuery } from '../../services/issuersApi';
 import { describeIssuerYears } from './documentLabels';
-import { issuerNameSchema, VAULT_ERROR_MESSAGES, type DocumentValues } from './documentSchemas';
+import type { DocumentValues } from './documentSchemas';
+import { IssuerPromptSheet } from './IssuerPromptSheet';
 import { getFilingTaxYear } from './taxYears';
 
 const MAX_UNSEARCHED_ISSUER_COUNT = 8;
@@ -16,15 +15,7 @@ const MAX_UNSEARCHED_ISSUER_COUNT = 8;
 /** Picks a K-1's issuer from the member's list, or adds one to it. */
 export function IssuerField({ form }: { form: UseFormReturn<DocumentValues> }) {
   const issuers = useListIssuersQuery().data?.items ?? [];
-  const [createIssuer] = useCreateIssuerMutation();
-  /** Set while the prompt is open, so that a retry cannot add the issuer twice. */
-  const [newIssuerId, setNewIssuerId] = useState<string>();
-
-  async function addIssuer(name: string) {
-    const firstTaxYear = form.getValues('taxYear') ?? getFilingTaxYear();
-    const issuer = await createIssuer({ id: newIssuerId, name, firstTaxYear }).unwrap();
-    form.setValue('issuerId', issuer.id, { shouldDirty: true });
-  }
+  const [isPromptOpen, setIsPromptOpen] = useState(false);
 
   return (
     <View>
@@ -50,17 +41,13 @@ export function IssuerField({ form }: { form: UseFormReturn<DocumentValues> }) {
         variant="plain"
         size="compact"
         style={styles.addButton}
-        onPress={() => setNewIssuerId(randomUUID())}
+        onPress={() => setIsPromptOpen(true)}
       />
-      {newIssuerId && (
-        <TextPromptSheet
-          title="Add an issuer"
-          label="Partnership name"
-          submitLabel="Add"
-          schema={issuerNameSchema}
-          errorMessages={VAULT_ERROR_MESSAGES}
-          onSubmit={addIssuer}
-          onClose={() => setNewIssuerId(undefined)}
+      {isPromptOpen && (
+        <IssuerPromptSheet
+          firstTaxYear={form.getValues('taxYear') ?? getFilingTaxYear()}
+          onAdded={(issuerId) => form.setValue('issuerId', issuerId, { shouldDirty: true })}
+          onClose={() => setIsPromptOpen(false)}
         />
       )}
     </View>
