@@ -88,18 +88,13 @@ func (h *Hub) readFrames(socket *Socket, handleFrame FrameHandler) error {
 	}
 }
 
-// dispatchFrame runs handleFrame on a temporary goroutine and waits for it. Database calls need a
-// deep stack, which the long-lived reader goroutine would otherwise keep while the socket is idle.
+// dispatchFrame closes the socket when handleFrame panics, so that the panic does not end the process.
 func (h *Hub) dispatchFrame(socket *Socket, frame []byte, handleFrame FrameHandler) {
-	var handler sync.WaitGroup
-	handler.Go(func() {
-		defer func() {
-			if panicValue := recover(); panicValue != nil {
-				h.logger.Error("panic in socket frame handler", "panic", panicValue, "stack", string(debug.Stack()))
-				socket.Close(websocket.CloseInternalServerErr, "internal error")
-			}
-		}()
-		handleFrame(socket, frame)
-	})
-	handler.Wait()
+	defer func() {
+		if panicValue := recover(); panicValue != nil {
+			h.logger.Error("panic in socket frame handler", "panic", panicValue, "stack", string(debug.Stack()))
+			socket.Close(websocket.CloseInternalServerErr, "internal error")
+		}
+	}()
+	handleFrame(socket, frame)
 }
