@@ -68,6 +68,9 @@ func New(ctx context.Context, cfg config.Config, dependencies Dependencies) (*Ap
 	if err := a.buildServices(cfg, dependencies, limiters); err != nil {
 		return nil, errors.Join(err, a.Close())
 	}
+	// The log fills in real time, and a fake clock would replay millions of these ticks for a skipped month.
+	a.addPeriodicJobOnClock(clockwork.NewRealClock(), "checkpoint", database.CheckpointInterval, db.Checkpoint)
+	a.addPeriodicJob("log truncation", database.LogTruncationInterval, db.TruncateLog)
 	a.registerGauges()
 	a.handler, err = httpapi.NewHandler(cfg, httpapi.Dependencies{
 		Services:   a.Services,

@@ -9,6 +9,7 @@ import (
 	"net/http"
 	"time"
 
+	"github.com/jonboulle/clockwork"
 	"golang.org/x/sync/errgroup"
 )
 
@@ -35,9 +36,13 @@ func (a *App) addWorker(name string, run func(ctx context.Context) error) {
 // addPeriodicJob registers a job that runs at startup and then every interval. A failure is logged,
 // and the next run is its retry.
 func (a *App) addPeriodicJob(name string, interval time.Duration, run func(ctx context.Context) error) {
+	a.addPeriodicJobOnClock(a.clock, name, interval, run)
+}
+
+func (a *App) addPeriodicJobOnClock(clock clockwork.Clock, name string, interval time.Duration, run func(ctx context.Context) error) {
 	failures := a.metrics.jobFailures.WithLabelValues(name)
 	a.addWorker(name, func(ctx context.Context) error {
-		ticker := a.clock.NewTicker(interval)
+		ticker := clock.NewTicker(interval)
 		defer ticker.Stop()
 		for {
 			if err := run(ctx); err != nil && ctx.Err() == nil {

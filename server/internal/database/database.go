@@ -22,10 +22,11 @@ const FileName = "covestly.db"
 
 // DB is a SQLite database with one write connection and a pool of read connections.
 type DB struct {
-	writer    *gorm.DB
-	reader    *gorm.DB
-	writePool *sql.DB
-	readPool  *sql.DB
+	writer         *gorm.DB
+	reader         *gorm.DB
+	writePool      *sql.DB
+	readPool       *sql.DB
+	checkpointPool *sql.DB
 }
 
 // Open opens or creates the database in dataDirectory and applies the pending migrations.
@@ -36,8 +37,9 @@ func Open(ctx context.Context, dataDirectory string, clock clockwork.Clock) (*DB
 	}
 	path := filepath.Join(dataDirectory, FileName)
 	db := &DB{
-		writePool: openPool(path, writeOptions, 1),
-		readPool:  openPool(path, readOptions, 2*runtime.GOMAXPROCS(0)),
+		writePool:      openPool(path, writeOptions, 1),
+		readPool:       openPool(path, readOptions, 2*runtime.GOMAXPROCS(0)),
+		checkpointPool: openPool(path, checkpointOptions, 1),
 	}
 	if err := db.initialize(ctx, clock); err != nil {
 		return nil, errors.Join(fmt.Errorf("open database %s: %w", path, err), db.Close())
@@ -98,5 +100,5 @@ func (db *DB) Ping(ctx context.Context) error {
 
 // Close closes every connection. The write connection closes last, which checkpoints the WAL.
 func (db *DB) Close() error {
-	return errors.Join(db.readPool.Close(), db.writePool.Close())
+	return errors.Join(db.readPool.Close(), db.checkpointPool.Close(), db.writePool.Close())
 }

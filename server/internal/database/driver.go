@@ -17,8 +17,10 @@ const (
 	sharedOptions = "_busy_timeout=5000&_stmt_cache_size=256"
 	// An immediate transaction takes the write lock at BEGIN. A deferred one that reads and then
 	// writes fails at once when another process holds the lock, despite the busy timeout.
-	writeOptions = sharedOptions + "&_journal_mode=WAL&_synchronous=FULL&_foreign_keys=on&_secure_delete=on&_txlock=immediate"
+	writeOptions = sharedOptions + "&_journal_mode=WAL&_synchronous=FULL&_foreign_keys=on&_secure_delete=on&_txlock=immediate&_cache_size=-32768"
 	readOptions  = sharedOptions + "&_query_only=on"
+	// A truncating checkpoint holds the write lock while it waits for readers, so its timeout is short.
+	checkpointOptions = "_busy_timeout=50&_synchronous=FULL"
 )
 
 // IsDiskFull reports whether err comes from a database or file write to a full disk.
@@ -43,7 +45,7 @@ func (c connector) Driver() driver.Driver {
 	return &sqlite3.SQLiteDriver{}
 }
 
-func (c connector) Connect(context.Context) (driver.Conn, error) {
+func (c connector) Connect(ctx context.Context) (driver.Conn, error) {
 	opened, err := c.Driver().Open(c.dataSourceName)
 	if err != nil {
 		return nil, err
@@ -51,6 +53,11 @@ func (c connector) Connect(context.Context) (driver.Conn, error) {
 	sqliteConnection, ok := opened.(*sqlite3.SQLiteConn)
 	if !ok {
 		return nil, fmt.Errorf("connection must be a *sqlite3.SQLiteConn, got %T", opened)
+	}
+	// The driver has no option for this setting.
+	pragma := fmt.Sprintf("PRAGMA wal_autocheckpoint = %d", maxLogPageCount)
+	if _, err := sqliteConnection.ExecContext(ctx, pragma, nil); err != nil {
+		return nil, errors.Join(err, sqliteConnection.Close())
 	}
 	return connection{sqliteConnection}, nil
 }
