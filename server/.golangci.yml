@@ -131,7 +131,7 @@ linters:
           msg: Save inserts when no row matches, which revives deleted records; use Create or Updates
         - pattern: ^gorm\.DB\.(AutoMigrate|Migrator)$
           msg: the schema comes from migrations/
-        - pattern: ^gorm\.DB\.(Raw|Exec|Table|Joins|InnerJoins|DB)$
+        - pattern: ^(gorm\.DB\.(Raw|Exec|Table|Joins|InnerJoins|DB)|database\.BindQuery)$
           msg: this call bypasses the row-level rules of owner-only tables
     gosec:
       excludes:

@@ -10,6 +10,7 @@ import (
 	"gorm.io/gorm"
 
 	"covestly/internal/apperror"
+	"covestly/internal/database"
 	"covestly/internal/user"
 )
 
@@ -57,7 +58,7 @@ func (l *idList) Scan(value any) error {
 func findPostingState(query *gorm.DB, conversationID, senderID string) (postingState, error) {
 	state := postingState{sender: user.Summary{ID: senderID}}
 	var canPost bool
-	err := query.Raw(postingStateQuery, conversationID, senderID).Row().Scan(
+	err := database.BindQuery(query, postingStateQuery, conversationID, senderID).Row().Scan(
 		&state.sender.DisplayName, &state.sender.Handle, &state.sender.PhotoKey, &state.revision, &canPost,
 		&state.groupName, &state.participantIDs, &state.mutedUserIDs, &state.blockerIDs,
 	)

@@ -52,7 +52,8 @@ func (s *Service) SendMessage(draft Draft, origin *realtime.Socket) error {
 // ErrConnectionRequired, a validation error, or the error of file.Attach.
 func InsertMessage(tx *gorm.DB, draft Draft, now time.Time) (Change, error) {
 	var originalID string
-	err := tx.Raw("SELECT id FROM messages WHERE sender_id = ? AND client_id = ?", draft.SenderID, draft.ClientID).Row().Scan(&originalID)
+	err := database.BindQuery(tx, "SELECT id FROM messages WHERE sender_id = ? AND client_id = ?", draft.SenderID, draft.ClientID).
+		Row().Scan(&originalID)
 	if errors.Is(err, sql.ErrNoRows) {
 		return insertNewMessage(tx, draft, now)
 	}

@@ -148,10 +148,11 @@ func TestOwnerScope_RefusesInsertForAnotherOwner(t *testing.T) {
 func TestOwnerScope_RefusesSQLThatItCannotLimit(t *testing.T) {
 	db, ctx := openNotes(t)
 	for name, run := range map[string]func(tx *gorm.DB) *gorm.DB{
-		"Raw":   func(tx *gorm.DB) *gorm.DB { return tx.Raw(`SELECT * FROM "Notes"`).Scan(&[]note{}) },
-		"Exec":  func(tx *gorm.DB) *gorm.DB { return tx.Exec("DELETE FROM notes") },
-		"Table": func(tx *gorm.DB) *gorm.DB { return tx.Table("notes AS n").Find(&[]note{}) },
-		"Joins": func(tx *gorm.DB) *gorm.DB { return tx.Joins("JOIN notes USING (id)").Find(&[]event{}) },
+		"Raw":       func(tx *gorm.DB) *gorm.DB { return tx.Raw(`SELECT * FROM "Notes"`).Scan(&[]note{}) },
+		"BindQuery": func(tx *gorm.DB) *gorm.DB { return BindQuery(tx, "SELECT * FROM notes").Scan(&[]note{}) },
+		"Exec":      func(tx *gorm.DB) *gorm.DB { return tx.Exec("DELETE FROM notes") },
+		"Table":     func(tx *gorm.DB) *gorm.DB { return tx.Table("notes AS n").Find(&[]note{}) },
+		"Joins":     func(tx *gorm.DB) *gorm.DB { return tx.Joins("JOIN notes USING (id)").Find(&[]event{}) },
 	} {
 		t.Run(name, func(t *testing.T) {
 			assert.ErrorIs(t, db.Write(ctx, func(tx *gorm.DB) error { return run(tx).Error }), ErrUnscopable)

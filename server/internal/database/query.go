@@ -30,3 +30,12 @@ func Exists(query *gorm.DB) (bool, error) {
 	err := query.Select("1").Limit(1).Find(&matches).Error
 	return len(matches) > 0, err
 }
+
+// BindQuery is db.Raw for arguments that are single values. Raw parses the query on every call to
+// expand lists, which takes longer than SQLite needs for a lookup by key.
+func BindQuery(db *gorm.DB, query string, arguments ...any) *gorm.DB {
+	db = db.Raw("")
+	db.Statement.SQL.WriteString(query)
+	db.Statement.Vars = arguments
+	return db
+}
