@@ -37,7 +37,7 @@ test('deleting an account signs out its devices and removes its group for others
 
   await deleteAccount(phone, ada, /^“Duplex Owners” will be deleted for all members/);
 
-  await expect(phone.getByText('Your account has been deleted')).toBeVisible();
+  await expect(phone.getByText('Your account has been deleted.')).toBeVisible();
   await expect(phone.getByText(WELCOME_TEXT)).toBeVisible();
   await expect(tablet.getByText(WELCOME_TEXT)).toBeVisible();
   await expect(benPage.getByText('Duplex Owners')).toBeHidden();
@@ -71,7 +71,7 @@ test('changing the password signs out the other device', async ({ createMember, 
   await phone.getByLabel('New password').fill('a brand new password');
   await pressButton(phone, 'Save password');
 
-  await expect(phone.getByText('Password changed')).toBeVisible();
+  await expect(phone.getByText('Password changed.')).toBeVisible();
   await expect(tablet.getByText(WELCOME_TEXT)).toBeVisible();
 });
 

@@ -86,7 +86,7 @@ test('a group’s card follows its deal through an edit, closing and deletion', 
   await getButton(adaPage, /View deal/).click();
   await getButton(adaPage, 'Edit deal').click();
   await adaPage.getByRole('textbox', { name: /Target return/ }).fill('9.5');
-  await getButton(adaPage, 'Save changes').click();
+  await getButton(adaPage, 'Save deal').click();
   await expect(card).toContainText(/9\.5% a year.*edited/);
 
   await getButton(adaPage, 'More actions').click();

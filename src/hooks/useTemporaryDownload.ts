@@ -5,7 +5,7 @@ import { useAdapters } from '../contexts/AdaptersContext';
 type DownloadState =
   | { status: 'downloading'; downloadedBytes: number }
   | { status: 'ready'; uri: string }
-  | { status: 'failed' };
+  | { status: 'failed'; error: unknown };
 
 const INITIAL_STATE: DownloadState = { status: 'downloading', downloadedBytes: 0 };
 
@@ -33,14 +33,16 @@ export function useTemporaryDownload(fileName: string, requestUrl: () => Promise
 
   useEffect(() => {
     const controller = new AbortController();
-    const download = downloadFile(controller.signal).catch(() => null);
-    void download.then((uri) => {
-      if (controller.signal.aborted) return;
-      setState(uri ? { status: 'ready', uri } : { status: 'failed' });
-    });
+    const download = downloadFile(controller.signal).then<DownloadState, DownloadState>(
+      (uri) => ({ status: 'ready', uri }),
+      (error: unknown) => ({ status: 'failed', error }),
+    );
+    void download.then((result) => !controller.signal.aborted && setState(result));
     return () => {
       controller.abort();
-      void download.then((uri) => uri && deviceFiles.removeFile(uri));
+      void download.then(
+        (result) => result.status === 'ready' && deviceFiles.removeFile(result.uri),
+      );
     };
   }, [deviceFiles, attemptNumber]);
 

@@ -20,7 +20,7 @@ export interface DealFilters {
 // A change of a connection or of a group changes which deals the member can see.
 const VISIBILITY_TAGS = ['Deal', 'Connection', 'Group'] as const;
 
-const dealsApi = baseApi.injectEndpoints({
+export const dealsApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
     listDeals: build.infiniteQuery<DealPage, DealFilters, Cursor>({
       infiniteQueryOptions: CURSOR_PAGINATION,

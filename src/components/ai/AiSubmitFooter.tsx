@@ -1,7 +1,7 @@
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { Button } from '../common/Button';
 import { Callout } from '../common/Callout';
-import { NoticeLine } from '../common/NoticeLine';
+import { OfflineNotice } from '../common/OfflineNotice';
 
 interface AiSubmitFooterProps {
   label: string;
@@ -18,7 +18,7 @@ export function AiSubmitFooter({ label, errorMessage, disabled, onSubmit }: AiSu
   return (
     <>
       {isOnline && errorMessage && <Callout message={errorMessage} />}
-      {!isOnline && <NoticeLine text="You can keep writing, and send this once you’re online." />}
+      <OfflineNotice />
       <Button label={label} icon="sparkles" disabled={disabled || !isOnline} onPress={onSubmit} />
     </>
   );

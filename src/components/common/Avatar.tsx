@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import type { Tone } from '../../constants/palettes';
 import { radii } from '../../constants/tokens';
 import { usePalette } from '../../contexts/PaletteContext';
 import { getInitials, getToneForName } from '../../utils/avatars';
@@ -14,14 +15,22 @@ interface AvatarProps {
   /** Replaces the initials, as for a group. */
   icon?: IconName;
   size?: number;
+  /** Replaces the tone derived from `name`. */
+  tone?: Tone;
   /** Replaces refetching the screen's queries, for a photo that came from elsewhere. */
   onPhotoError?: () => void;
 }
 
 /** A decorative picture. The initials lie under the photo, so they show until it has loaded. */
-export function Avatar({ name, photo, icon, size = 48, onPhotoError }: AvatarProps) {
+export function Avatar({
+  name,
+  photo,
+  icon,
+  size = 48,
+  tone = getToneForName(name),
+  onPhotoError,
+}: AvatarProps) {
   const palette = usePalette();
-  const tone = getToneForName(name);
 
   return (
     <View

@@ -8,7 +8,7 @@ import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 
-type ButtonVariant = 'primary' | 'secondary' | 'plain' | 'danger' | 'dangerSecondary';
+type ButtonVariant = 'primary' | 'secondary' | 'plain' | 'header' | 'danger' | 'dangerSecondary';
 
 export interface ButtonProps {
   label: string;
@@ -29,6 +29,7 @@ function getVariantColors(palette: Palette): Record<ButtonVariant, [string, Fore
     primary: [palette.filled, 'onFilled'],
     secondary: [palette.tints.accent, 'accent'],
     plain: ['transparent', 'accent'],
+    header: ['transparent', 'onFilled'],
     danger: [palette.filledDanger, 'onFilled'],
     dangerSecondary: [palette.tints.danger, 'danger'],
   };
@@ -59,7 +60,7 @@ export function Button({
       style={[styles.base, styles[size], { backgroundColor }, showsProgress && styles.busy, style]}
     >
       {showsProgress && <ActivityIndicator aria-hidden color={palette[color]} />}
-      {!showsProgress && icon && <Icon name={icon} color={color} />}
+      {!showsProgress && icon && <Icon name={icon} color={color} isInline />}
       <AppText
         variant={size === 'compact' ? 'small' : 'body'}
         weight="semibold"

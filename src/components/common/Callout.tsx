@@ -26,7 +26,7 @@ export function Callout({ message, title, tone = 'danger', icon, action }: Callo
   return (
     <View role="alert" style={[styles.callout, { backgroundColor: palette.tints[tone] }]}>
       <View style={styles.row}>
-        <Icon name={icon ?? defaultIcon} color={tone} />
+        <Icon name={icon ?? defaultIcon} color={tone} isInline />
         <View style={styles.text}>
           {title && (
             <AppText variant="small" weight="semibold" color={tone}>

@@ -48,11 +48,11 @@ export function Chip({
           isSelected && { backgroundColor: palette.filled, borderColor: palette.filled },
         ]}
       >
-        {icon && <Icon name={icon} size={16} color={color} />}
+        {icon && <Icon name={icon} size={16} color={color} isInline />}
         <AppText variant="small" weight="medium" color={color} style={styles.label}>
           {label}
         </AppText>
-        {trailingIcon && <Icon name={trailingIcon} size={16} color={color} />}
+        {trailingIcon && <Icon name={trailingIcon} size={16} color={color} isInline />}
       </View>
     </Touchable>
   );

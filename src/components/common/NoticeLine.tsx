@@ -19,7 +19,7 @@ export function NoticeLine({
 }: NoticeLineProps) {
   return (
     <View style={styles.row}>
-      <Icon name={icon} size={16} color={tone} />
+      <Icon name={icon} size={16} color={tone} isInline />
       <AppText variant="caption" color={tone} style={styles.text}>
         {text}
       </AppText>

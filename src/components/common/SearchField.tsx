@@ -27,7 +27,7 @@ export function SearchField({ isMuted = false, ...inputProps }: SearchFieldProps
 
   return (
     <View style={[styles.field, { backgroundColor: isMuted ? palette.muted : palette.surface }]}>
-      <Icon name="search-outline" />
+      <Icon name="search-outline" isInline />
       <AppTextInput
         maxLength={apiLimits.SearchQuery.maxLength}
         {...inputProps}

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { elevations, radii, sizes, spacing } from '../../constants/tokens';
 import { usePalette } from '../../contexts/PaletteContext';
-import { useHasLargeText } from '../../hooks/useHasLargeText';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { playHaptic } from '../../utils/haptics';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
@@ -22,7 +22,7 @@ export function SegmentedControl<Value extends string>({
   onChange,
 }: SegmentedControlProps<Value>) {
   const palette = usePalette();
-  const hasLargeText = useHasLargeText();
+  const isNarrow = useIsNarrow();
   const selectedStyle = {
     backgroundColor: palette.isDark ? palette.background : palette.surface,
     boxShadow: elevations.raised,
@@ -47,12 +47,12 @@ export function SegmentedControl<Value extends string>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => handlePress(option.value)}
-            style={[styles.target, !hasLargeText && styles.equalTarget]}
+            style={[styles.target, !isNarrow && styles.equalTarget]}
           >
             <View
               style={[
                 styles.segment,
-                hasLargeText && styles.paddedSegment,
+                isNarrow && styles.paddedSegment,
                 isSelected && selectedStyle,
               ]}
             >

@@ -7,8 +7,10 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { useTemporaryDownload } from '../../hooks/useTemporaryDownload';
 import { EmptyPlaceholder } from '../common/EmptyPlaceholder';
 import { ErrorPlaceholder } from '../common/ErrorPlaceholder';
+import { NotFoundPlaceholder } from '../common/NotFoundPlaceholder';
 import { TransferProgress } from '../common/TransferProgress';
 import { ZoomableImage } from '../common/ZoomableImage';
+import { isRecordUnavailable } from '../layout/RecordFallback';
 import { PdfPreview } from './PdfPreview';
 import { PreviewMessage } from './PreviewMessage';
 
@@ -32,6 +34,14 @@ export function FilePreview({ label, mimeType, sizeBytes, requestUrl }: FilePrev
       <View style={styles.progress}>
         <TransferProgress activity="Opening" progress={download.downloadedBytes / sizeBytes} />
       </View>
+    );
+  }
+
+  if (download.status === 'failed' && isRecordUnavailable(download.error)) {
+    return (
+      <PreviewMessage>
+        <NotFoundPlaceholder noun="file" />
+      </PreviewMessage>
     );
   }
 

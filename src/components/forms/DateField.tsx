@@ -48,7 +48,7 @@ export function DateField<Values extends FieldValues, Output>({
           onPress={togglePicker}
           style={styles.button}
         >
-          <Icon name="calendar-outline" color="accent" />
+          <Icon name="calendar-outline" color="accent" isInline />
           <AppText color={date ? 'text' : 'secondaryText'}>{text}</AppText>
         </Touchable>
         {date && <IconButton icon="close" label={`Clear ${label}`} onPress={clearDate} />}

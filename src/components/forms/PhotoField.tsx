@@ -1,8 +1,10 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/tokens';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import type { PhotoEditor } from '../../hooks/usePhotoEditor';
+import { getToneForName } from '../../utils/avatars';
 import { AppText } from '../common/AppText';
 import { Avatar } from '../common/Avatar';
 import { Button } from '../common/Button';
@@ -22,6 +24,8 @@ interface PhotoFieldProps {
 /** The round photo of a profile or a group, with its upload's progress and error. */
 export function PhotoField({ editor, name, icon }: PhotoFieldProps) {
   const isOnline = useIsOnline();
+  // The tone of the initial `name` stays while a new one is typed.
+  const [tone] = useState(getToneForName(name));
   const { photo, progress, errorMessage } = editor;
   const canEdit = isOnline && progress === null;
 
@@ -29,7 +33,7 @@ export function PhotoField({ editor, name, icon }: PhotoFieldProps) {
     <View style={styles.field}>
       <View style={styles.center}>
         <Touchable aria-hidden tabIndex={-1} disabled={!canEdit} onPress={editor.showOptions}>
-          <Avatar name={name} icon={icon} photo={photo} size={96} />
+          <Avatar name={name} icon={icon} photo={photo} tone={tone} size={96} />
         </Touchable>
         {progress === null && (
           <Button

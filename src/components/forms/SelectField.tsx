@@ -45,7 +45,7 @@ export function SelectField<Values extends FieldValues, Output>({
           },
         ]}
       >
-        {selectedOption?.icon && <Icon name={selectedOption.icon} color="accent" />}
+        {selectedOption?.icon && <Icon name={selectedOption.icon} color="accent" isInline />}
         <AppText
           color={selectedOption ? 'text' : 'secondaryText'}
           numberOfLines={1}
@@ -53,7 +53,7 @@ export function SelectField<Values extends FieldValues, Output>({
         >
           {text}
         </AppText>
-        <Icon name="chevron-down" size={18} />
+        <Icon name="chevron-down" size={18} isInline />
       </Touchable>
       {isOpen && (
         <OptionSheet<string | number | null>

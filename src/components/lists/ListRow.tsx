@@ -50,7 +50,7 @@ export function ListRow({
           {title}
         </AppText>
         {typeof subtitle === 'string' ? (
-          <AppText variant="small" color="secondaryText" numberOfLines={hasLargeText ? 3 : 1}>
+          <AppText variant="small" color="secondaryText" numberOfLines={hasLargeText ? 3 : 2}>
             {subtitle}
           </AppText>
         ) : (

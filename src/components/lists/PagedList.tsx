@@ -110,7 +110,7 @@ export function PagedList<Item>({
     return query.error ? (
       <ErrorPlaceholder message={getErrorMessage(query.error)} onRetry={retry} />
     ) : (
-      <ListSkeleton />
+      <ListSkeleton layout={layout} />
     );
   }
 

@@ -65,7 +65,7 @@ it('returns to Welcome after the deletion', async () => {
   await pressButton('Delete forever');
 
   expect(await screen.findByText('Plan your money, together.')).toBeOnTheScreen();
-  expect(screen.getByText('Your account has been deleted')).toBeOnTheScreen();
+  expect(screen.getByText('Your account has been deleted.')).toBeOnTheScreen();
 });
 
 it('keeps the session after an incorrect password', async () => {

@@ -55,7 +55,7 @@ export function AccountDeleteScreen() {
     if (!isConfirmed) return;
 
     await deleteAccount(request).unwrap();
-    showSnackbar({ kind: 'success', message: 'Your account has been deleted' });
+    showSnackbar({ kind: 'success', message: 'Your account has been deleted.' });
     await dispatch(endSession());
   }
 
@@ -72,7 +72,7 @@ export function AccountDeleteScreen() {
       <Card>
         {DELETED_ITEMS.map((item) => (
           <View key={item} style={styles.item}>
-            <Icon name="close-circle" color="danger" />
+            <Icon name="close-circle" color="danger" isInline />
             <AppText style={styles.itemText}>{item}</AppText>
           </View>
         ))}

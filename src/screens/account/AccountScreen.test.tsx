@@ -20,7 +20,7 @@ describe('changing the password', () => {
   it('sends both passwords as typed and confirms', async () => {
     const server = await submitPasswordChange({});
 
-    expect(await screen.findByText('Password changed')).toBeOnTheScreen();
+    expect(await screen.findByText('Password changed.')).toBeOnTheScreen();
     expect(server.getRequests('PUT /users/me/password')[0]?.body).toEqual({
       currentPassword: 'old password',
       newPassword: ' new password ',
@@ -74,7 +74,7 @@ describe('signed-in devices', () => {
     await pressButton('Sign out: iPad');
     await pressButton(/^Sign out$/);
 
-    expect(await screen.findByText('iPad is signed out')).toBeOnTheScreen();
+    expect(await screen.findByText('iPad is signed out.')).toBeOnTheScreen();
     await waitFor(() => expect(screen.queryByText('iPad')).toBeNull());
   });
 });

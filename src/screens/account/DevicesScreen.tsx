@@ -56,7 +56,7 @@ function DeviceRow({ session }: { session: DeviceSession }) {
       confirmLabel: 'Sign out',
       isDestructive: true,
     });
-    if (isConfirmed) await reportMutation(signOutDevice(session.id), `${name} is signed out`);
+    if (isConfirmed) await reportMutation(signOutDevice(session.id), `${name} is signed out.`);
   }
 
   const tone = session.isCurrent ? 'success' : 'accent';

@@ -30,7 +30,7 @@ export function PasswordChangeScreen() {
         send: () => changePassword(values).unwrap(),
         recover: () => changePassword({ ...values, currentPassword: values.newPassword }).unwrap(),
       });
-      showSnackbar({ kind: 'success', message: 'Password changed' });
+      showSnackbar({ kind: 'success', message: 'Password changed.' });
       leaveScreen();
     },
     PASSWORD_ERROR_MESSAGES,

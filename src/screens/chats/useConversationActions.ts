@@ -16,7 +16,7 @@ export function useConversationActions({ id, group, peer, isMuted }: Conversatio
   async function toggleMute() {
     const error = await dispatch(setConversationMuted(id, !isMuted));
     if (error) showSnackbar({ kind: 'error', message: getErrorMessage(error) });
-    else showSnackbar({ message: isMuted ? 'Notifications are on' : 'Notifications are muted' });
+    else showSnackbar({ message: isMuted ? 'Notifications are on.' : 'Notifications are muted.' });
   }
 
   function getDetailsAction(): SheetAction | undefined {

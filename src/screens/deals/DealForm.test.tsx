@@ -168,7 +168,7 @@ describe('editing a deal', () => {
     await renderApp({ server, route: { name: 'DealEdit', params: { dealId: 'deal-1' } } });
 
     await enterText('Title', 'Birch Lane');
-    await pressButton('Save changes');
+    await pressButton('Save deal');
 
     expect(server.getRequests('PUT /deals/deal-1')[0]?.body).toEqual({
       ...REQUIRED_TERMS,

@@ -15,7 +15,6 @@ import { StackHeader } from '../../components/layout/StackHeader';
 import { useSnackbar } from '../../contexts/SnackbarContext';
 import { useFileUpload } from '../../hooks/useFileUpload';
 import { useFormSubmission } from '../../hooks/useFormSubmission';
-import { useIsOnline } from '../../hooks/useIsOnline';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import type { Deal, DealRequest } from '../../services/generated/schema';
 import { AttachmentField } from './AttachmentField';
@@ -44,7 +43,6 @@ interface DealFormProps {
 }
 
 export function DealForm({ deal, initialGroupId, onSave, onSaved }: DealFormProps) {
-  const isOnline = useIsOnline();
   const showSnackbar = useSnackbar();
   const upload = useFileUpload('deal_attachment');
   const form = useForm<DealFormValues>({
@@ -58,7 +56,7 @@ export function DealForm({ deal, initialGroupId, onSave, onSaved }: DealFormProp
 
   async function saveDeal(values: DealFormValues) {
     const savedDeal = await onSave(buildDealRequest(values));
-    showSnackbar({ kind: 'success', message: deal ? 'Changes saved.' : 'Deal shared.' });
+    showSnackbar({ kind: 'success', message: deal ? 'Deal saved.' : 'Deal shared.' });
     leaveScreen(() => onSaved(savedDeal));
   }
   const submission = useFormSubmission(form, saveDeal, DEAL_ERROR_MESSAGES);
@@ -68,9 +66,10 @@ export function DealForm({ deal, initialGroupId, onSave, onSaved }: DealFormProp
       header={<StackHeader title={deal ? 'Edit deal' : 'Share a deal'} />}
       footer={
         <SubmitButton
-          label={deal ? 'Save changes' : 'Share deal'}
+          label={deal ? 'Save deal' : 'Share deal'}
           submission={submission}
-          disabled={!isOnline || isUploading}
+          isOnlineOnly
+          disabled={isUploading}
         />
       }
     >
@@ -83,6 +82,7 @@ export function DealForm({ deal, initialGroupId, onSave, onSaved }: DealFormProp
         control={control}
         name="title"
         label="Title"
+        placeholder="e.g. Maple Court Apartments"
         autoCapitalize="words"
         returnKeyType="next"
         onSubmitEditing={() => form.setFocus('sponsor')}
@@ -121,7 +121,7 @@ export function DealForm({ deal, initialGroupId, onSave, onSaved }: DealFormProp
       <TextField
         control={control}
         name="targetReturnPercent"
-        label="Target return, % a year"
+        label="Target return (% a year)"
         inputMode="decimal"
       />
       <DateField control={control} name="closingDate" label="Closing date" />

@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/common/AppText';
 import { IconCircle } from '../../components/common/IconCircle';
 import { Pill } from '../../components/common/Pill';
-import { radii, spacing } from '../../constants/tokens';
-import { usePalette } from '../../contexts/PaletteContext';
+import { spacing } from '../../constants/tokens';
 import type { Deal } from '../../services/generated/schema';
-import { DEAL_CATEGORIES, listDealFigures } from './dealText';
+import { DealFigures } from './DealFigures';
+import { DEAL_CATEGORIES } from './dealText';
 
 interface DealOverviewProps {
   deal: Deal;
@@ -16,9 +16,7 @@ interface DealOverviewProps {
 
 /** A deal's title, sponsor and figures, as children of a Card. */
 export function DealOverview({ deal, isExpanded = false }: DealOverviewProps) {
-  const palette = usePalette();
   const { label: categoryLabel, icon } = DEAL_CATEGORIES[deal.category];
-  const figures = listDealFigures(deal);
   const lineLimit = isExpanded ? undefined : 2;
 
   return (
@@ -44,36 +42,13 @@ export function DealOverview({ deal, isExpanded = false }: DealOverviewProps) {
           )}
         </View>
       </View>
-      {figures.length > 0 && (
-        <View style={[styles.figures, { backgroundColor: palette.muted }]}>
-          {figures.map(({ label, value }) => (
-            <View key={label} style={styles.figure}>
-              <AppText variant="caption" color="secondaryText">
-                {label}
-              </AppText>
-              <AppText weight="semibold" isTabular numberOfLines={1} adjustsFontSizeToFit>
-                {value}
-              </AppText>
-            </View>
-          ))}
-        </View>
-      )}
+      <DealFigures deal={deal} />
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  fill: { flex: 1 },
+  heading: { flexDirection: 'row', gap: spacing.md },
+  fill: { flex: 1, justifyContent: 'center' },
   status: { alignItems: 'flex-start', marginTop: spacing.xs },
-  figures: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    gap: spacing.sm,
-    paddingVertical: 10,
-    paddingHorizontal: spacing.md,
-    borderRadius: radii.control,
-  },
-  figure: { maxWidth: '100%' },
 });

@@ -16,7 +16,7 @@ export function DealPosterCard({ deal: { poster, relation } }: { deal: Deal }) {
   return (
     <Card style={[styles.card, hasControls && styles.withControls]}>
       <UserRow user={poster} detail={RELATION_LABELS[relation]} isStacked />
-      {hasControls && <ConnectionControls profile={profile} />}
+      {hasControls && <ConnectionControls profile={profile} variant="secondary" />}
     </Card>
   );
 }

@@ -38,7 +38,7 @@ export function DocumentEditScreen({ route }: AppScreenProps<'DocumentEdit'>) {
 
   async function saveDetails(values: DocumentValues) {
     await updateDocument({ id: document.id, changes: omitHiddenValues(values) }).unwrap();
-    showSnackbar({ kind: 'success', message: 'Details saved' });
+    showSnackbar({ kind: 'success', message: 'Details saved.' });
     leaveScreen();
   }
 

@@ -7,7 +7,6 @@ import { StackHeader } from '../../components/layout/StackHeader';
 import { ListRow } from '../../components/lists/ListRow';
 import { RowGroup } from '../../components/lists/RowGroup';
 import { useSnackbar } from '../../contexts/SnackbarContext';
-import { useIsOnline } from '../../hooks/useIsOnline';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import type { VaultDocument } from '../../services/generated/schema';
 import type { AppScreenProps } from '../../types/routes/appRoutes';
@@ -17,7 +16,6 @@ import { useDocumentUpload } from './useDocumentUpload';
 
 export function DocumentUploadScreen({ navigation, route }: AppScreenProps<'DocumentUpload'>) {
   const { file, prefill } = route.params;
-  const isOnline = useIsOnline();
   const showSnackbar = useSnackbar();
   const { form, submission, progress, cancelUpload, duplicate } = useDocumentUpload(
     route.params,
@@ -32,7 +30,7 @@ export function DocumentUploadScreen({ navigation, route }: AppScreenProps<'Docu
   }
 
   function handleSaved({ id: documentId }: VaultDocument) {
-    showSnackbar({ kind: 'success', message: 'Document saved' });
+    showSnackbar({ kind: 'success', message: 'Document saved.' });
     if (!prefill.replacesDocumentId) return leaveScreen();
     // Going back would show the K-1 that was just replaced.
     leaveScreen(() => navigation.popTo('DocumentViewer', { documentId }));
@@ -51,7 +49,7 @@ export function DocumentUploadScreen({ navigation, route }: AppScreenProps<'Docu
       <SubmitButton
         label={duplicate ? 'Save anyway' : 'Upload'}
         submission={submission}
-        disabled={!isOnline}
+        isOnlineOnly
       />
     </>
   );

@@ -4,6 +4,7 @@ import { buildDocument, createVaultServer } from '../../../test/documentBuilders
 import { createFakeAdapters } from '../../../test/fakeAdapters';
 import { pressButton } from '../../../test/interactions';
 import { advanceTime, renderApp } from '../../../test/render';
+import { createProblem } from '../../../test/responses';
 import type { PdfViewProps } from '../../platform/pdfView';
 
 async function renderViewer(document = buildDocument(), adapters = createFakeAdapters()) {
@@ -64,6 +65,19 @@ it('retries a failed download with a newly signed URL', async () => {
   await pressButton('Retry');
 
   expect(deviceFiles.downloadFile.mock.lastCall?.[0].url).toBe(`${adapters.apiUrl}/signed/2`);
+});
+
+it('leads back when the file has been deleted', async () => {
+  const document = buildDocument();
+  const server = createVaultServer({ documents: [document] });
+  server.on(`GET /files/${document.fileKey}/url`, () => createProblem(404, 'not_found'));
+
+  await renderApp({
+    server,
+    route: { name: 'DocumentViewer', params: { documentId: document.id } },
+  });
+
+  expect(await screen.findByText('This file isn’t available')).toBeOnTheScreen();
 });
 
 it('removes the copy on the device when the viewer closes', async () => {
@@ -127,7 +141,7 @@ it('deletes the document after a confirmation that names it', async () => {
 
   await pressButton('Delete');
 
-  expect(await screen.findByText('Document deleted')).toBeOnTheScreen();
+  expect(await screen.findByText('Document deleted.')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'More actions' })).toBeNull();
 });
 

@@ -51,7 +51,7 @@ export function IssuerFormScreen({ route }: AppScreenProps<'IssuerForm'>) {
     const create = (id: string) => createIssuer({ id, ...values }).unwrap();
     const update = (id: string) => updateIssuer({ id, changes: values }).unwrap();
     await (issuer ? update(issuer.id) : upsert({ create, update }));
-    showSnackbar({ kind: 'success', message: `${values.name} saved` });
+    showSnackbar({ kind: 'success', message: `${values.name} saved.` });
   }
 
   async function saveAndLeave(values: IssuerValues) {
@@ -72,7 +72,7 @@ export function IssuerFormScreen({ route }: AppScreenProps<'IssuerForm'>) {
       confirmLabel: 'Delete',
       isDestructive: true,
     });
-    if (isConfirmed && (await reportMutation(deleteIssuer(id), 'Issuer deleted'))) leaveScreen();
+    if (isConfirmed && (await reportMutation(deleteIssuer(id), 'Issuer deleted.'))) leaveScreen();
   }
 
   return (

@@ -84,7 +84,7 @@ it('hides the previous confirmation when a save fails', async () => {
   await pressButton('Save issuer');
 
   expect(screen.getByText(/couldn’t reach Covestly/)).toBeOnTheScreen();
-  expect(screen.queryByText('Harbor saved')).toBeNull();
+  expect(screen.queryByText('Harbor saved.')).toBeNull();
 });
 
 it('refuses a last tax year before the first', async () => {
@@ -106,5 +106,5 @@ it('deletes an issuer after a confirmation', async () => {
   await pressButton('Delete issuer');
   await pressButton('Delete');
 
-  expect(await screen.findByText('Issuer deleted')).toBeOnTheScreen();
+  expect(await screen.findByText('Issuer deleted.')).toBeOnTheScreen();
 });

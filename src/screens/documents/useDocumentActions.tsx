@@ -56,7 +56,7 @@ export function useDocumentActions(onDeleted?: () => void) {
       confirmLabel: 'Delete',
       isDestructive: true,
     });
-    if (isConfirmed && (await reportMutation(deleteDocument(document.id), 'Document deleted'))) {
+    if (isConfirmed && (await reportMutation(deleteDocument(document.id), 'Document deleted.'))) {
       onDeleted?.();
     }
   }

@@ -9,7 +9,6 @@ import { TextField } from '../../components/forms/TextField';
 import { FormScreen } from '../../components/layout/FormScreen';
 import { StackHeader } from '../../components/layout/StackHeader';
 import { useFormSubmission } from '../../hooks/useFormSubmission';
-import { useIsOnline } from '../../hooks/useIsOnline';
 import { usePhotoEditor } from '../../hooks/usePhotoEditor';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import { apiLimits } from '../../services/generated/apiLimits';
@@ -52,7 +51,6 @@ interface GroupFormProps {
 
 /** The screen that creating and editing a group share. */
 export function GroupForm({ title, submitLabel, group, onSave, onSaved }: GroupFormProps) {
-  const isOnline = useIsOnline();
   const photoEditor = usePhotoEditor('group_photo', group?.photo);
   const form = useForm({
     resolver: yupResolver(groupSchema),
@@ -78,7 +76,8 @@ export function GroupForm({ title, submitLabel, group, onSave, onSaved }: GroupF
         <SubmitButton
           label={submitLabel}
           submission={submission}
-          disabled={!isOnline || photoEditor.isUploading}
+          isOnlineOnly
+          disabled={photoEditor.isUploading}
         />
       }
     >
@@ -95,7 +94,7 @@ export function GroupForm({ title, submitLabel, group, onSave, onSaved }: GroupF
       <TextField
         control={control}
         name="description"
-        label="Description"
+        label="Description (optional)"
         placeholder="Who it’s for and what you talk about"
         multiline
         characterLimit={limits.description.maxLength}

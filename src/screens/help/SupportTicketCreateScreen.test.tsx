@@ -89,5 +89,5 @@ it('disables sending offline and says why', async () => {
   await act(async () => store.dispatch(connectivityChanged(false)));
 
   expect(screen.getByRole('button', { name: 'Send message' })).toBeDisabled();
-  expect(screen.getByText(/Connect to the internet/)).toBeOnTheScreen();
+  expect(screen.getByText(/once you’re online/)).toBeOnTheScreen();
 });

@@ -14,7 +14,6 @@ import { StackHeader } from '../../components/layout/StackHeader';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useCreateOnce } from '../../hooks/useCreateOnce';
 import { useFormSubmission } from '../../hooks/useFormSubmission';
-import { useIsOnline } from '../../hooks/useIsOnline';
 import { useCurrentUser } from '../../hooks/useSession';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import { apiLimits } from '../../services/generated/apiLimits';
@@ -39,7 +38,6 @@ const duplicateConfirmation = {
 
 export function SupportTicketCreateScreen({ navigation }: AppScreenProps<'SupportTicketCreate'>) {
   const { email } = useCurrentUser();
-  const isOnline = useIsOnline();
   const [ticket, setTicket] = useState<SupportTicket>();
   const [createTicket] = useCreateSupportTicketMutation();
   const createTicketOnce = useCreateOnce({
@@ -75,18 +73,14 @@ export function SupportTicketCreateScreen({ navigation }: AppScreenProps<'Suppor
   return (
     <FormScreen
       header={header}
-      footer={
-        <>
-          {!isOnline && <NoticeLine text="Connect to the internet to send your message." />}
-          <SubmitButton label="Send message" submission={submission} disabled={!isOnline} />
-        </>
-      }
+      footer={<SubmitButton label="Send message" submission={submission} isOnlineOnly />}
     >
       <AppText color="secondaryText">We’ll reply to {email}.</AppText>
       <TextField
         control={form.control}
         name="subject"
         label="Subject"
+        placeholder="What is it about?"
         returnKeyType="next"
         onSubmitEditing={() => form.setFocus('body')}
       />

@@ -19,13 +19,18 @@ const STATE_DESCRIPTIONS: Record<ConnectionState, string> = {
   self: 'This is how other members see you.',
 };
 
-/** The buttons that the connection state allows, and that state in words. */
-export function ConnectionControls({ profile }: { profile: MemberProfile }) {
+interface ConnectionControlsProps {
+  profile: MemberProfile;
+  /** Of the main button: `secondary` on a screen that has a main action of its own. */
+  variant?: 'primary' | 'secondary';
+}
+
+/** The connection state in words, and the buttons that it allows. */
+export function ConnectionControls({ profile, variant = 'primary' }: ConnectionControlsProps) {
   const { connectionState } = profile.member;
 
   return (
     <>
-      <ConnectionButtons key={connectionState} profile={profile} />
       <AppText
         variant="small"
         color={connectionState === 'connected' ? 'success' : 'secondaryText'}
@@ -35,17 +40,18 @@ export function ConnectionControls({ profile }: { profile: MemberProfile }) {
         {profile.requestAllowedAt &&
           ` You can ask again on ${formatShortDate(profile.requestAllowedAt)}.`}
       </AppText>
+      <ConnectionButtons key={connectionState} profile={profile} variant={variant} />
     </>
   );
 }
 
-function ConnectionButtons({ profile }: { profile: MemberProfile }) {
+function ConnectionButtons({ profile, variant }: ConnectionControlsProps) {
   const { user, connectionState, connectionId } = profile.member;
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const actions = useConnectionActions(user);
   const { openDirectChat, isOpening } = useOpenDirectChat();
-  const primary = { size: 'compact', disabled: !isOnline } as const;
+  const primary = { variant, size: 'compact', disabled: !isOnline } as const;
   const secondary = { ...primary, variant: 'secondary' } as const;
 
   const messageButton = (
@@ -53,7 +59,7 @@ function ConnectionButtons({ profile }: { profile: MemberProfile }) {
       label="Message"
       icon="chatbubble-outline"
       size="compact"
-      variant={connectionState === 'connected' ? 'primary' : 'secondary'}
+      variant={connectionState === 'connected' ? variant : 'secondary'}
       disabled={connectionState !== 'connected'}
       isBusy={isOpening}
       onPress={() => openDirectChat(user.id)}

@@ -2,10 +2,11 @@ import { EmptyPlaceholder } from '../../components/common/EmptyPlaceholder';
 import { Screen } from '../../components/layout/Screen';
 import { StackHeader } from '../../components/layout/StackHeader';
 import { PagedList } from '../../components/lists/PagedList';
+import { useOfflineFetchTime } from '../../hooks/useOfflineFetchTime';
 import { chainLists } from '../../services/chainLists';
 import { useListReceivedGroupInvitesInfiniteQuery } from '../../services/groupsApi';
 import { getPageItems } from '../../services/pagination';
-import { useListConnectionRequestsInfiniteQuery } from '../../services/peopleApi';
+import { peopleApi, useListConnectionRequestsInfiniteQuery } from '../../services/peopleApi';
 import type { AppScreenProps } from '../../types/routes/appRoutes';
 import { ConnectionRequestCard, GroupInviteCard } from './InvitationCard';
 import { MemberRow } from './MemberRow';
@@ -16,6 +17,11 @@ const SEGMENTS = [
   { value: 'sent', label: 'Sent' },
 ] as const;
 
+const QUERY_SELECTORS = {
+  received: peopleApi.endpoints.listConnectionRequests.select('incoming'),
+  sent: peopleApi.endpoints.listConnectionRequests.select('outgoing'),
+};
+
 interface InvitationListProps {
   onFindPeople: () => void;
 }
@@ -23,9 +29,10 @@ interface InvitationListProps {
 export function InvitationsScreen({ navigation, route }: AppScreenProps<'Invitations'>) {
   const segment = route.params?.segment ?? 'received';
   const List = segment === 'received' ? ReceivedList : SentList;
+  const lastUpdatedAt = useOfflineFetchTime(QUERY_SELECTORS[segment]);
 
   return (
-    <Screen header={<StackHeader title="Invitations" />}>
+    <Screen header={<StackHeader title="Invitations" />} lastUpdatedAt={lastUpdatedAt}>
       <SegmentBar
         label="Show"
         options={SEGMENTS}

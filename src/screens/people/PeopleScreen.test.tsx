@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 
 import type { FakeServer } from '../../../test/fakeServer';
 import {
@@ -9,6 +9,7 @@ import {
 } from '../../../test/peopleBuilders';
 import { advanceTime, renderApp } from '../../../test/render';
 import { createProblem } from '../../../test/responses';
+import { connectivityChanged } from '../../store/connectivitySlice';
 
 function renderPeople(server: FakeServer) {
   return renderApp({ server, route: { name: 'Home', params: { screen: 'People' } } });
@@ -30,6 +31,14 @@ describe('PeopleScreen', () => {
 
     expect(await screen.findByText('No connections yet')).toBeOnTheScreen();
     expect(screen.getByText('3 mutual connections')).toBeOnTheScreen();
+  });
+
+  it('says when the list was last updated while offline', async () => {
+    const { store } = await renderPeople(createPeopleServer());
+
+    await act(async () => store.dispatch(connectivityChanged(false)));
+
+    expect(screen.getByText(/You’re offline. Last updated/)).toBeOnTheScreen();
   });
 
   it('moves an accepted request into the connections', async () => {

@@ -8,6 +8,10 @@ import { Screen } from '../../components/layout/Screen';
 import { TabHeader } from '../../components/layout/TabHeader';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useInvitationCount } from '../../hooks/useInvitationCount';
+import { useOfflineFetchTime } from '../../hooks/useOfflineFetchTime';
+import { dealsApi } from '../../services/dealsApi';
+import { groupsApi } from '../../services/groupsApi';
+import { peopleApi } from '../../services/peopleApi';
 import { DealsSegment } from '../deals/DealsSegment';
 import { GroupsSegment } from '../groups/GroupsSegment';
 import { ConnectionsSegment } from './ConnectionsSegment';
@@ -20,14 +24,22 @@ const SEGMENTS = [
     label: 'Connections',
     searchPlaceholder: 'Search people and groups',
     List: ConnectionsSegment,
+    selectQuery: peopleApi.endpoints.listConnections.select({}),
   },
   {
     value: 'groups',
     label: 'Groups',
     searchPlaceholder: 'Search public groups',
     List: GroupsSegment,
+    selectQuery: groupsApi.endpoints.listGroups.select(),
   },
-  { value: 'deals', label: 'Deals', searchPlaceholder: 'Search deals', List: DealsSegment },
+  {
+    value: 'deals',
+    label: 'Deals',
+    searchPlaceholder: 'Search deals',
+    List: DealsSegment,
+    selectQuery: dealsApi.endpoints.listDeals.select({}),
+  },
 ] as const;
 
 export function PeopleScreen() {
@@ -38,9 +50,11 @@ export function PeopleScreen() {
   const [searchText, setSearchText] = useState('');
   const query = useDebouncedValue(searchText.trim());
   const segment = SEGMENTS.find(({ value }) => value === segmentValue) ?? SEGMENTS[0];
+  const lastUpdatedAt = useOfflineFetchTime(segment.selectQuery);
 
   return (
     <Screen
+      lastUpdatedAt={lastUpdatedAt}
       header={
         <TabHeader
           title="People"

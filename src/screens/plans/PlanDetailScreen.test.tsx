@@ -96,9 +96,9 @@ describe('PlanDetailScreen', () => {
 
     await pressButton('More actions');
     await pressButton('Delete');
-    await pressButton('Delete plan');
+    await pressButton('Delete');
 
-    expect(await screen.findByText('Plan deleted')).toBeOnTheScreen();
+    expect(await screen.findByText('Plan deleted.')).toBeOnTheScreen();
     expect(screen.queryByText(SUMMARY)).not.toBeOnTheScreen();
   });
 

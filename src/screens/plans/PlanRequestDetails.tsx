@@ -19,7 +19,7 @@ export function PlanRequestDetails({ plan }: { plan: Plan }) {
         <Divider />
         {plan.goals.map((goal, index) => (
           <View key={index} style={styles.goal}>
-            <Icon name="flag-outline" size={18} color="accent" />
+            <Icon name="flag-outline" size={18} color="accent" isInline />
             <AppText variant="small" weight="medium" style={styles.goalText}>
               {goal}
             </AppText>

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { EmptyPlaceholder } from '../../components/common/EmptyPlaceholder';
 import { IconButton } from '../../components/common/IconButton';
 import { NoticeLine } from '../../components/common/NoticeLine';
+import { OfflineNotice } from '../../components/common/OfflineNotice';
 import { SectionHeading } from '../../components/common/SectionHeading';
 import { Screen } from '../../components/layout/Screen';
 import { SummarySkeleton } from '../../components/layout/SummarySkeleton';
@@ -68,12 +69,7 @@ export function PlansScreen() {
         footer={
           <>
             {hasPlans && <NoticeLine text={ADVICE_NOTICE} />}
-            {!isOnline && (
-              <NoticeLine
-                icon="cloud-offline-outline"
-                text="New plans need an internet connection."
-              />
-            )}
+            <OfflineNotice text="New plans need an internet connection." />
           </>
         }
         empty={

@@ -24,6 +24,7 @@ export function StepRow({ step, detailLineCount, onToggle }: StepRowProps) {
         name={step.isDone ? 'checkmark-circle' : 'ellipse-outline'}
         size={26}
         color={step.isDone ? 'success' : 'secondaryText'}
+        isInline
       />
       <View style={styles.text}>
         <AppText weight="semibold">{step.title}</AppText>

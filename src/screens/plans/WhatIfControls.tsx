@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
 import { NoticeLine } from '../../components/common/NoticeLine';
+import { OfflineNotice } from '../../components/common/OfflineNotice';
 import { Slider } from '../../components/common/Slider';
 import { spacing } from '../../constants/tokens';
 import { useIsOnline } from '../../hooks/useIsOnline';
@@ -61,12 +62,7 @@ export function WhatIfControls({ plan, whatIf }: WhatIfControlsProps) {
           text={describeRequiredContribution(requiredMonthlyContribution, plan.currency)}
         />
       )}
-      {!isOnline && (
-        <NoticeLine
-          icon="cloud-offline-outline"
-          text="Trying other amounts needs an internet connection."
-        />
-      )}
+      <OfflineNotice text="Trying other amounts needs an internet connection." />
       {whatIf.hasFailed && (
         <NoticeLine
           icon="alert-circle"

@@ -47,10 +47,10 @@ export function usePlanActions() {
     const isConfirmed = await requestConfirmation({
       title: `Delete “${plan.title}”?`,
       message: 'The plan and your progress on its steps will be deleted for good.',
-      confirmLabel: 'Delete plan',
+      confirmLabel: 'Delete',
       isDestructive: true,
     });
-    if (isConfirmed && (await reportMutation(deletePlan(plan.id), 'Plan deleted'))) {
+    if (isConfirmed && (await reportMutation(deletePlan(plan.id), 'Plan deleted.'))) {
       onDeleted?.();
     }
   }

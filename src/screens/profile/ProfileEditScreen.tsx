@@ -12,7 +12,7 @@ export function ProfileEditScreen() {
   const leaveScreen = useUnsavedChangesGuard(editor.isDirty);
 
   function handleSaved() {
-    showSnackbar({ kind: 'success', message: 'Profile saved' });
+    showSnackbar({ kind: 'success', message: 'Profile saved.' });
     leaveScreen();
   }
 

@@ -20,8 +20,19 @@ export function ProfileSetupScreen({ navigation }: AppScreenProps<'ProfileSetup'
       header={
         <StackHeader
           title="Set up your profile"
-          subtitle="This is what other members see"
+          subtitle="What other members see"
           hasBackButton={false}
+          actions={
+            !editor.isDirty && (
+              <Button
+                variant="header"
+                size="compact"
+                label="Skip"
+                aria-label="Skip for now"
+                onPress={() => dispatch(profileSetupFinished())}
+              />
+            )
+          }
         />
       }
       footer={
@@ -33,14 +44,6 @@ export function ProfileSetupScreen({ navigation }: AppScreenProps<'ProfileSetup'
       }
     >
       <ProfileFields editor={editor} />
-      {!editor.isDirty && (
-        <Button
-          variant="plain"
-          size="compact"
-          label="Skip for now"
-          onPress={() => dispatch(profileSetupFinished())}
-        />
-      )}
     </FormScreen>
   );
 }

@@ -72,20 +72,14 @@ export function ValuationCreateScreen({ navigation }: AppScreenProps<'ValuationC
       sendRequest={sendRequest}
       onSent={({ id }) => navigation.replace('ValuationDetail', { valuationId: id })}
     >
-      <SelectField
-        control={control}
-        name="category"
-        label="Category"
-        placeholder="Kind of asset"
-        options={categoryOptions}
-      />
+      <SelectField control={control} name="category" label="Category" options={categoryOptions} />
       <AssetFields category={category} photoPicker={photoPicker} />
       <CurrencyField control={control} name="currency" />
       <TextField
         control={control}
         name="title"
-        label="Name"
-        hint="Optional. Leave it empty and we’ll name it for you."
+        label="Name (optional)"
+        hint="Leave it empty and we’ll name it for you."
         placeholder="e.g. 1968 roadster"
         returnKeyType="done"
       />

@@ -125,7 +125,7 @@ it('deletes only after a confirmation that names the valuation', async () => {
   expect(screen.getByText('Delete “1968 roadster”?')).toBeOnTheScreen();
   expect(server.getRequests(`DELETE ${PATH}`)).toHaveLength(0);
 
-  await pressButton('Delete valuation');
+  await pressButton('Delete');
 
   expect(server.getRequests(`DELETE ${PATH}`)).toHaveLength(1);
 });

@@ -4,7 +4,8 @@ import { Button } from '../../components/common/Button';
 import { ButtonRow } from '../../components/common/ButtonRow';
 import { Card } from '../../components/common/Card';
 import { IconButton } from '../../components/common/IconButton';
-import { NoticeLine } from '../../components/common/NoticeLine';
+import { OfflineNotice } from '../../components/common/OfflineNotice';
+import { SectionHeading } from '../../components/common/SectionHeading';
 import { RecordFallback } from '../../components/layout/RecordFallback';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
 import { StackHeader } from '../../components/layout/StackHeader';
@@ -18,19 +19,6 @@ import { useValuation } from './useValuation';
 import { useValuationActions } from './useValuationActions';
 import { ValuationPhotos } from './ValuationPhotos';
 import { buildPlanScenario, categoryStyles, getValuationTitle } from './valuationText';
-
-function TextCard({ title, text }: { title: string; text: string }) {
-  return (
-    <Card>
-      <AppText role="heading" weight="semibold">
-        {title}
-      </AppText>
-      <AppText selectable color="secondaryText">
-        {text}
-      </AppText>
-    </Card>
-  );
-}
 
 export function ValuationDetailScreen({ navigation, route }: AppScreenProps<'ValuationDetail'>) {
   const leaveScreen = useLeaveScreen();
@@ -75,7 +63,7 @@ export function ValuationDetailScreen({ navigation, route }: AppScreenProps<'Val
 
   const footer = estimate && (
     <>
-      {!isOnline && <NoticeLine text="Re-runs and new plans need an internet connection." />}
+      <OfflineNotice text="Re-runs and new plans need an internet connection." />
       <ButtonRow>
         <Button
           label="Re-run"
@@ -121,9 +109,27 @@ export function ValuationDetailScreen({ navigation, route }: AppScreenProps<'Val
       footer={footer}
     >
       {photos.length > 0 && <ValuationPhotos photos={photos} title={title} />}
-      {reasoning && <TextCard title="Why this range" text={reasoning} />}
+      {reasoning && (
+        <Card>
+          <AppText role="heading" weight="semibold">
+            Why this range
+          </AppText>
+          <AppText selectable color="secondaryText">
+            {reasoning}
+          </AppText>
+        </Card>
+      )}
       {estimate && <EstimateHistory history={history} currency={currency} />}
-      {description && <TextCard title="What you told us" text={description} />}
+      {description && (
+        <>
+          <SectionHeading title="What you told us" />
+          <Card>
+            <AppText selectable variant="small" color="secondaryText">
+              {description}
+            </AppText>
+          </Card>
+        </>
+      )}
       {renameSheet}
     </ScrollScreen>
   );

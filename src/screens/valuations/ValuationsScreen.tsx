@@ -4,6 +4,7 @@ import useLatestCallback from 'use-latest-callback';
 import { EmptyPlaceholder } from '../../components/common/EmptyPlaceholder';
 import { IconButton } from '../../components/common/IconButton';
 import { NoticeLine } from '../../components/common/NoticeLine';
+import { OfflineNotice } from '../../components/common/OfflineNotice';
 import { Screen } from '../../components/layout/Screen';
 import { SummarySkeleton } from '../../components/layout/SummarySkeleton';
 import { TabHeader } from '../../components/layout/TabHeader';
@@ -74,12 +75,7 @@ export function ValuationsScreen() {
         footer={
           <>
             {valuations.length > 0 && <NoticeLine text={ESTIMATE_NOTICE} />}
-            {!isOnline && (
-              <NoticeLine
-                icon="cloud-offline-outline"
-                text="New valuations need an internet connection."
-              />
-            )}
+            <OfflineNotice text="New valuations need an internet connection." />
           </>
         }
         empty={

@@ -40,10 +40,13 @@ export function useValuationActions() {
     const isConfirmed = await requestConfirmation({
       title: `Delete “${getValuationTitle(valuation)}”?`,
       message: 'Its estimates and photos will be deleted for good.',
-      confirmLabel: 'Delete valuation',
+      confirmLabel: 'Delete',
       isDestructive: true,
     });
-    if (isConfirmed && (await reportMutation(deleteValuation(valuation.id), 'Valuation deleted'))) {
+    if (
+      isConfirmed &&
+      (await reportMutation(deleteValuation(valuation.id), 'Valuation deleted.'))
+    ) {
       onDeleted?.();
     }
   }
