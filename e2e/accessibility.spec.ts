@@ -2,13 +2,14 @@ import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 
 import { allTours } from './scenes/allTours';
-import { runTour } from './scenes/tour';
+import { runTour, waitForRendering } from './scenes/tour';
 import { test } from './support/fixtures';
 
 const MIN_TARGET_SIZE = 44;
 // axe's other rules concern web documents, such as landmarks and a first-level heading.
 const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
-// A phone's scroll view needs no tab stop to be scrolled.
+// This rule wants a tab stop on a scroller, which a mouse-less desktop browser needs. VoiceOver and
+// TalkBack scroll a native scroll view with a gesture, and a focusable one would be an extra stop.
 const BROWSER_ONLY_RULES = ['scrollable-region-focusable'];
 
 /** Includes controls without a label, and text with too little contrast. */
@@ -46,13 +47,17 @@ for (const tour of allTours) {
   test(`the ${tour.name} scenes are accessible`, async ({ createMember, openApp }) => {
     test.slow();
     const page = await openApp(await tour.getMember?.(createMember));
+    const colorSchemes: ('light' | 'dark')[] = ['light', 'dark'];
 
     await runTour(page, tour, async (sceneName) => {
-      const violations = [
-        ...(await findAxeViolations(page)),
-        ...(await findControlViolations(page)),
-      ];
-      expect.soft(violations, sceneName).toEqual([]);
+      expect.soft(await findControlViolations(page), sceneName).toEqual([]);
+      // Each scene starts in the scheme that the previous one ended in, which saves a render.
+      for (const colorScheme of colorSchemes) {
+        await page.emulateMedia({ colorScheme });
+        await waitForRendering(page);
+        expect.soft(await findAxeViolations(page), `${sceneName}, ${colorScheme}`).toEqual([]);
+      }
+      colorSchemes.reverse();
     });
   });
 }

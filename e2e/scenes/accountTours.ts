@@ -1,13 +1,4 @@
-import {
-  cancelDialog,
-  denyNotifications,
-  fill,
-  goBack,
-  holdRequests,
-  press,
-  scrollToText,
-  waitForText,
-} from './steps';
+import { cancelDialog, closeSheet, fill, goBack, press, scrollToText, waitForText } from './steps';
 import { getSampleMember, type Tour } from './tour';
 
 export const accountTours: Tour[] = [
@@ -46,16 +37,10 @@ export const accountTours: Tour[] = [
     scenes: {
       overview: [press('My profile')],
       appearance: [press(/Appearance/)],
-      'notifications-denied': [
-        denyNotifications,
-        press('My profile'),
-        press('Notifications'),
-        waitForText('Open Settings'),
-      ],
+      notifications: [closeSheet, press('Notifications')],
       'blocked-empty': [goBack, press('Blocked members')],
       edit: [goBack, press('Edit profile')],
       'edit-discard': [fill('Display name', 'Alexandra Rivera'), goBack],
-      'edit-submitting': [press('Keep editing'), holdRequests('/users/me'), press('Save profile')],
     },
   },
   {

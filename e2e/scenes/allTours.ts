@@ -1,7 +1,9 @@
 import { accountTours } from './accountTours';
 import { failureTours } from './failureTours';
 import { financeTours } from './financeTours';
+import { formTours } from './formTours';
 import { longContentTour } from './longContentTour';
+import { permissionTour } from './permissionTour';
 import { socialTours } from './socialTours';
 import { stateTours } from './stateTours';
 
@@ -11,5 +13,7 @@ export const allTours = [
   longContentTour,
   ...accountTours,
   ...stateTours,
+  ...formTours,
   ...failureTours,
+  permissionTour,
 ];

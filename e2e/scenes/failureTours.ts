@@ -1,32 +1,27 @@
+import { choosePhotoFromLibrary } from '../support/photos';
 import {
   chooseEncryptedPdf,
+  choosePdf,
+  ENCRYPTED_PDF_PASSWORD,
+  discardForm,
   failRequests,
   fill,
   goBack,
   holdRequests,
   openMissingRecord,
+  overrideResponses,
   press,
   select,
   selectTab,
   waitForText,
-  waitForTextHidden,
 } from './steps';
-import { getSampleMember, type Step, type Tour } from './tour';
+import { getSampleMember, type Tour } from './tour';
 
 const NOT_FOUND = { status: 404, code: 'not_found' };
-const DAILY_LIMIT = { status: 429, code: 'daily_limit_reached' };
+const STORAGE_FULL = { status: 413, code: 'storage_quota_exceeded' };
+const QUOTA_BYTES = 5 * 1024 ** 3;
 
 const waitForNotFound = waitForText('Go back');
-const waitForServerError = waitForText('Something went wrong');
-const discardForm = [goBack, press('Discard')];
-
-/** The `<form>-error` and `<form>-submitting` scenes of a form whose request never succeeds. */
-function createSubmitScenes(form: string, path: string, submitLabel: string, openSteps: Step[]) {
-  return {
-    [`${form}-error`]: [...openSteps, failRequests(path), press(submitLabel), waitForServerError],
-    [`${form}-submitting`]: [holdRequests(path), press(submitLabel)],
-  };
-}
 
 export const failureTours: Tour[] = [
   {
@@ -60,104 +55,72 @@ export const failureTours: Tour[] = [
     },
   },
   {
-    name: 'ai-forms',
-    getMember: (createMember) => createMember(),
+    name: 'deleted-content',
+    getMember: getSampleMember,
     scenes: {
-      'daily-limit': [
-        selectTab('Valuations'),
-        press('New valuation'),
-        press(/^Category/),
-        select('Watch'),
-        fill('Description', 'A steel dive watch with its box'),
-        failRequests('/valuations', DAILY_LIMIT),
-        press('Get estimate'),
-        press('Agree and continue'),
-        waitForText('Daily limit reached'),
+      'deal-pdf': [
+        selectTab('People'),
+        select('Deals'),
+        press(/Maple Court Apartments/),
+        waitForText('Maple Court summary'),
+        failRequests('/deals/*/attachment-url', NOT_FOUND),
+        press(/Maple Court summary/),
+        waitForNotFound,
       ],
-      ...createSubmitScenes('plan', '/plans', 'Create plan', [
-        ...discardForm,
-        selectTab('Plans'),
-        press('New plan'),
-        fill('Title', 'Keep the duplex'),
-        fill('Describe your asset or situation', 'I own a duplex and rent one unit.'),
-        press('Add a goal'),
-        fill('Add a goal', 'Retire early'),
-      ]),
+      article: [
+        goBack,
+        goBack,
+        press('My profile'),
+        press('Help Center'),
+        fill('Search help', 'scam'),
+        overrideResponses('/help/articles', { items: [] }),
+        press(/^How to spot an investment scam/),
+        waitForNotFound,
+      ],
     },
   },
   {
-    name: 'group-form',
-    getMember: getSampleMember,
-    scenes: createSubmitScenes('edit', '/groups/*', 'Save group', [
-      selectTab('People'),
-      select('Groups'),
-      press(/^Multifamily Club/),
-      press('Edit group'),
-      waitForText('Save group'),
-    ]),
-  },
-  {
-    name: 'deal-form',
-    getMember: getSampleMember,
-    scenes: createSubmitScenes('edit', '/deals/*', 'Save changes', [
-      selectTab('People'),
-      select('Deals'),
-      press(/Prairie Community Solar/),
-      press('Edit deal'),
-      fill('Title', 'Prairie Community Solar II'),
-    ]),
-  },
-  {
-    name: 'support-form',
-    getMember: getSampleMember,
-    scenes: createSubmitScenes('ticket', '/support/tickets', 'Send message', [
-      press('My profile'),
-      press('Help Center'),
-      press(/Contact support/),
-      fill('Subject', 'Missing K-1'),
-      fill('Message', 'It is not in the checklist.'),
-    ]),
-  },
-  {
-    name: 'password-form',
-    getMember: getSampleMember,
-    scenes: createSubmitScenes('change', '/users/me/password', 'Save password', [
-      press('My profile'),
-      press('Account'),
-      press('Change password'),
-      fill('Current password', 'the old password'),
-      fill('New password', 'a long new password'),
-    ]),
-  },
-  {
-    name: 'document-form',
-    getMember: getSampleMember,
-    scenes: createSubmitScenes('edit', '/documents/*', 'Save details', [
-      selectTab('Documents'),
-      press(/^Duplex deed/),
-      press('More actions'),
-      press(/^Edit details/),
-      fill('Name', 'Elm Street deed'),
-    ]),
-  },
-  {
-    name: 'issuer-form',
+    name: 'upload',
     getMember: (createMember) => createMember(),
-    scenes: createSubmitScenes('create', '/issuers', 'Save issuer', [
-      selectTab('Documents'),
-      press('Start a K-1 checklist'),
-      press('Add issuer'),
-      fill('Partnership name', 'Maple Court LP'),
-    ]),
+    scenes: {
+      'document-error': [
+        selectTab('Documents'),
+        press('Upload a document'),
+        choosePdf,
+        failRequests('/files?*'),
+        press('Upload'),
+        waitForText('Something went wrong'),
+      ],
+      'storage-full': [
+        failRequests('/files?*', STORAGE_FULL),
+        overrideResponses('/storage', { usedBytes: QUOTA_BYTES, quotaBytes: QUOTA_BYTES }),
+        press('Upload'),
+        waitForText('Your storage is full'),
+      ],
+      'photo-error': [
+        ...discardForm,
+        press('My profile'),
+        press('Edit profile'),
+        failRequests('/files?*'),
+        press('Add photo'),
+        choosePhotoFromLibrary,
+        waitForText('The photo wasn’t uploaded'),
+      ],
+      'photo-submitting': [holdRequests('/files?*'), press('Retry'), waitForText('Cancel')],
+    },
   },
   {
-    name: 'auth-form',
-    scenes: createSubmitScenes('sign-up', '/auth/signup', 'Create account', [
-      press('Create account'),
-      fill('Display name', 'Jordan Lee'),
-      fill('Email', 'jordan@example.com'),
-      fill('Password', 'a long password'),
-    ]),
+    name: 'download',
+    getMember: getSampleMember,
+    scenes: {
+      error: [
+        selectTab('Documents'),
+        failRequests('/files/*/url*'),
+        press(/^Duplex deed/),
+        waitForText('We couldn’t download'),
+      ],
+      progress: [holdRequests('/files/*/url*'), press('Retry'), waitForText('Opening')],
+    },
   },
   {
     name: 'encrypted-pdf',
@@ -170,13 +133,25 @@ export const failureTours: Tour[] = [
         press('Upload'),
         press(/Cedar Ridge.*K-1/),
         waitForText('This PDF is locked'),
-        waitForTextHidden('Document saved'),
       ],
       prompt: [press('Enter password')],
       rejected: [
         fill('PDF password', 'wrong password'),
         press('Unlock'),
         waitForText('That password didn’t work'),
+      ],
+      unlocked: [
+        press('Enter password'),
+        fill('PDF password', ENCRYPTED_PDF_PASSWORD),
+        press('Unlock'),
+        waitForText('Page 1 of 1'),
+      ],
+      duplicate: [
+        goBack,
+        press('Upload a document'),
+        chooseEncryptedPdf,
+        press('Upload'),
+        waitForText('Already in your vault'),
       ],
     },
   },

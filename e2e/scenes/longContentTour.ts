@@ -4,7 +4,7 @@ import { expect } from '@playwright/test';
 
 import { apiLimits } from '../../src/services/generated/apiLimits';
 import type { Fixtures, Member } from '../support/fixtures';
-import { fill, goBack, press, select, selectTab, waitForText } from './steps';
+import { cancelDialog, fill, goBack, press, select, selectTab, waitForText } from './steps';
 import type { Tour } from './tour';
 
 const LARGEST_AMOUNT = '999999999999.99';
@@ -105,6 +105,8 @@ export const longContentTour: Tour = {
     const member = await createLongMember(createMember, 'Maximiliana');
     await createPrivateRecords(member);
     await createSharedRecords(member, await createLongMember(createMember, 'Bartholomew'));
+    const blockedMember = await createLongMember(createMember, 'Constantine');
+    await expect(await member.api.put(`/blocks/${blockedMember.id}`)).toBeOK();
     return member;
   },
   scenes: {
@@ -123,5 +125,7 @@ export const longContentTour: Tour = {
     checklist: [press('See checklist')],
     'document-unreadable': [goBack, press(/^Schedule/)],
     'document-delete': [press('More actions'), press(/^Delete/)],
+    'my-profile': [cancelDialog, goBack, press('My profile')],
+    blocked: [press('Blocked members'), waitForText('Unblock')],
   },
 };

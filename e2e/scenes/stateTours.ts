@@ -7,6 +7,7 @@ import {
   lockApp,
   openMissingRecord,
   press,
+  restartApp,
   select,
   selectTab,
   setOffline,
@@ -16,7 +17,7 @@ import {
 import { getSampleMember, type Step, type Tour } from './tour';
 
 const LIST_PATHS =
-  '/{plans,valuations,documents,tax-years,connections,users,group,deals,conversations,help}**';
+  '/{plans,valuations,documents,tax-years,issuers,connections,users,group,deals,conversations,help,blocks,sessions,notification}**';
 
 /** One scene for each list that loads on first use, named `<list><suffix>`. */
 function createListScenes(suffix: string, firstStep: Step) {
@@ -30,6 +31,10 @@ function createListScenes(suffix: string, firstStep: Step) {
     invitations: [press(/^Invitations/)],
     conversation: [goBack, selectTab('Chats'), press(/^Index Investors/)],
     help: [goBack, press('My profile'), press('Help Center')],
+    notifications: [goBack, press('Notifications')],
+    blocked: [goBack, press('Blocked members')],
+    devices: [goBack, press('Account'), press('Signed-in devices')],
+    'owned-groups': [goBack, press('Delete account')],
   };
   return Object.fromEntries(Object.entries(scenes).map(([name, steps]) => [name + suffix, steps]));
 }
@@ -65,6 +70,36 @@ export const stateTours: Tour[] = [
       valuation: [press(/^1968 roadster/)],
       chats: [goBack, selectTab('Chats')],
       'documents-uncached': [selectTab('Documents')],
+      people: [
+        setOffline(false),
+        selectTab('People'),
+        waitForText('Dana Kim'),
+        press(/^Invitations/),
+        waitForText('Connection requests'),
+        goBack,
+        setOffline(true),
+        waitForText('Last updated'),
+      ],
+      invitations: [press(/^Invitations/)],
+      form: [goBack, press('My profile'), press('Edit profile')],
+    },
+  },
+  {
+    name: 'no-results',
+    getMember: getSampleMember,
+    scenes: {
+      chats: [fill('Search chats', 'zebra'), waitForText('No results')],
+      documents: [
+        selectTab('Documents'),
+        fill('Search by name', 'zebra'),
+        waitForText('No results'),
+      ],
+      people: [
+        selectTab('People'),
+        fill(/^Search people/, 'zebra'),
+        waitForText('No people or public'),
+      ],
+      deals: [select('Deals'), waitForText('No deals match')],
     },
   },
   {
@@ -94,7 +129,7 @@ export const stateTours: Tour[] = [
     name: 'first-launch',
     scenes: {
       'chats-loading': [holdRequests(LIST_PATHS), signInAsSampleMember],
-      'chats-error': [failRequests(LIST_PATHS), (page) => page.reload(), waitForText('Retry')],
+      'chats-error': [failRequests(LIST_PATHS), restartApp, waitForText('Retry')],
     },
   },
   {
