@@ -117,7 +117,7 @@ export const failureTours: Tour[] = [
         selectTab('Documents'),
         failRequests('/files/*/url*'),
         press(/^Duplex deed/),
-        waitForText('We couldn’t download'),
+        waitForText('We couldn’t open this file'),
       ],
       progress: [holdRequests('/files/*/url*'), press('Retry'), waitForText('Opening')],
     },

@@ -66,6 +66,7 @@ export const formTours: Tour[] = [
       ]),
       'rerun-error': [
         closeSheet,
+        press('Discard'),
         press('Re-run'),
         failRequests('/valuations/*/rerun'),
         press('Get new estimate'),

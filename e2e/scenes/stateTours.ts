@@ -1,3 +1,4 @@
+import { holdPendingRecord } from '../support/pendingRecords';
 import {
   corruptResponses,
   failRequests,
@@ -29,7 +30,8 @@ function createListScenes(suffix: string, firstStep: Step) {
     groups: [select('Groups')],
     deals: [select('Deals')],
     invitations: [press(/^Invitations/)],
-    conversation: [goBack, selectTab('Chats'), press(/^Index Investors/)],
+    'new-direct': [goBack, selectTab('Chats'), press('New chat'), press(/New direct chat/)],
+    conversation: [goBack, press(/^Index Investors/)],
     help: [goBack, press('My profile'), press('Help Center')],
     notifications: [goBack, press('Notifications')],
     blocked: [goBack, press('Blocked members')],
@@ -78,10 +80,10 @@ export const stateTours: Tour[] = [
         waitForText('Connection requests'),
         goBack,
         setOffline(true),
-        waitForText('Last updated'),
+        waitForText('You’re offline'),
       ],
       invitations: [press(/^Invitations/)],
-      form: [goBack, press('My profile'), press('Edit profile')],
+      form: [goBack, selectTab('Chats'), press('New chat'), press(/New group/)],
     },
   },
   {
@@ -161,7 +163,7 @@ export const stateTours: Tour[] = [
         press('Create plan'),
       ],
       'plan-pending': [
-        holdRequests('/plans/*'),
+        (page) => holdPendingRecord(page, '/plans'),
         press('Agree and continue'),
         waitForText('Writing your plan'),
       ],

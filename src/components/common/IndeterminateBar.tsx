@@ -17,7 +17,7 @@ export function IndeterminateBar() {
   const prefersReducedMotion = useReducedMotion();
 
   return (
-    <View aria-hidden style={[styles.track, { backgroundColor: palette.muted }]}>
+    <View aria-hidden style={[styles.track, { backgroundColor: palette.border }]}>
       {!prefersReducedMotion && (
         <Animated.View
           style={[styles.segment, { backgroundColor: palette.highlight }, sweepAnimation]}

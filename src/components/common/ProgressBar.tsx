@@ -24,7 +24,7 @@ export function ProgressBar({ progress, label, tone = 'accent' }: ProgressBarPro
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percentage}
-      style={[styles.track, { backgroundColor: palette.muted }]}
+      style={[styles.track, { backgroundColor: palette.border }]}
     >
       <View style={[styles.fill, { width: `${percentage}%`, backgroundColor: palette[tone] }]} />
     </View>

@@ -30,7 +30,7 @@ export function Slider({ value, maximum, step, onChange, ...scrubProps }: Slider
       onIndexChange={(index) => onChange(index * step)}
       style={[styles.area, scrubProps.disabled && styles.disabled]}
     >
-      <View style={[styles.track, { backgroundColor: palette.muted }]}>
+      <View style={[styles.track, { backgroundColor: palette.border }]}>
         <View
           style={[styles.track, { width: `${fraction * 100}%`, backgroundColor: palette.accent }]}
         />

@@ -47,11 +47,15 @@ export function FilePreview({ label, mimeType, sizeBytes, requestUrl }: FilePrev
 
   if (download.status === 'failed') {
     const message = isOnline
-      ? 'We couldn’t download this file. Please try again.'
+      ? 'The download didn’t finish. Please try again.'
       : 'Files aren’t kept on this phone, so opening one needs an internet connection.';
     return (
       <PreviewMessage>
-        <ErrorPlaceholder message={message} onRetry={download.retryDownload} />
+        <ErrorPlaceholder
+          title="We couldn’t open this file"
+          message={message}
+          onRetry={download.retryDownload}
+        />
       </PreviewMessage>
     );
   }

@@ -45,7 +45,11 @@ export function PdfPreview({ uri, onUnreadable }: PdfPreviewProps) {
           icon="lock-closed"
           tone={wasRejected ? 'danger' : 'accent'}
           title={wasRejected ? 'That password didn’t work' : 'This PDF is locked'}
-          message="Its sender set a password. It’s used only on this phone and isn’t saved."
+          message={
+            wasRejected
+              ? 'Check it with whoever sent you the file, and try again.'
+              : 'Enter the password from its sender. It stays on this phone and isn’t saved.'
+          }
           action={{ label: 'Enter password', onPress: () => setIsPromptOpen(true) }}
         />
         {isPromptOpen && (

@@ -2,9 +2,10 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm } from 'react-hook-form';
 import { object, type StringSchema } from 'yup';
 
+import { useFormSubmission } from '../../hooks/useFormSubmission';
 import { useDiscardConfirmation } from '../../hooks/useUnsavedChangesGuard';
-import { getErrorMessage, type ErrorMessages } from '../../services/apiError';
-import { Button } from '../common/Button';
+import type { ErrorMessages } from '../../services/apiError';
+import { SubmitButton } from '../forms/SubmitButton';
 import { TextField } from '../forms/TextField';
 import { BottomSheet } from './BottomSheet';
 
@@ -34,22 +35,19 @@ export function TextPromptSheet({
   onClose,
 }: TextPromptSheetProps) {
   const confirmDiscard = useDiscardConfirmation();
-  const { control, getValues, handleSubmit, setError, formState } = useForm({
+  const form = useForm({
     defaultValues: { text: initialValue },
     resolver: yupResolver(object({ text: schema })),
   });
 
-  const submitText = handleSubmit(async ({ text }) => {
-    try {
-      await onSubmit(text);
-      onClose();
-    } catch (error) {
-      setError('text', { message: getErrorMessage(error, errorMessages) });
-    }
-  });
+  async function submitText({ text }: { text: string }) {
+    await onSubmit(text);
+    onClose();
+  }
+  const submission = useFormSubmission(form, submitText, errorMessages);
 
   async function handleClose() {
-    const hasUnsavedText = !isSecret && getValues('text') !== initialValue;
+    const hasUnsavedText = !isSecret && form.getValues('text') !== initialValue;
     if (!hasUnsavedText || (await confirmDiscard())) onClose();
   }
 
@@ -57,10 +55,10 @@ export function TextPromptSheet({
     <BottomSheet
       title={title}
       onClose={handleClose}
-      footer={<Button label={submitLabel} isBusy={formState.isSubmitting} onPress={submitText} />}
+      footer={<SubmitButton label={submitLabel} submission={submission} />}
     >
       <TextField
-        control={control}
+        control={form.control}
         name="text"
         label={label}
         autoFocus
@@ -68,7 +66,7 @@ export function TextPromptSheet({
         secureTextEntry={isSecret}
         autoCapitalize={isSecret ? 'none' : 'sentences'}
         returnKeyType="done"
-        onSubmitEditing={formState.isSubmitting ? undefined : () => submitText()}
+        onSubmitEditing={submission.submit}
       />
     </BottomSheet>
   );

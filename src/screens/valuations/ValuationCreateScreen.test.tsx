@@ -132,7 +132,7 @@ it('asks before an edit repeats a request that the server stored', async () => {
   });
   await addPhoto();
   await pressButton('Get estimate');
-  await userEvent.paste(screen.getByLabelText('Name'), 'Roadster');
+  await userEvent.paste(screen.getByLabelText('Name (optional)'), 'Roadster');
 
   await pressButton('Get estimate');
 
