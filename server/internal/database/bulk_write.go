@@ -41,6 +41,10 @@ func (db *DB) WriteInBatches(ctx context.Context, write BulkWrite, args ...any) 
 		if rowCount == 0 {
 			return nil
 		}
+		// Batches fill the log faster than the periodic checkpoint empties it.
+		if err := db.Checkpoint(ctx); err != nil {
+			return err
+		}
 	}
 }
 
