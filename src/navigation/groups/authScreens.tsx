@@ -7,10 +7,10 @@ import { AppStack } from '../AppStack';
 
 export const authScreens = (
   <AppStack.Group>
-    <AppStack.Screen name="Welcome" component={WelcomeScreen} />
-    <AppStack.Screen name="SignIn" component={SignInScreen} />
-    <AppStack.Screen name="SignUp" component={SignUpScreen} />
-    <AppStack.Screen name="PasswordResetRequest" component={PasswordResetRequestScreen} />
-    <AppStack.Screen name="PasswordReset" component={PasswordResetScreen} />
+    <AppStack.Screen name="Welcome" getComponent={() => WelcomeScreen} />
+    <AppStack.Screen name="SignIn" getComponent={() => SignInScreen} />
+    <AppStack.Screen name="SignUp" getComponent={() => SignUpScreen} />
+    <AppStack.Screen name="PasswordResetRequest" getComponent={() => PasswordResetRequestScreen} />
+    <AppStack.Screen name="PasswordReset" getComponent={() => PasswordResetScreen} />
   </AppStack.Group>
 );

@@ -4,7 +4,7 @@ import { AppStack } from '../AppStack';
 
 export const chatScreens = (
   <AppStack.Group>
-    <AppStack.Screen name="Conversation" component={ConversationScreen} />
-    <AppStack.Screen name="DirectChatCreate" component={DirectChatCreateScreen} />
+    <AppStack.Screen name="Conversation" getComponent={() => ConversationScreen} />
+    <AppStack.Screen name="DirectChatCreate" getComponent={() => DirectChatCreateScreen} />
   </AppStack.Group>
 );

@@ -9,12 +9,12 @@ export const dealScreens = (
   <AppStack.Group>
     <AppStack.Screen
       name="DealAttachment"
-      component={DealAttachmentScreen}
+      getComponent={() => DealAttachmentScreen}
       options={EDGE_SWIPE_OPTIONS}
     />
-    <AppStack.Screen name="DealCreate" component={DealCreateScreen} />
-    <AppStack.Screen name="DealDetail" component={DealDetailScreen} />
-    <AppStack.Screen name="DealEdit" component={DealEditScreen} />
-    <AppStack.Screen name="DealInterests" component={DealInterestsScreen} />
+    <AppStack.Screen name="DealCreate" getComponent={() => DealCreateScreen} />
+    <AppStack.Screen name="DealDetail" getComponent={() => DealDetailScreen} />
+    <AppStack.Screen name="DealEdit" getComponent={() => DealEditScreen} />
+    <AppStack.Screen name="DealInterests" getComponent={() => DealInterestsScreen} />
   </AppStack.Group>
 );

@@ -8,15 +8,15 @@ import { AppStack, EDGE_SWIPE_OPTIONS } from '../AppStack';
 
 export const documentScreens = (
   <AppStack.Group>
-    <AppStack.Screen name="DocumentEdit" component={DocumentEditScreen} />
-    <AppStack.Screen name="DocumentUpload" component={DocumentUploadScreen} />
+    <AppStack.Screen name="DocumentEdit" getComponent={() => DocumentEditScreen} />
+    <AppStack.Screen name="DocumentUpload" getComponent={() => DocumentUploadScreen} />
     <AppStack.Screen
       name="DocumentViewer"
-      component={DocumentViewerScreen}
+      getComponent={() => DocumentViewerScreen}
       options={EDGE_SWIPE_OPTIONS}
     />
-    <AppStack.Screen name="IssuerForm" component={IssuerFormScreen} />
-    <AppStack.Screen name="Issuers" component={IssuersScreen} />
-    <AppStack.Screen name="K1Checklist" component={K1ChecklistScreen} />
+    <AppStack.Screen name="IssuerForm" getComponent={() => IssuerFormScreen} />
+    <AppStack.Screen name="Issuers" getComponent={() => IssuersScreen} />
+    <AppStack.Screen name="K1Checklist" getComponent={() => K1ChecklistScreen} />
   </AppStack.Group>
 );

@@ -5,8 +5,8 @@ import { AppStack } from '../AppStack';
 
 export const helpScreens = (
   <AppStack.Group>
-    <AppStack.Screen name="HelpCenter" component={HelpCenterScreen} />
-    <AppStack.Screen name="HelpArticle" component={HelpArticleScreen} />
-    <AppStack.Screen name="SupportTicketCreate" component={SupportTicketCreateScreen} />
+    <AppStack.Screen name="HelpCenter" getComponent={() => HelpCenterScreen} />
+    <AppStack.Screen name="HelpArticle" getComponent={() => HelpArticleScreen} />
+    <AppStack.Screen name="SupportTicketCreate" getComponent={() => SupportTicketCreateScreen} />
   </AppStack.Group>
 );

@@ -9,12 +9,12 @@ import { AppStack } from '../AppStack';
 
 export const peopleScreens = (
   <AppStack.Group>
-    <AppStack.Screen name="UserProfile" component={UserProfileScreen} />
-    <AppStack.Screen name="BlockedMembers" component={BlockedMembersScreen} />
-    <AppStack.Screen name="Invitations" component={InvitationsScreen} />
-    <AppStack.Screen name="GroupCreate" component={GroupCreateScreen} />
-    <AppStack.Screen name="GroupEdit" component={GroupEditScreen} />
-    <AppStack.Screen name="GroupInfo" component={GroupInfoScreen} />
-    <AppStack.Screen name="GroupInvite" component={GroupInviteScreen} />
+    <AppStack.Screen name="UserProfile" getComponent={() => UserProfileScreen} />
+    <AppStack.Screen name="BlockedMembers" getComponent={() => BlockedMembersScreen} />
+    <AppStack.Screen name="Invitations" getComponent={() => InvitationsScreen} />
+    <AppStack.Screen name="GroupCreate" getComponent={() => GroupCreateScreen} />
+    <AppStack.Screen name="GroupEdit" getComponent={() => GroupEditScreen} />
+    <AppStack.Screen name="GroupInfo" getComponent={() => GroupInfoScreen} />
+    <AppStack.Screen name="GroupInvite" getComponent={() => GroupInviteScreen} />
   </AppStack.Group>
 );

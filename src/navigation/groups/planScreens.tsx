@@ -4,7 +4,11 @@ import { AppStack, EDGE_SWIPE_OPTIONS } from '../AppStack';
 
 export const planScreens = (
   <AppStack.Group>
-    <AppStack.Screen name="PlanCreate" component={PlanCreateScreen} />
-    <AppStack.Screen name="PlanDetail" component={PlanDetailScreen} options={EDGE_SWIPE_OPTIONS} />
+    <AppStack.Screen name="PlanCreate" getComponent={() => PlanCreateScreen} />
+    <AppStack.Screen
+      name="PlanDetail"
+      getComponent={() => PlanDetailScreen}
+      options={EDGE_SWIPE_OPTIONS}
+    />
   </AppStack.Group>
 );

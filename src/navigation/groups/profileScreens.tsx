@@ -9,17 +9,17 @@ import { ProfileSetupScreen } from '../../screens/profile/ProfileSetupScreen';
 import { AppStack } from '../AppStack';
 
 export const profileSetupScreens = (
-  <AppStack.Screen name="ProfileSetup" component={ProfileSetupScreen} />
+  <AppStack.Screen name="ProfileSetup" getComponent={() => ProfileSetupScreen} />
 );
 
 export const profileScreens = (
   <AppStack.Group>
-    <AppStack.Screen name="MyProfile" component={MyProfileScreen} />
-    <AppStack.Screen name="ProfileEdit" component={ProfileEditScreen} />
-    <AppStack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
-    <AppStack.Screen name="Account" component={AccountScreen} />
-    <AppStack.Screen name="PasswordChange" component={PasswordChangeScreen} />
-    <AppStack.Screen name="Devices" component={DevicesScreen} />
-    <AppStack.Screen name="AccountDelete" component={AccountDeleteScreen} />
+    <AppStack.Screen name="MyProfile" getComponent={() => MyProfileScreen} />
+    <AppStack.Screen name="ProfileEdit" getComponent={() => ProfileEditScreen} />
+    <AppStack.Screen name="NotificationSettings" getComponent={() => NotificationSettingsScreen} />
+    <AppStack.Screen name="Account" getComponent={() => AccountScreen} />
+    <AppStack.Screen name="PasswordChange" getComponent={() => PasswordChangeScreen} />
+    <AppStack.Screen name="Devices" getComponent={() => DevicesScreen} />
+    <AppStack.Screen name="AccountDelete" getComponent={() => AccountDeleteScreen} />
   </AppStack.Group>
 );

@@ -5,8 +5,8 @@ import { AppStack } from '../AppStack';
 
 export const valuationScreens = (
   <AppStack.Group>
-    <AppStack.Screen name="ValuationCreate" component={ValuationCreateScreen} />
-    <AppStack.Screen name="ValuationDetail" component={ValuationDetailScreen} />
-    <AppStack.Screen name="ValuationRerun" component={ValuationRerunScreen} />
+    <AppStack.Screen name="ValuationCreate" getComponent={() => ValuationCreateScreen} />
+    <AppStack.Screen name="ValuationDetail" getComponent={() => ValuationDetailScreen} />
+    <AppStack.Screen name="ValuationRerun" getComponent={() => ValuationRerunScreen} />
   </AppStack.Group>
 );
