@@ -34,6 +34,10 @@
         display: flex !important;
         visibility: hidden;
       }
+      /* A phone detaches an inactive tab. The browser would keep painting it under the active one. */
+      #root div[style*='z-index: -1'] > div[aria-hidden='true'] {
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>

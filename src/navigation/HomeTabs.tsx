@@ -10,31 +10,38 @@ import { selectUnreadMessageCount } from '../store/chat/conversationsSlice';
 import { useAppSelector } from '../store/hooks';
 import type { TabRoutes } from '../types/routes/appRoutes';
 import { TabBar } from './TabBar';
+import { usePreloadedTabCount } from './usePreloadedTabCount';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
+const TAB_SCREENS = [
+  { name: 'Chats', getComponent: () => ChatsScreen },
+  { name: 'Plans', getComponent: () => PlansScreen },
+  { name: 'Valuations', getComponent: () => ValuationsScreen },
+  { name: 'Documents', getComponent: () => DocumentsScreen },
+  { name: 'People', getComponent: () => PeopleScreen },
+] as const;
+
 export function HomeTabs() {
-  const invitationCount = useInvitationCount();
-  const unreadMessageCount = useAppSelector(selectUnreadMessageCount);
+  const preloadedCount = usePreloadedTabCount(TAB_SCREENS.length);
+  const badgeCounts: Partial<Record<keyof TabRoutes, number>> = {
+    Chats: useAppSelector(selectUnreadMessageCount),
+    People: useInvitationCount(),
+  };
 
   return (
     <Tabs.Navigator
       screenOptions={{ headerShown: false }}
       tabBar={(tabBarProps) => <TabBar {...tabBarProps} />}
     >
-      <Tabs.Screen
-        name="Chats"
-        component={ChatsScreen}
-        options={{ tabBarBadge: unreadMessageCount }}
-      />
-      <Tabs.Screen name="Plans" component={PlansScreen} />
-      <Tabs.Screen name="Valuations" component={ValuationsScreen} />
-      <Tabs.Screen name="Documents" component={DocumentsScreen} />
-      <Tabs.Screen
-        name="People"
-        component={PeopleScreen}
-        options={{ tabBarBadge: invitationCount }}
-      />
+      {TAB_SCREENS.map(({ name, getComponent }, index) => (
+        <Tabs.Screen
+          key={name}
+          name={name}
+          getComponent={getComponent}
+          options={{ lazy: index >= preloadedCount, tabBarBadge: badgeCounts[name] }}
+        />
+      ))}
     </Tabs.Navigator>
   );
 }
