@@ -1,3 +1,4 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import type { InfiniteData } from '@reduxjs/toolkit/query';
 
 interface Page<Item> {
@@ -14,7 +15,8 @@ export const CURSOR_PAGINATION = {
   getNextPageParam: (lastPage: Page<unknown>): Cursor => lastPage.nextCursor ?? null,
 };
 
-/** Returns the items of all loaded pages, in order. */
-export function getPageItems<Item>(data: InfiniteData<Page<Item>, Cursor> | undefined): Item[] {
-  return data?.pages.flatMap((page) => page.items) ?? [];
-}
+/** Returns the items of all loaded pages, in order: the same array for the same `data`. */
+export const getPageItems = weakMapMemoize(
+  <Item>(data: InfiniteData<Page<Item>, Cursor> | undefined): Item[] =>
+    data?.pages.flatMap((page) => page.items) ?? [],
+);

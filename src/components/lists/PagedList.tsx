@@ -1,6 +1,6 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
-import { useRef, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useRef, type ReactElement, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { LIST_DRAW_DISTANCE, spacing } from '../../constants/tokens';
@@ -11,9 +11,8 @@ import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { getErrorMessage } from '../../services/apiError';
 import { Callout } from '../common/Callout';
 import { ErrorPlaceholder } from '../common/ErrorPlaceholder';
-import { SectionHeading } from '../common/SectionHeading';
 import { SummaryBand } from '../layout/SummaryBand';
-import { GroupedRow } from './GroupedRow';
+import { ListCell, type ListLayout } from './ListCell';
 import { ListSkeleton } from './ListSkeleton';
 
 /** The part of an RTK Query result that a list uses. The paging members are optional. */
@@ -29,12 +28,12 @@ interface ListQuery {
 interface PagedListProps<Item> {
   query: ListQuery;
   items: readonly Item[];
+  /** In a long list, keep its identity stable, so that a page's arrival renders no loaded row. */
   renderItem: (item: Item) => ReactElement;
   keyExtractor: (item: Item) => string;
   /** Shown when the query has succeeded without items. */
   empty: ReactNode;
-  /** `rows` joins the items into one card; `cards` spaces out items that draw their own. */
-  layout?: 'rows' | 'cards';
+  layout?: ListLayout;
   /** Consecutive items with one title form a section under that heading. */
   getSectionTitle?: (item: Item) => string;
   /** A Card that overlaps the screen's header. */
@@ -47,6 +46,9 @@ interface PagedListProps<Item> {
 
 // A new first item must come into view, which FlashList's default scroll anchoring prevents.
 const SCROLL_ANCHORING = { disabled: true };
+
+/** A jump through a long list mounts extra rows, which would otherwise stay for recycling. */
+const MAX_RECYCLED_ROW_COUNT = 10;
 
 /** A virtualized list with pull to refresh, paging, and its loading, error and empty states. */
 export function PagedList<Item>({
@@ -78,30 +80,25 @@ export function PagedList<Item>({
     }
   }
 
-  function renderRow({ item, index }: ListRenderItemInfo<Item>) {
-    const sectionTitle = getSectionTitle?.(item);
-    const isOutsideSection = (neighbor: Item | undefined) =>
-      neighbor === undefined || getSectionTitle?.(neighbor) !== sectionTitle;
-    const isFirst = isOutsideSection(items[index - 1]);
-    const isLast = isOutsideSection(items[index + 1]);
+  const renderCell = useCallback(
+    ({ item, index }: ListRenderItemInfo<Item>) => {
+      const sectionTitle = getSectionTitle?.(item);
+      const isOutsideSection = (neighbor: Item | undefined) =>
+        neighbor === undefined || getSectionTitle?.(neighbor) !== sectionTitle;
 
-    return (
-      <View style={[styles.padded, (isLast || layout === 'cards') && styles.spaced]}>
-        {isFirst && sectionTitle !== undefined && (
-          <View style={styles.spaced}>
-            <SectionHeading title={sectionTitle} />
-          </View>
-        )}
-        {layout === 'cards' ? (
-          renderItem(item)
-        ) : (
-          <GroupedRow isFirst={isFirst} isLast={isLast}>
-            {renderItem(item)}
-          </GroupedRow>
-        )}
-      </View>
-    );
-  }
+      return (
+        <ListCell
+          item={item}
+          renderItem={renderItem}
+          layout={layout}
+          sectionTitle={sectionTitle}
+          isFirst={isOutsideSection(items[index - 1])}
+          isLast={isOutsideSection(items[index + 1])}
+        />
+      );
+    },
+    [getSectionTitle, items, layout, renderItem],
+  );
 
   function renderPlaceholder() {
     if (query.data !== undefined) {
@@ -119,7 +116,8 @@ export function PagedList<Item>({
       ref={listRef}
       data={items}
       drawDistance={LIST_DRAW_DISTANCE}
-      renderItem={renderRow}
+      maxItemsInRecyclePool={MAX_RECYCLED_ROW_COUNT}
+      renderItem={renderCell}
       keyExtractor={keyExtractor}
       refreshControl={refreshControl}
       onEndReached={handleEndReached}

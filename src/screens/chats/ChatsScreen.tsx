@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect, useMemo, useState } from 'react';
+import useLatestCallback from 'use-latest-callback';
 
-import { Chip } from '../../components/common/Chip';
-import { ChipRow } from '../../components/common/ChipRow';
 import { EmptyPlaceholder } from '../../components/common/EmptyPlaceholder';
 import { IconButton } from '../../components/common/IconButton';
 import { NoResultsPlaceholder } from '../../components/common/NoResultsPlaceholder';
@@ -12,18 +11,20 @@ import { TabHeader } from '../../components/layout/TabHeader';
 import { PagedList } from '../../components/lists/PagedList';
 import { useActionSheet } from '../../contexts/DialogContext';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import type { Conversation } from '../../services/generated/schema';
 import { selectIsConversationListLoaded } from '../../store/chat/conversationsSlice';
 import { refreshConversationList } from '../../store/chat/conversationThunks';
 import { selectListedConversations } from '../../store/chat/listedConversations';
 import { useAppSelector } from '../../store/hooks';
 import { InvitationsSummaryCard } from '../people/InvitationsSummaryCard';
-import {
-  ALL_CONVERSATIONS,
-  CONVERSATION_FILTERS,
-  filterConversations,
-} from './conversationFilters';
+import { ConversationFilterChips } from './ConversationFilterChips';
+import { ALL_CONVERSATIONS, filterConversations } from './conversationFilters';
 import { ConversationRow } from './ConversationRow';
 import { useChatRequest } from './useChatRequest';
+
+const renderConversation = (conversation: Conversation) => (
+  <ConversationRow conversation={conversation} />
+);
 
 export function ChatsScreen() {
   const navigation = useNavigation();
@@ -46,7 +47,7 @@ export function ChatsScreen() {
   );
   const hasConversations = conversations.length > 0;
 
-  function showNewChatActions() {
+  const showNewChatActions = useLatestCallback(() => {
     showActionSheet({
       title: 'New chat',
       actions: [
@@ -64,22 +65,26 @@ export function ChatsScreen() {
         },
       ],
     });
-  }
+  });
 
   function clearFilters() {
     setFilter(ALL_CONVERSATIONS);
     setQuery('');
   }
 
-  const header = (
-    <TabHeader
-      title="Chats"
-      actions={
-        <IconButton icon="add" label="New chat" variant="header" onPress={showNewChatActions} />
-      }
-    >
-      <SearchField value={query} onChangeText={setQuery} placeholder="Search chats" />
-    </TabHeader>
+  // Each message renders this screen again, even while a conversation covers it.
+  const header = useMemo(
+    () => (
+      <TabHeader
+        title="Chats"
+        actions={
+          <IconButton icon="add" label="New chat" variant="header" onPress={showNewChatActions} />
+        }
+      >
+        <SearchField value={query} onChangeText={setQuery} placeholder="Search chats" />
+      </TabHeader>
+    ),
+    [query, showNewChatActions],
   );
 
   const empty = hasConversations ? (
@@ -103,22 +108,13 @@ export function ChatsScreen() {
       <PagedList
         query={{ data: isLoaded || hasConversations ? conversations : undefined, error, refetch }}
         items={shownConversations}
-        renderItem={(conversation) => <ConversationRow conversation={conversation} />}
+        renderItem={renderConversation}
         keyExtractor={({ id }) => id}
         empty={empty}
         header={
           <>
-            {(hasConversations || !isLoaded) && (
-              <ChipRow>
-                {CONVERSATION_FILTERS.map((option) => (
-                  <Chip
-                    key={option.label}
-                    label={option.label}
-                    isSelected={option === filter}
-                    onPress={() => setFilter(option)}
-                  />
-                ))}
-              </ChipRow>
+            {(hasConversations || (!isLoaded && !error)) && (
+              <ConversationFilterChips filter={filter} onChange={setFilter} />
             )}
             {query === '' && <InvitationsSummaryCard />}
           </>

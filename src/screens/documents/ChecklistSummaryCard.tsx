@@ -10,7 +10,7 @@ import { Skeleton, SkeletonBlock } from '../../components/common/Skeleton';
 import { spacing } from '../../constants/tokens';
 import type { K1Checklist } from '../../services/generated/schema';
 
-interface ChecklistSummaryCardProps extends PropsWithChildren {
+export interface ChecklistSummaryCardProps extends PropsWithChildren {
   taxYear: number;
   query: { currentData?: K1Checklist; isError: boolean };
 }

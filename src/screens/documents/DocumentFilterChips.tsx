@@ -1,3 +1,5 @@
+import { memo } from 'react';
+
 import { Chip } from '../../components/common/Chip';
 import { ChipRow } from '../../components/common/ChipRow';
 import { useListTaxYearsQuery, type DocumentFilter } from '../../services/documentsApi';
@@ -10,7 +12,10 @@ interface DocumentFilterChipsProps {
   onChange: (filter: DocumentFilter) => void;
 }
 
-export function DocumentFilterChips({ filter, onChange }: DocumentFilterChipsProps) {
+export const DocumentFilterChips = memo(function DocumentFilterChips({
+  filter,
+  onChange,
+}: DocumentFilterChipsProps) {
   const taxYears = useListTaxYearsQuery().data?.items ?? [];
 
   return (
@@ -33,4 +38,4 @@ export function DocumentFilterChips({ filter, onChange }: DocumentFilterChipsPro
       ))}
     </ChipRow>
   );
-}
+});

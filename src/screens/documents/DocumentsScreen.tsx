@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import useLatestCallback from 'use-latest-callback';
 
-import { Button } from '../../components/common/Button';
 import { EmptyPlaceholder } from '../../components/common/EmptyPlaceholder';
 import { IconButton } from '../../components/common/IconButton';
 import { NoResultsPlaceholder } from '../../components/common/NoResultsPlaceholder';
@@ -17,15 +16,15 @@ import {
   useListDocumentsInfiniteQuery,
   type DocumentFilter,
 } from '../../services/documentsApi';
+import type { VaultDocument } from '../../services/generated/schema';
 import { getPageItems } from '../../services/pagination';
-import { ChecklistSummaryCard } from './ChecklistSummaryCard';
 import { DocumentFilterChips } from './DocumentFilterChips';
 import { DocumentRow } from './DocumentRow';
 import { StorageUsageLine } from './StorageUsageLine';
-import { TaxPackageButton } from './TaxPackageButton';
 import { getFilingTaxYear } from './taxYears';
 import { useDocumentActions } from './useDocumentActions';
 import { useUploadLauncher } from './useUploadLauncher';
+import { VaultSummaryCard } from './VaultSummaryCard';
 
 export function DocumentsScreen() {
   const navigation = useNavigation();
@@ -44,40 +43,53 @@ export function DocumentsScreen() {
   const documents = getPageItems(listQuery.isFetching ? listQuery.data : listQuery.currentData);
   const isFiltered = Boolean(query || filter.docType || filter.taxYear);
   const isVaultEmpty = !isFiltered && listQuery.currentData !== undefined && documents.length === 0;
+  const hasLoadFailed = !isFiltered && listQuery.isError && listQuery.currentData === undefined;
   const hasIssuers = Boolean(checklistQuery.currentData?.items.length);
 
-  const startUpload = () => launchUpload('Upload a document', filter);
-  const openChecklist = () => navigation.navigate('K1Checklist', { taxYear });
+  const startUpload = useLatestCallback(() => launchUpload('Upload a document', filter));
+  const openChecklist = useLatestCallback(() => navigation.navigate('K1Checklist', { taxYear }));
+  const renderDocument = useCallback(
+    (document: VaultDocument) => <DocumentRow document={document} onLongPress={handleLongPress} />,
+    [handleLongPress],
+  );
 
   function clearFilters() {
     setFilter({});
     setSearchText('');
   }
 
-  const header = (
-    <TabHeader
-      title="Documents"
-      actions={
-        <IconButton
-          icon="add"
-          label="Upload a document"
-          variant="header"
-          disabled={!isOnline}
-          onPress={startUpload}
-        />
-      }
-    >
-      {!isVaultEmpty && (
-        <SearchField value={searchText} onChangeText={setSearchText} placeholder="Search by name" />
-      )}
-    </TabHeader>
+  // Each page's request and response render this screen again, during a scroll.
+  const header = useMemo(
+    () => (
+      <TabHeader
+        title="Documents"
+        actions={
+          <IconButton
+            icon="add"
+            label="Upload a document"
+            variant="header"
+            disabled={!isOnline}
+            onPress={startUpload}
+          />
+        }
+      >
+        {!isVaultEmpty && (
+          <SearchField
+            value={searchText}
+            onChangeText={setSearchText}
+            placeholder="Search by name"
+          />
+        )}
+      </TabHeader>
+    ),
+    [isOnline, isVaultEmpty, searchText, startUpload],
   );
 
-  const summary = (
-    <ChecklistSummaryCard taxYear={taxYear} query={checklistQuery}>
-      <Button label="See checklist" variant="secondary" size="compact" onPress={openChecklist} />
-      <TaxPackageButton taxYear={taxYear} />
-    </ChecklistSummaryCard>
+  const summary = !query && !hasLoadFailed && (hasIssuers || !isVaultEmpty) && (
+    <VaultSummaryCard taxYear={taxYear} query={checklistQuery} onOpenChecklist={openChecklist} />
+  );
+  const filterChips = !isVaultEmpty && !hasLoadFailed && (
+    <DocumentFilterChips filter={filter} onChange={setFilter} />
   );
 
   const emptyVault = (
@@ -104,9 +116,9 @@ export function DocumentsScreen() {
         query={{ ...listQuery, data: listQuery.currentData }}
         items={documents}
         keyExtractor={(document) => document.id}
-        renderItem={(document) => <DocumentRow document={document} onLongPress={handleLongPress} />}
-        summary={!query && (hasIssuers || !isVaultEmpty) && summary}
-        header={!isVaultEmpty && <DocumentFilterChips filter={filter} onChange={setFilter} />}
+        renderItem={renderDocument}
+        summary={summary}
+        header={filterChips}
         footer={documents.length > 0 && !listQuery.hasNextPage && <StorageUsageLine />}
         empty={isFiltered ? <NoResultsPlaceholder onClear={clearFilters} /> : emptyVault}
         onRefresh={() => Promise.all([listQuery.refetch(), checklistQuery.refetch()])}
