@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { memo, useEffect, useRef } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
 
@@ -8,7 +7,6 @@ import { NoticeLine } from '../../components/common/NoticeLine';
 import { ScreenFooter } from '../../components/layout/ScreenFooter';
 import { sizes, spacing } from '../../constants/tokens';
 import { usePalette } from '../../contexts/PaletteContext';
-import { usePhotoPicker } from '../../hooks/usePhotoPicker';
 import { apiLimits } from '../../services/generated/apiLimits';
 import { draftChanged, selectDraft } from '../../store/chat/draftsSlice';
 import { messageQueued, type MessageContent } from '../../store/chat/outboxSlice';
@@ -16,6 +14,7 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { formatCount } from '../../utils/formatting';
 import { playHaptic } from '../../utils/haptics';
 import { countCharacters, normalizeText } from '../../utils/textLength';
+import { AttachmentButton } from './AttachmentButton';
 import { DraftAttachments } from './DraftAttachments';
 
 const EMPTY_DRAFT: MessageContent = { text: '' };
@@ -31,9 +30,7 @@ interface ComposerProps {
 /** Edits the conversation's draft. Nothing above it subscribes to the draft. */
 export const Composer = memo(function Composer({ conversationId, groupId, onSend }: ComposerProps) {
   const dispatch = useAppDispatch();
-  const navigation = useNavigation();
   const palette = usePalette();
-  const { showPhotoSheet } = usePhotoPicker();
   const inputRef = useRef<TextInput>(null);
   const draft = useAppSelector((state) => selectDraft(state, conversationId)) ?? EMPTY_DRAFT;
 
@@ -45,23 +42,9 @@ export const Composer = memo(function Composer({ conversationId, groupId, onSend
   const characterCount = countCharacters(draft.text);
   const excessCount = characterCount - apiLimits.SendMessageRequest.text.maxLength;
   const canSend = (characterCount > 0 || draft.image !== undefined) && excessCount <= 0;
-  const attachLabel = groupId ? 'Add a photo or deal' : 'Add a photo';
 
   function changeDraft(changes: Partial<MessageContent>) {
     dispatch(draftChanged({ conversationId, ...changes }));
-  }
-
-  function showAttachmentSheet() {
-    const dealAction = {
-      label: 'Share a deal',
-      icon: 'briefcase',
-      onPress: () => navigation.navigate('DealCreate', { groupId }),
-    } as const;
-    showPhotoSheet({
-      title: attachLabel,
-      onPick: ([image]) => changeDraft({ image }),
-      extraActions: groupId ? [dealAction] : [],
-    });
   }
 
   function sendMessage() {
@@ -81,7 +64,7 @@ export const Composer = memo(function Composer({ conversationId, groupId, onSend
         />
       )}
       <View style={styles.row}>
-        <IconButton icon="add" label={attachLabel} variant="tinted" onPress={showAttachmentSheet} />
+        <AttachmentButton conversationId={conversationId} groupId={groupId} />
         <AppTextInput
           ref={inputRef}
           multiline

@@ -1,5 +1,14 @@
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
-import { memo, useCallback, useImperativeHandle, useMemo, useRef, useState, type Ref } from 'react';
+import {
+  memo,
+  useCallback,
+  useDeferredValue,
+  useImperativeHandle,
+  useMemo,
+  useRef,
+  useState,
+  type Ref,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { LIST_DRAW_DISTANCE } from '../../constants/tokens';
@@ -50,6 +59,8 @@ export const MessageList = memo(function MessageList(props: MessageListProps) {
   const { messages, currentUserId, firstUnreadId, hasOlderMessages } = timeline;
   const listRef = useRef<FlashListRef<TimelineMessage>>(null);
   const [isListReady, setIsListReady] = useState(false);
+  // The rows beyond the screen mount after the visible ones have been drawn.
+  const drawDistance = useDeferredValue(isListReady ? LIST_DRAW_DISTANCE : 0);
   const { isAtEnd, scrollToLatest, handleScroll, handleLayout } = useListEnd(listRef);
   const [viewedItemKey, setViewedItemKey] = useState<string>();
   const [initialIndex] = useState(() =>
@@ -100,7 +111,7 @@ export const MessageList = memo(function MessageList(props: MessageListProps) {
       <FlashList
         ref={listRef}
         data={messages}
-        drawDistance={LIST_DRAW_DISTANCE}
+        drawDistance={drawDistance}
         renderItem={renderItem}
         keyExtractor={getItemKey}
         getItemType={getItemType}

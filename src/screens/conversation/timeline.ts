@@ -101,7 +101,7 @@ function getBoundary(timeline: Timeline, index: number): 'day' | 'group' | undef
   return isGroupStart ? 'group' : undefined;
 }
 
-export function isOwnMessage(message: TimelineMessage, currentUserId: string): boolean {
+function isOwnMessage(message: TimelineMessage, currentUserId: string): boolean {
   return getSenderId(message, currentUserId) === currentUserId;
 }
 
