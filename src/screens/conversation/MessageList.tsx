@@ -36,6 +36,9 @@ const SCROLL_ANCHORING = {
   animateAutoScrollToBottom: false,
 };
 
+/** A jump leaves spare rows in the recycling pool, and each older page renders all of them. */
+const MAX_POOLED_ROW_COUNT = 4;
+
 export interface MessageListHandle {
   scrollToLatest: () => void;
 }
@@ -112,6 +115,7 @@ export const MessageList = memo(function MessageList(props: MessageListProps) {
         ref={listRef}
         data={messages}
         drawDistance={drawDistance}
+        maxItemsInRecyclePool={MAX_POOLED_ROW_COUNT}
         renderItem={renderItem}
         keyExtractor={getItemKey}
         getItemType={getItemType}
