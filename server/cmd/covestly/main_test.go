@@ -1,12 +1,14 @@
 package main
 
 import (
+	"os"
 	"path/filepath"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"covestly/internal/blob"
 	"covestly/internal/database"
 )
 
@@ -31,4 +33,15 @@ func TestMigrate_NeedsNoSecret(t *testing.T) {
 	require.NoError(t, runCommand([]string{"covestly", "migrate"}))
 
 	assert.FileExists(t, filepath.Join(directory, database.FileName))
+}
+
+func TestMigrate_CreatesNoDatabaseBesideStoredFiles(t *testing.T) {
+	directory := t.TempDir()
+	t.Setenv("DATA_DIRECTORY", directory)
+	require.NoError(t, os.Mkdir(filepath.Join(directory, blob.DirectoryName), 0o700))
+
+	err := runCommand([]string{"covestly", "migrate"})
+
+	require.ErrorContains(t, err, "has stored files but no covestly.db")
+	assert.NoFileExists(t, filepath.Join(directory, database.FileName))
 }

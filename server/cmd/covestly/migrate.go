@@ -7,7 +7,7 @@ import (
 	"github.com/jonboulle/clockwork"
 	"github.com/urfave/cli/v3"
 
-	"covestly/internal/database"
+	"covestly/internal/app"
 )
 
 func newMigrateCommand(dataDirectory string) *cli.Command {
@@ -15,12 +15,11 @@ func newMigrateCommand(dataDirectory string) *cli.Command {
 		Name:  "migrate",
 		Usage: "apply pending migrations and exit",
 		Action: func(ctx context.Context, _ *cli.Command) error {
-			db, err := database.Open(ctx, dataDirectory, clockwork.NewRealClock())
-			if err != nil {
+			if err := app.Migrate(ctx, dataDirectory, clockwork.NewRealClock()); err != nil {
 				return err
 			}
 			fmt.Printf("The database in %s is up to date.\n", dataDirectory)
-			return db.Close()
+			return nil
 		},
 	}
 }
