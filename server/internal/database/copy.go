@@ -4,7 +4,6 @@ import (
 	"context"
 	"errors"
 	"fmt"
-	"os"
 	"path/filepath"
 )
 
@@ -18,8 +17,7 @@ func Copy(ctx context.Context, sourceDirectory, targetDirectory string) error {
 	if err != nil {
 		return err
 	}
-	// SQLite accepts an empty target, and keeps its permissions.
-	if err := os.WriteFile(targetPath, nil, 0o600); err != nil {
+	if err := createPrivateFile(targetPath); err != nil {
 		return fmt.Errorf("create database copy: %w", err)
 	}
 	sourcePath := filepath.Join(sourceDirectory, FileName)

@@ -6,6 +6,7 @@ import (
 	"database/sql"
 	"errors"
 	"fmt"
+	"io/fs"
 	"os"
 	"path/filepath"
 	"runtime"
@@ -36,6 +37,9 @@ func Open(ctx context.Context, dataDirectory string, clock clockwork.Clock) (*DB
 		return nil, fmt.Errorf("create data directory: %w", err)
 	}
 	path := filepath.Join(dataDirectory, FileName)
+	if err := createPrivateFile(path); err != nil && !errors.Is(err, fs.ErrExist) {
+		return nil, fmt.Errorf("create database: %w", err)
+	}
 	db := &DB{
 		writePool:      openPool(path, writeOptions, 1),
 		readPool:       openPool(path, readOptions, 2*runtime.GOMAXPROCS(0)),
@@ -45,6 +49,16 @@ func Open(ctx context.Context, dataDirectory string, clock clockwork.Clock) (*DB
 		return nil, errors.Join(fmt.Errorf("open database %s: %w", path, err), db.Close())
 	}
 	return db, nil
+}
+
+// createPrivateFile creates an empty database that only its owner can read. SQLite would make the file
+// readable by every user, and gives the write-ahead log the permissions of the database.
+func createPrivateFile(path string) error {
+	file, err := os.OpenFile(path, os.O_WRONLY|os.O_CREATE|os.O_EXCL, 0o600)
+	if err != nil {
+		return err
+	}
+	return file.Close()
 }
 
 func (db *DB) initialize(ctx context.Context, clock clockwork.Clock) error {

@@ -3,6 +3,8 @@ package database
 import (
 	"context"
 	"errors"
+	"os"
+	"path/filepath"
 	"testing"
 	"time"
 
@@ -59,6 +61,19 @@ func TestOpen_MakesCommitsDurable(t *testing.T) {
 		var actual string
 		require.NoError(t, db.writePool.QueryRowContext(t.Context(), "PRAGMA "+pragma).Scan(&actual))
 		assert.Equal(t, expected, actual, pragma)
+	}
+}
+
+func TestOpen_HidesItsFilesFromOtherUsers(t *testing.T) {
+	directory := t.TempDir()
+	db, err := Open(t.Context(), directory, clockwork.NewRealClock())
+	require.NoError(t, err)
+	t.Cleanup(func() { require.NoError(t, db.Close()) })
+
+	for _, name := range []string{FileName, FileName + "-wal"} {
+		info, err := os.Stat(filepath.Join(directory, name))
+		require.NoError(t, err)
+		assert.Equal(t, os.FileMode(0o600), info.Mode(), name)
 	}
 }
 
