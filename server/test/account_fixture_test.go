@@ -1,15 +1,11 @@
 package test
 
 import (
-	"fmt"
 	"net/http"
-	"slices"
-	"strings"
 	"testing"
 
 	"github.com/stretchr/testify/require"
 
-	"covestly/internal/database"
 	"covestly/internal/moderation"
 	"covestly/internal/openapi"
 )
@@ -31,18 +27,24 @@ type populatedAccount struct {
 
 func startPopulatedAccount(t testing.TB) populatedAccount {
 	t.Helper()
-	server := startServer(t)
+	account := startServer(t).populateAccount()
+	account.addReports()
+	return account
+}
+
+// populateAccount adds the records that the API alone can create, so it also serves a serverProcess.
+func (s *testServer) populateAccount() populatedAccount {
+	s.t.Helper()
 	account := populatedAccount{
-		server: server,
-		alex:   server.signUp("Alex " + markerText).joinChat(),
-		marcus: server.signUp("Marcus Bell").joinChat(),
+		server: s,
+		alex:   s.signUp("Alex " + markerText).joinChat(),
+		marcus: s.signUp("Marcus Bell").joinChat(),
 	}
 	account.addProfileRecords()
 	account.addSocialRecords()
 	account.addMessages()
 	account.addPrivateRecords()
 	account.addDeals()
-	account.addReports()
 	return account
 }
 
@@ -114,26 +116,4 @@ func (a *populatedAccount) addReports() {
 func (a *populatedAccount) listTraces() []string {
 	traces := a.server.queryColumn("SELECT key FROM files WHERE uploader_id = ?", a.alex.id)
 	return append(traces, markerText, a.alex.id, a.alex.email, a.ownedGroup.ID, a.deal.ID)
-}
-
-func (s *testServer) queryColumn(query string, args ...any) []string {
-	s.t.Helper()
-	var values []string
-	require.NoError(s.t, s.app.DB.Read(database.WithoutOwnerScope(s.t.Context())).Raw(query, args...).Scan(&values).Error)
-	return values
-}
-
-func (s *testServer) listTables() []string {
-	return s.queryColumn("SELECT name FROM sqlite_schema WHERE type = 'table' ORDER BY name")
-}
-
-// listTablesContaining searches every column of every table, without regard to letter case.
-func (s *testServer) listTablesContaining(traces []string) []string {
-	s.t.Helper()
-	return slices.DeleteFunc(s.listTables(), func(table string) bool {
-		columns := s.queryColumn("SELECT name FROM pragma_table_info(?)", table)
-		rows := s.queryColumn(fmt.Sprintf(`SELECT lower(concat_ws(' ', "%s")) FROM %q`, strings.Join(columns, `", "`), table))
-		content := strings.Join(rows, "\n")
-		return !slices.ContainsFunc(traces, func(trace string) bool { return strings.Contains(content, strings.ToLower(trace)) })
-	})
 }

@@ -2,7 +2,6 @@ package test
 
 import (
 	"net/http"
-	"sync"
 	"testing"
 	"time"
 
@@ -29,17 +28,8 @@ func TestDailyLimit_ThirtyConcurrentRequestsCreateTwenty(t *testing.T) {
 	t.Parallel()
 	alex := startServer(t).signUp("Alex Rivera")
 
-	statuses := make([]int, 30)
-	var requests sync.WaitGroup
-	for index := range statuses {
-		requests.Go(func() { statuses[index] = alex.post("/plans", buildPlanRequest()).status })
-	}
-	requests.Wait()
+	countByStatus := sendConcurrently(30, func(int) *response { return alex.post("/plans", buildPlanRequest()) })
 
-	countByStatus := map[int]int{}
-	for _, status := range statuses {
-		countByStatus[status]++
-	}
 	assert.Equal(t, map[int]int{http.StatusCreated: 20, http.StatusTooManyRequests: 10}, countByStatus)
 	assert.Len(t, decodeBody[openapi.PlanList](alex.get("/plans?limit=100"), http.StatusOK).Items, 20)
 }

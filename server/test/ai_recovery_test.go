@@ -11,20 +11,9 @@ import (
 
 	"covestly/internal/aijob"
 	"covestly/internal/openapi"
-	"covestly/test/testredis"
 )
 
 const maxPendingDuration = 5 * time.Minute
-
-// startServerWithoutRedis also returns the stopped Redis that the server is configured for.
-func startServerWithoutRedis(t *testing.T) (*testServer, *testredis.Server) {
-	t.Helper()
-	redis, err := testredis.Start()
-	require.NoError(t, err)
-	t.Cleanup(redis.Stop)
-	redis.Stop()
-	return startServer(t, withVariable("REDIS_URL", redis.AllocateURL())), redis
-}
 
 func TestAIRecovery_FinishesPlanWhenRedisReturns(t *testing.T) {
 	t.Parallel()
@@ -35,10 +24,7 @@ func TestAIRecovery_FinishesPlanWhenRedisReturns(t *testing.T) {
 
 	require.NoError(t, redis.Resume())
 
-	waitUntil(t, func() bool {
-		require.NoError(t, server.app.Services.Plans.RecoverPending(t.Context()))
-		return alex.getPlan(id).Status == openapi.AiStatusReady
-	})
+	alex.recoverPlanUntilReady(id)
 }
 
 func TestAIRecovery_FailsRecordsWithinFiveMinutesWithoutRedis(t *testing.T) {

@@ -16,10 +16,8 @@ import (
 	"github.com/stretchr/testify/require"
 	"gorm.io/gorm"
 
-	"covestly/internal/app"
 	"covestly/internal/backup"
 	"covestly/internal/blob"
-	"covestly/internal/config"
 	"covestly/internal/database"
 	"covestly/internal/file"
 	"covestly/test/testfile"
@@ -100,10 +98,8 @@ func TestRestore_WithAnotherKeyStopsStartup(t *testing.T) {
 	otherIdentity, err := age.GenerateX25519Identity()
 	require.NoError(t, err)
 	server.environment["FILE_ENCRYPTION_KEY"] = otherIdentity.String()
-	cfg, err := config.Load[config.Config](server.environment)
-	require.NoError(t, err)
 
-	_, err = app.New(t.Context(), cfg, server.newDependencies())
+	err = server.getStartupError()
 
 	require.ErrorIs(t, err, blob.ErrWrongEncryptionKey)
 	assert.ErrorContains(t, err, "must be kept separately")

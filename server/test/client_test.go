@@ -5,6 +5,7 @@ import (
 	"encoding/json"
 	"io"
 	"net/http"
+	"sync"
 	"testing"
 
 	"github.com/stretchr/testify/require"
@@ -140,4 +141,20 @@ func decodeBody[T any](r *response, expectedStatus int) T {
 	var body T
 	require.NoError(r.t, json.Unmarshal(r.requireStatus(expectedStatus).body, &body))
 	return body
+}
+
+// sendConcurrently runs requestCount requests at once, and counts their responses by status.
+func sendConcurrently(requestCount int, sendRequest func(index int) *response) map[int]int {
+	statuses := make([]int, requestCount)
+	var requests sync.WaitGroup
+	for index := range statuses {
+		requests.Go(func() { statuses[index] = sendRequest(index).status })
+	}
+	requests.Wait()
+
+	countByStatus := map[int]int{}
+	for _, status := range statuses {
+		countByStatus[status]++
+	}
+	return countByStatus
 }

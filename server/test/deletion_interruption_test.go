@@ -8,22 +8,10 @@ import (
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
-	"gorm.io/gorm"
 
 	"covestly/internal/database"
 	"covestly/internal/realtime"
 )
-
-// failWrites rolls back each transaction in which the trigger event occurs, as a crash there would.
-func (s *testServer) failWrites(triggerEvent string) (allowWrites func()) {
-	executeStatement := func(statement string) {
-		require.NoError(s.t, s.app.DB.Write(database.WithoutOwnerScope(s.t.Context()), func(tx *gorm.DB) error {
-			return tx.Exec(statement).Error
-		}))
-	}
-	executeStatement("CREATE TRIGGER fail_writes BEFORE " + triggerEvent + " BEGIN SELECT RAISE(ABORT, 'interrupted'); END")
-	return func() { executeStatement("DROP TRIGGER fail_writes") }
-}
 
 // interruptAccountDeletion leaves the deletion of m's account unfinished.
 func (m *member) interruptAccountDeletion(triggerEvent string) {

@@ -83,10 +83,7 @@ func TestFault_SocketThatStopsReadingIsClosedAndCatchesUp(t *testing.T) {
 func TestFault_AllSocketsReconnectAtOnce(t *testing.T) {
 	const socketsPerMember = 4
 	server := startProcess(t)
-	members := make([]*member, reconnectSocketCount/socketsPerMember)
-	for index := range members {
-		members[index] = server.signUp("Alex Rivera")
-	}
+	members := signUpMembers(server.testServer, reconnectSocketCount/socketsPerMember)
 	reconnectSockets := func() error {
 		var reconnects errgroup.Group
 		for index := range reconnectSocketCount {

@@ -7,7 +7,6 @@ import (
 	"testing"
 
 	"github.com/stretchr/testify/require"
-	"gorm.io/gorm"
 
 	"covestly/test/testfile"
 )
@@ -18,9 +17,7 @@ var longText = strings.Repeat("😀", 4000)
 // setMaxPageCount makes SQLite report a full disk past pageCount pages, or past its current size.
 func (s *testServer) setMaxPageCount(pageCount string) {
 	s.t.Helper()
-	require.NoError(s.t, s.app.DB.Write(s.t.Context(), func(tx *gorm.DB) error {
-		return tx.Exec("PRAGMA max_page_count = " + pageCount).Error
-	}))
+	s.executeStatement("PRAGMA max_page_count = " + pageCount)
 }
 
 func TestFault_UploadsLeaveFreeSpaceForChat(t *testing.T) {

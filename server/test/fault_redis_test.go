@@ -6,16 +6,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"covestly/internal/openapi"
-	"covestly/test/testredis"
 )
-
-func startServerWithOwnRedis(t *testing.T) (*testServer, *testredis.Server) {
-	t.Helper()
-	redis, err := testredis.Start()
-	require.NoError(t, err)
-	t.Cleanup(redis.Stop)
-	return startServer(t, withVariable("REDIS_URL", redis.AllocateURL())), redis
-}
 
 func TestFault_CoreFeaturesWorkWhenRedisIsAbsentAtStartup(t *testing.T) {
 	t.Parallel()
@@ -60,8 +51,5 @@ func TestFault_PlanFinishesAfterRedisRestartsEmpty(t *testing.T) {
 
 	require.NoError(t, redis.Resume())
 
-	waitUntil(t, func() bool {
-		require.NoError(t, server.app.Services.Plans.RecoverPending(t.Context()))
-		return alex.getPlan(id).Status == openapi.AiStatusReady
-	})
+	alex.recoverPlanUntilReady(id)
 }

@@ -23,8 +23,6 @@ const (
 	maxMemoryGrowthBytes = 32 << 20
 )
 
-var metricsAddressPattern = regexp.MustCompile(`"metricsAddress":"([^"]+)"`)
-
 type resourceUsage struct {
 	goroutineCount, fileCount, residentBytes, heapGoalBytes int
 }
@@ -32,14 +30,10 @@ type resourceUsage struct {
 func (p *serverProcess) readResourceUsage() resourceUsage {
 	p.t.Helper()
 	p.httpClient.CloseIdleConnections()
-	received, err := p.httpClient.Get("http://" + metricsAddressPattern.FindStringSubmatch(p.logs.String())[1] + "/metrics")
-	require.NoError(p.t, err)
-	defer received.Body.Close()
-	metrics, err := io.ReadAll(received.Body)
-	require.NoError(p.t, err)
+	metrics := p.scrapeMetrics()
 
 	getMetric := func(name string) int {
-		value, err := strconv.ParseFloat(string(regexp.MustCompile(`(?m)^` + name + ` (.+)$`).FindSubmatch(metrics)[1]), 64)
+		value, err := strconv.ParseFloat(regexp.MustCompile(`(?m)^` + name + ` (.+)$`).FindStringSubmatch(metrics)[1], 64)
 		require.NoError(p.t, err)
 		return int(value)
 	}

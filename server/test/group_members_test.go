@@ -2,7 +2,6 @@ package test
 
 import (
 	"net/http"
-	"sync"
 	"testing"
 	"time"
 
@@ -41,22 +40,12 @@ func TestJoinGroup_ConcurrentJoinsStopAt250Members(t *testing.T) {
 	alex := server.signUp("Alex Rivera")
 	group := createGroup(alex, "Index Investors", "public")
 	growPublicGroup(t, server, group.ID, 249)
-	applicants := make([]*member, 20)
-	for index := range applicants {
-		applicants[index] = server.signUp("Applicant")
-	}
+	applicants := signUpMembers(server, 20)
 
-	responses := make([]*response, len(applicants))
-	var joins sync.WaitGroup
-	for index, applicant := range applicants {
-		joins.Go(func() { responses[index] = applicant.post("/groups/"+group.ID+"/join", nil) })
-	}
-	joins.Wait()
+	countByStatus := sendConcurrently(len(applicants), func(index int) *response {
+		return applicants[index].post("/groups/"+group.ID+"/join", nil)
+	})
 
-	countByStatus := map[int]int{}
-	for _, joinResponse := range responses {
-		countByStatus[joinResponse.status]++
-	}
 	assert.Equal(t, map[int]int{http.StatusOK: 1, http.StatusConflict: 19}, countByStatus)
 	assert.Equal(t, 250, alex.getGroup(group.ID).MemberCount)
 	assert.Len(t, listAllPages[openapi.GroupMember](alex, "/groups/"+group.ID+"/members?limit=100"), 250)

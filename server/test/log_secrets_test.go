@@ -38,16 +38,7 @@ func (a *populatedAccount) sendFailingRequests() {
 func TestLog_HoldsNoSecretOrMemberText(t *testing.T) {
 	t.Parallel()
 	server := startProcess(t, withVariable("LOG_LEVEL", "debug"), withVariable("LLM_API_KEY", "the-key-of-the-model-server"))
-	account := populatedAccount{
-		server: server.testServer,
-		alex:   server.signUp("Alex " + markerText).joinChat(),
-		marcus: server.signUp("Marcus Bell").joinChat(),
-	}
-	account.addProfileRecords()
-	account.addSocialRecords()
-	account.addMessages()
-	account.addPrivateRecords()
-	account.addDeals()
+	account := server.populateAccount()
 	server.waitForMailCount(2) // The reset code and the ticket of the profile records.
 	alex := account.alex
 	secrets := []string{

@@ -2,6 +2,7 @@ package test
 
 import (
 	"net/http"
+	"strconv"
 	"sync"
 	"time"
 
@@ -33,6 +34,14 @@ func (s *testServer) signUp(displayName string) *member {
 	s.t.Helper()
 	body := object{"email": uuid.NewString() + "@example.com", "password": testPassword, "displayName": displayName}
 	return s.newMember(decodeBody[openapi.AuthSession](s.newVisitor().post("/auth/signup", body), http.StatusCreated))
+}
+
+func signUpMembers(server *testServer, count int) []*member {
+	members := make([]*member, count)
+	for index := range members {
+		members[index] = server.signUp("Member " + strconv.Itoa(index))
+	}
+	return members
 }
 
 // signIn starts another session of an account that signUp created.

@@ -10,7 +10,6 @@ import (
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
-	"gorm.io/gorm"
 
 	"covestly/internal/admin"
 	"covestly/internal/openapi"
@@ -91,9 +90,7 @@ func TestContentRemove_RemovesNothingWithoutItsRecord(t *testing.T) {
 	audience := startGroupAudience(t)
 	deal := audience.poster.createDeal(audience.request)
 	cardID := audience.viewer.listMessages(audience.conversationID, "").Items[0].ID
-	require.NoError(t, audience.server.app.DB.Write(t.Context(), func(tx *gorm.DB) error {
-		return tx.Exec("CREATE TRIGGER fail_actions BEFORE INSERT ON moderation_actions BEGIN SELECT RAISE(ABORT, 'failed'); END").Error
-	}))
+	audience.server.failWrites("INSERT ON moderation_actions")
 
 	targetIDs := map[string]string{"deal": deal.ID, "message": cardID, "group": audience.groupID, "member": audience.poster.id}
 	for targetType, id := range targetIDs {
@@ -150,7 +147,7 @@ func TestMembersSuspend_MailsHowToAppealWithoutTheNote(t *testing.T) {
 
 	server.runAction("members", "suspend", strings.ToUpper(marcus.email))
 
-	waitUntil(t, func() bool { return len(server.smtp.ListMessages()) == 1 })
+	server.waitForMailCount(1)
 	notice := server.smtp.ListMessages()[0]
 	assert.Equal(t, marcus.email, notice.To)
 	assert.Contains(t, notice.Body, "support@example.com")

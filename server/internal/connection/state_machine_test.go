@@ -1,8 +1,6 @@
 package connection_test
 
 import (
-	"flag"
-	"os"
 	"testing"
 	"time"
 
@@ -14,14 +12,11 @@ import (
 	"covestly/internal/database"
 	"covestly/internal/search"
 	"covestly/test/testdb"
+	"covestly/test/testproperty"
 )
 
-// TestMain fixes the seed of the property tests. Pass -rapid.seed to try another.
 func TestMain(m *testing.M) {
-	if err := flag.Set("rapid.seed", "1"); err != nil {
-		panic(err)
-	}
-	os.Exit(m.Run())
+	testproperty.RunWithFixedSeed(m)
 }
 
 // pair is ordered: from is the member who acts, or who views the other.

@@ -13,7 +13,7 @@ func createPDFDocument(name string) Document {
 	return Document{Name: name, MimeType: "application/pdf"}
 }
 
-func TestGetFileName(t *testing.T) {
+func TestGetFileName_IsSafeAndHasTheExtensionOfItsType(t *testing.T) {
 	testCases := map[string]struct{ name, expected string }{
 		"keeps accents and other scripts":    {"Zeznanie żółć 税.pdf", "Zeznanie żółć 税.pdf"},
 		"appends the extension":              {"Form 1040 v1.2", "Form 1040 v1.2.pdf"},

@@ -13,7 +13,7 @@ import (
 	"golang.org/x/image/webp"
 )
 
-// decodeWebP bypasses the imaging library's loader, which converts colours before the samples of a
+// decodeWebP bypasses the imaging library's loader, which converts colors before the samples of a
 // lossy image can be corrected.
 func decodeWebP(source []byte) (decodedPhoto, error) {
 	profileData, exif, err := readWebPMetadata(source)
@@ -56,7 +56,7 @@ func readWebPMetadata(source []byte) (profileData, exif []byte, err error) {
 }
 
 // expandVideoRange converts lossy WebP's video-range samples to the full range that package image
-// assumes. Without it, black and white turn grey.
+// assumes. Without it, black and white turn gray.
 func expandVideoRange(pixels *image.YCbCr) {
 	const videoBlack, videoLumaSpan, videoChromaSpan, neutralChroma = 16, 219, 224, 128
 	rescaleSamples(pixels.Y, videoBlack, 0, videoLumaSpan)

@@ -2,10 +2,8 @@ package group_test
 
 import (
 	"cmp"
-	"flag"
 	"log/slog"
 	"maps"
-	"os"
 	"slices"
 	"testing"
 	"time"
@@ -22,14 +20,11 @@ import (
 	"covestly/internal/ratelimit"
 	"covestly/internal/realtime"
 	"covestly/test/testdb"
+	"covestly/test/testproperty"
 )
 
-// TestMain fixes the seed of the property tests. Pass -rapid.seed to try another.
 func TestMain(m *testing.M) {
-	if err := flag.Set("rapid.seed", "1"); err != nil {
-		panic(err)
-	}
-	os.Exit(m.Run())
+	testproperty.RunWithFixedSeed(m)
 }
 
 // groupMachine applies each action to the service and to a model of the

@@ -57,9 +57,11 @@ func (s *Server) GetGroup(ctx context.Context, request openapi.GetGroupRequestOb
 // UpdateGroup implements PATCH /groups/{id}.
 func (s *Server) UpdateGroup(ctx context.Context, request openapi.UpdateGroupRequestObject) (openapi.UpdateGroupResponseObject, error) {
 	body := request.Body
-	changes := group.Changes{Name: body.Name, Description: body.Description, Visibility: (*group.Visibility)(body.Visibility)}
-	if body.PhotoKey.IsSpecified() {
-		changes.PhotoKey = new(body.PhotoKey.GetOrEmpty())
+	changes := group.Changes{
+		Name:        body.Name,
+		Description: body.Description,
+		Visibility:  (*group.Visibility)(body.Visibility),
+		PhotoKey:    toRequestedKey(body.PhotoKey),
 	}
 	view, err := s.Groups.Update(ctx, getUserID(ctx), request.ID, changes)
 	if err != nil {

@@ -18,3 +18,12 @@ func assignNullable[T any](target **T, field nullable.Nullable[T]) {
 		*target = new(field.MustGet())
 	}
 }
+
+// toRequestedKey returns the requestedKey of file.ReplaceAttachment: nil for an absent field, and
+// an empty key for null.
+func toRequestedKey(field nullable.Nullable[string]) *string {
+	if !field.IsSpecified() {
+		return nil
+	}
+	return new(field.GetOrEmpty())
+}

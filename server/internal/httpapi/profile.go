@@ -24,9 +24,7 @@ func (s *Server) UpdateCurrentUser(ctx context.Context, request openapi.UpdateCu
 		Handle:      body.Handle,
 		AboutMe:     body.AboutMe,
 		Interests:   body.Interests,
-	}
-	if body.PhotoKey.IsSpecified() {
-		changes.PhotoKey = new(body.PhotoKey.GetOrEmpty())
+		PhotoKey:    toRequestedKey(body.PhotoKey),
 	}
 	member, err := s.Users.UpdateProfile(ctx, getUserID(ctx), changes)
 	if err != nil {

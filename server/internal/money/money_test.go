@@ -1,9 +1,7 @@
 package money_test
 
 import (
-	"flag"
 	"fmt"
-	"os"
 	"strings"
 	"testing"
 
@@ -12,16 +10,13 @@ import (
 	"pgregory.net/rapid"
 
 	"covestly/internal/money"
+	"covestly/test/testproperty"
 )
 
 const usd = money.Currency("USD")
 
-// TestMain fixes the seed of the property tests. Pass -rapid.seed to try another.
 func TestMain(m *testing.M) {
-	if err := flag.Set("rapid.seed", "1"); err != nil {
-		panic(err)
-	}
-	os.Exit(m.Run())
+	testproperty.RunWithFixedSeed(m)
 }
 
 func TestParseCurrency_RejectsUnknownCode(t *testing.T) {

@@ -5,6 +5,8 @@ import (
 	"slices"
 	"testing"
 
+	"covestly/test/testproperty"
+
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 	"pgregory.net/rapid"
@@ -14,6 +16,10 @@ const (
 	amountTolerance      = 0.03
 	probabilityTolerance = 0.02
 )
+
+func TestMain(m *testing.M) {
+	testproperty.RunWithFixedSeed(m)
+}
 
 func buildRetirementInput() Input {
 	return Input{

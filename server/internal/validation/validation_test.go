@@ -41,7 +41,7 @@ func decodeDraft(t testing.TB, data string) (draft, error) {
 	return decoded, err
 }
 
-func TestNormalizeText(t *testing.T) {
+func TestNormalizeText_ReturnsTheStoredForm(t *testing.T) {
 	for input, expected := range map[string]string{
 		" \u00a0padded\t\n":  "padded",
 		"one\r\ntwo\rthree":  "one\ntwo\nthree",

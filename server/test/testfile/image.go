@@ -15,7 +15,7 @@ import (
 // GPSDatum is the text that CreateJPEGWithEXIF stores in the GPS block.
 const GPSDatum = "WGS-84 test datum"
 
-// The colours of the two halves of a generated JPEG image.
+// The colors of the two halves of a generated JPEG image.
 var (
 	LeftColor  = color.RGBA{R: 200, G: 30, B: 30, A: 255}
 	RightColor = color.RGBA{R: 30, G: 30, B: 200, A: 255}

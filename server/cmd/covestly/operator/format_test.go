@@ -6,7 +6,7 @@ import (
 	"github.com/stretchr/testify/assert"
 )
 
-func TestEscapeLine(t *testing.T) {
+func TestEscapeLine_EscapesOnlyNonGraphicCharacters(t *testing.T) {
 	cases := map[string]struct{ line, expected string }{
 		"escape sequence":        {"\x1b[2Jclear", `\x1b[2Jclear`},
 		"8-bit control":          {"\u009b2J", `\u009b2J`},
