@@ -1,5 +1,5 @@
 import { toCalendarDate } from '../utils/calendarDates';
-import { baseApi } from './baseApi';
+import { baseApi, type ApiState } from './baseApi';
 import type {
   Deal,
   DealCategory,
@@ -8,7 +8,7 @@ import type {
   DealPage,
   DealRequest,
 } from './generated/schema';
-import { CURSOR_PAGINATION, getPageItems, type Cursor } from './pagination';
+import { CURSOR_PAGINATION, findListedItem, type Cursor } from './pagination';
 
 export interface DealFilters {
   query?: string;
@@ -79,16 +79,11 @@ export const {
   useSetDealInterestMutation,
 } = dealsApi;
 
-type ApiState = Record<typeof baseApi.reducerPath, ReturnType<typeof baseApi.reducer>>;
-
 /** Returns a deal from any cached response, without a request. */
 export function selectCachedDeal(state: ApiState, dealId: string): Deal | undefined {
   const { getDeal, listDeals } = dealsApi.endpoints;
-  return (
-    getDeal.select(dealId)(state).data ??
-    dealsApi.util
-      .selectCachedArgsForQuery(state, 'listDeals')
-      .flatMap((filters) => getPageItems(listDeals.select(filters)(state).data))
-      .find(({ id }) => id === dealId)
-  );
+  const lists = dealsApi.util
+    .selectCachedArgsForQuery(state, 'listDeals')
+    .map((filters) => listDeals.select(filters)(state));
+  return getDeal.select(dealId)(state).data ?? findListedItem(lists, dealId);
 }

@@ -1,4 +1,4 @@
-import { baseApi } from './baseApi';
+import { baseApi, type ApiState } from './baseApi';
 import type {
   CreateDocumentRequest,
   DocumentPage,
@@ -8,7 +8,7 @@ import type {
   UpdateDocumentRequest,
   VaultDocument,
 } from './generated/schema';
-import { CURSOR_PAGINATION, type Cursor } from './pagination';
+import { CURSOR_PAGINATION, findListedItem, type Cursor } from './pagination';
 
 export interface DocumentFilter {
   query?: string;
@@ -68,3 +68,11 @@ export const {
   useListTaxYearsQuery,
   useUpdateDocumentMutation,
 } = documentsApi;
+
+/** Returns a document from any cached list, without a request. */
+export function selectListedDocument(state: ApiState, documentId: string) {
+  const lists = documentsApi.util
+    .selectCachedArgsForQuery(state, 'listDocuments')
+    .map((filter) => documentsApi.endpoints.listDocuments.select(filter)(state));
+  return findListedItem(lists, documentId);
+}

@@ -1,4 +1,4 @@
-import { baseApi, SEARCH_RETENTION_SECONDS } from './baseApi';
+import { baseApi, SEARCH_RETENTION_SECONDS, type ApiState } from './baseApi';
 import type {
   CreateGroupRequest,
   Group,
@@ -9,7 +9,7 @@ import type {
   InviteCandidatePage,
   UpdateGroupRequest,
 } from './generated/schema';
-import { CURSOR_PAGINATION, type Cursor } from './pagination';
+import { CURSOR_PAGINATION, findListedItem, type Cursor } from './pagination';
 
 // A refusal usually means that the screen was stale, so failed mutations refetch too.
 const GROUP_TAGS = ['Group', 'GroupMember', 'Invitation'] as const;
@@ -141,3 +141,12 @@ export const {
   useAcceptGroupInviteMutation,
   useDeclineGroupInviteMutation,
 } = groupsApi;
+
+/** Returns a group from any cached list, without a request. */
+export function selectListedGroup(state: ApiState, groupId: string) {
+  const { listGroups, searchPublicGroups } = groupsApi.endpoints;
+  const publicLists = groupsApi.util
+    .selectCachedArgsForQuery(state, 'searchPublicGroups')
+    .map((search) => searchPublicGroups.select(search)(state));
+  return findListedItem([listGroups.select()(state), ...publicLists], groupId);
+}

@@ -20,3 +20,11 @@ export const getPageItems = weakMapMemoize(
   <Item>(data: InfiniteData<Page<Item>, Cursor> | undefined): Item[] =>
     data?.pages.flatMap((page) => page.items) ?? [],
 );
+
+/** Returns the item with `id` from the first of the cached `lists` that holds it. */
+export function findListedItem<Item extends { id: string }>(
+  lists: { data?: InfiniteData<Page<Item>, Cursor> }[],
+  id: string,
+): Item | undefined {
+  return lists.flatMap(({ data }) => getPageItems(data)).find((item) => item.id === id);
+}

@@ -1,5 +1,5 @@
 import { screen, userEvent } from '@testing-library/react-native';
-import type { ComponentProps } from 'react';
+import { useState, type ComponentProps } from 'react';
 import { Text } from 'react-native';
 
 import { renderWithProviders } from '../../../test/render';
@@ -52,6 +52,34 @@ describe('PagedList', () => {
     await renderList({ data: {}, hasNextPage: true, fetchNextPage }, { items: ['Deed'] });
 
     expect(fetchNextPage).toHaveBeenCalledTimes(1);
+  });
+
+  it('does not render a loaded item again when the next page arrives', async () => {
+    const renderItem = jest.fn((item: string) => <Text>{item}</Text>);
+    function GrowingList() {
+      const [items, setItems] = useState(['Deed', 'Lease']);
+      const fetchNextPage = () => setItems(['Deed', 'Lease', 'Will']);
+      const query = {
+        data: {},
+        refetch: jest.fn(),
+        hasNextPage: items.length === 2,
+        fetchNextPage,
+      };
+      return (
+        <PagedList
+          query={query}
+          items={items}
+          keyExtractor={(item) => item}
+          renderItem={renderItem}
+          empty={null}
+        />
+      );
+    }
+
+    await renderWithProviders(<GrowingList />);
+
+    expect(screen.getByText('Will')).toBeOnTheScreen();
+    expect(renderItem.mock.calls.filter(([item]) => item === 'Deed')).toHaveLength(1);
   });
 
   it('shows one heading for consecutive items of a section', async () => {

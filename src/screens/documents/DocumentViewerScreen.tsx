@@ -7,9 +7,9 @@ import { Screen } from '../../components/layout/Screen';
 import { StackHeader } from '../../components/layout/StackHeader';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useLeaveScreen } from '../../hooks/useLeaveScreen';
-import { useGetDocumentQuery } from '../../services/documentsApi';
+import { selectListedDocument, useGetDocumentQuery } from '../../services/documentsApi';
 import { signFileUrl } from '../../services/filesApi';
-import { useAppDispatch } from '../../store/hooks';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import type { AppScreenProps } from '../../types/routes/appRoutes';
 import { DocumentDetailsBar } from './DocumentDetailsBar';
 import { describeDocument } from './documentLabels';
@@ -19,9 +19,13 @@ export function DocumentViewerScreen({ navigation, route }: AppScreenProps<'Docu
   const leaveScreen = useLeaveScreen();
   const dispatch = useAppDispatch();
   const isOnline = useIsOnline();
-  const query = useGetDocumentQuery(route.params.documentId);
+  const { documentId } = route.params;
+  const query = useGetDocumentQuery(documentId);
   const { shareDocument, showActions, sheets } = useDocumentActions(leaveScreen);
-  const document = query.currentData;
+  // The list holds whole documents, so the download of a listed one starts at once.
+  const document = useAppSelector(
+    (state) => query.currentData ?? selectListedDocument(state, documentId),
+  );
 
   if (!document || isRecordUnavailable(query.error)) {
     return <RecordFallback title="Document" noun="document" query={query} />;

@@ -35,6 +35,27 @@ it('leads from the empty state to the upload form', async () => {
   expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Scan');
 });
 
+it('starts the download of a listed document before its own request is answered', async () => {
+  const { adapters, server } = await renderDocuments();
+  server.on('GET /documents/document-1', () => new Promise(() => undefined));
+
+  await pressButton(/^Maple K-1/);
+  await advanceTime(100);
+
+  expect(adapters.deviceFiles.downloadFile).toHaveBeenCalledTimes(1);
+});
+
+it('shows Retry without the summary and the filters when the list fails', async () => {
+  const server = createVaultServer();
+  server.on('GET /documents', () => createProblem(500, 'internal_error'));
+
+  await renderDocuments(server);
+
+  expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'See checklist' })).toBeNull();
+  expect(screen.queryByText('All years')).toBeNull();
+});
+
 it.each([
   ['an oversized file', 26_214_401, '%PDF-', /File exceeds 25 MB/],
   ['a disallowed type', 100, 'PK', /Choose a PDF/],

@@ -37,6 +37,20 @@ async function renderGroupInfo(overrides: Partial<Group>) {
 }
 
 describe('GroupInfoScreen', () => {
+  it('shows a listed group before its own request is answered', async () => {
+    const server = createPeopleServer();
+    server.on('GET /groups', () => ({
+      items: [buildGroup({ name: 'Harbor Club', membership: 'owner' })],
+    }));
+    server.on('GET /groups/group-1', () => new Promise(() => undefined));
+    await renderApp({ server, route: { name: 'Home', params: { screen: 'People' } } });
+    await userEvent.press(screen.getByText('Groups'));
+
+    await userEvent.press(await screen.findByText('Harbor Club'));
+
+    expect(screen.getByRole('button', { name: 'Edit group' })).toBeOnTheScreen();
+  });
+
   it.each<[Group['membership'], string[]]>([
     [
       'owner',

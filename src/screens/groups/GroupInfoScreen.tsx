@@ -4,7 +4,8 @@ import { Screen } from '../../components/layout/Screen';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
 import { StackHeader } from '../../components/layout/StackHeader';
 import { ReportButton } from '../../components/safety/ReportButton';
-import { useGetGroupQuery } from '../../services/groupsApi';
+import { selectListedGroup, useGetGroupQuery } from '../../services/groupsApi';
+import { useAppSelector } from '../../store/hooks';
 import type { AppScreenProps } from '../../types/routes/appRoutes';
 import { GroupCard } from './GroupCard';
 import { MemberRoster, OwnerRoster } from './GroupRoster';
@@ -12,8 +13,10 @@ import { MemberRoster, OwnerRoster } from './GroupRoster';
 const TITLE = 'Group info';
 
 export function GroupInfoScreen({ route }: AppScreenProps<'GroupInfo'>) {
-  const query = useGetGroupQuery(route.params.groupId);
-  const group = query.currentData;
+  const { groupId } = route.params;
+  const query = useGetGroupQuery(groupId);
+  // The lists hold whole groups, so a listed one opens at once.
+  const group = useAppSelector((state) => query.currentData ?? selectListedGroup(state, groupId));
 
   if (!group || isRecordUnavailable(query.error)) {
     return <RecordFallback title={TITLE} noun="group" query={query} />;
