@@ -29,7 +29,7 @@ export const socialTours: Tour[] = [
       'attach-sheet': [press('Add a photo or deal')],
       photo: [closeSheet, goBack, press(/^Watch Collectors/)],
       direct: [goBack, press(/^Marcus Bell/)],
-      'message-sheet': [pressLong('article', /^Marcus/)],
+      'message-sheet': [pressLong('article', /Did your K-1 arrive/)],
       reply: [press('Reply'), fill('Message', 'Not yet. I will ask the sponsor today.')],
       offline: [setOffline(true), waitForText('You’re offline'), installClock, press('Send')],
       'not-sent': [advanceClock(31_000), waitForText('Not sent')],

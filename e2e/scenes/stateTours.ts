@@ -17,13 +17,20 @@ import {
 } from './steps';
 import { getSampleMember, type Step, type Tour } from './tour';
 
+/** Every list other than the chats, which lead to the conversation scenes. */
 const LIST_PATHS =
-  '/{plans,valuations,documents,tax-years,issuers,connections,users,group,deals,conversations,help,blocks,sessions,notification}**';
+  '/{plans,valuations,documents,tax-years,issuers,connections,users,group,deals,conversations/,help,blocks,sessions,notification}**';
+const CHATS_PATH = '/conversations**';
 
-/** One scene for each list that loads on first use, named `<list><suffix>`. */
-function createListScenes(suffix: string, firstStep: Step) {
+const waitForChats = waitForText('Index Investors');
+
+/**
+ * One scene for each list, named `<list><suffix>`. `interceptRequests` precedes the sign-in, because
+ * the tabs load their lists before they are selected.
+ */
+function createListScenes(suffix: string, interceptRequests: Step) {
   const scenes = {
-    plans: [firstStep, selectTab('Plans')],
+    plans: [interceptRequests, signInAsSampleMember, waitForChats, selectTab('Plans')],
     valuations: [selectTab('Valuations')],
     documents: [selectTab('Documents')],
     connections: [selectTab('People')],
@@ -41,49 +48,39 @@ function createListScenes(suffix: string, firstStep: Step) {
   return Object.fromEntries(Object.entries(scenes).map(([name, steps]) => [name + suffix, steps]));
 }
 
-const afterChatsLoad =
-  (step: Step): Step =>
-  async (page) => {
-    await waitForText('Index Investors')(page);
-    await step(page);
-  };
-
 export const stateTours: Tour[] = [
   {
     name: 'slow-server',
-    getMember: getSampleMember,
-    scenes: createListScenes('-loading', afterChatsLoad(holdRequests(LIST_PATHS))),
+    scenes: createListScenes('-loading', holdRequests(LIST_PATHS)),
   },
   {
     name: 'failing-server',
-    getMember: getSampleMember,
-    scenes: createListScenes('-error', afterChatsLoad(failRequests(LIST_PATHS))),
+    scenes: createListScenes('-error', failRequests(LIST_PATHS)),
   },
   {
     name: 'offline',
     getMember: getSampleMember,
     scenes: {
       valuations: [
+        selectTab('Documents'),
+        waitForText('Duplex deed'),
+        selectTab('People'),
+        press(/^Invitations/),
+        waitForText('Connection requests'),
+        goBack,
         selectTab('Valuations'),
         waitForText('1968 roadster'),
         setOffline(true),
         waitForText('You’re offline'),
       ],
       valuation: [press(/^1968 roadster/)],
-      chats: [goBack, selectTab('Chats')],
-      'documents-uncached': [selectTab('Documents')],
-      people: [
-        setOffline(false),
-        selectTab('People'),
-        waitForText('Dana Kim'),
-        press(/^Invitations/),
-        waitForText('Connection requests'),
-        goBack,
-        setOffline(true),
-        waitForText('You’re offline'),
-      ],
+      documents: [goBack, selectTab('Documents')],
+      file: [press(/^Duplex deed/), waitForText('Retry')],
+      people: [goBack, selectTab('People')],
       invitations: [press(/^Invitations/)],
-      form: [goBack, selectTab('Chats'), press('New chat'), press(/New group/)],
+      chats: [goBack, selectTab('Chats')],
+      form: [press('New chat'), press(/New group/)],
+      uncached: [goBack, press('My profile'), press('Blocked members'), waitForText('Retry')],
     },
   },
   {
@@ -108,7 +105,7 @@ export const stateTours: Tour[] = [
     name: 'not-found',
     getMember: getSampleMember,
     scenes: {
-      plan: [afterChatsLoad(openMissingRecord('plan')), waitForText('Go back')],
+      plan: [waitForChats, openMissingRecord('plan'), waitForText('Go back')],
       conversation: [goBack, openMissingRecord('conversation'), waitForText('Go back')],
       member: [goBack, openMissingRecord('user'), waitForText('Go back')],
     },
@@ -117,7 +114,7 @@ export const stateTours: Tour[] = [
     name: 'app',
     getMember: getSampleMember,
     scenes: {
-      'record-loading': [holdRequests('/plans/*'), afterChatsLoad(openMissingRecord('plan'))],
+      'record-loading': [holdRequests('/plans/*'), waitForChats, openMissingRecord('plan')],
       'record-error': [
         goBack,
         failRequests('/users/*'),
@@ -130,15 +127,20 @@ export const stateTours: Tour[] = [
   {
     name: 'first-launch',
     scenes: {
-      'chats-loading': [holdRequests(LIST_PATHS), signInAsSampleMember],
-      'chats-error': [failRequests(LIST_PATHS), restartApp, waitForText('Retry')],
+      'chats-loading': [holdRequests(CHATS_PATH), signInAsSampleMember],
+      'chats-error': [failRequests(CHATS_PATH), restartApp, waitForText('Retry')],
     },
   },
   {
     name: 'crash',
     getMember: getSampleMember,
     scenes: {
-      screen: [corruptResponses('/plans{,?*}'), selectTab('Plans'), waitForText('Try again')],
+      screen: [
+        corruptResponses('/blocks{,?*}'),
+        press('My profile'),
+        press('Blocked members'),
+        waitForText('Try again'),
+      ],
     },
   },
   {

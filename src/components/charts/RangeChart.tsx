@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Circle, G, Line, Polygon, Polyline, Text as SvgText } from 'react-native-svg';
 
-import { fontFamilies } from '../../constants/typography';
+import { fontFamilies, MAX_CHROME_FONT_SCALE } from '../../constants/typography';
 import { usePalette } from '../../contexts/PaletteContext';
 import { getAxisTicks } from '../../utils/scales';
 import { ScrubArea } from '../common/ScrubArea';
@@ -46,11 +46,14 @@ export function RangeChart({
 }: RangeChartProps) {
   const palette = usePalette();
   const [width, setWidth] = useState(0);
+  // SVG text ignores the system's font scale.
+  const labelScale = Math.min(useWindowDimensions().fontScale, MAX_CHROME_FONT_SCALE);
 
   const lastIndex = points.length - 1;
   const maximum = Math.max(1, target?.value ?? 0, ...points.map((point) => point.high));
   const ticks = getAxisTicks(maximum).map((value) => ({ value, text: formatValue(value) }));
-  const plotLeft = Math.max(...ticks.map(({ text }) => text.length)) * LABEL_CHARACTER_WIDTH + 10;
+  const plotLeft =
+    Math.max(...ticks.map(({ text }) => text.length)) * LABEL_CHARACTER_WIDTH * labelScale + 10;
   const plotRight = width - RIGHT_MARGIN;
 
   const getX = (index: number) => plotLeft + (index / lastIndex) * (plotRight - plotLeft);
@@ -63,7 +66,7 @@ export function RangeChart({
 
   const labelProps = {
     fontFamily: fontFamilies.medium,
-    fontSize: LABEL_FONT_SIZE,
+    fontSize: LABEL_FONT_SIZE * labelScale,
     fill: palette.secondaryText,
   };
   // The target's label goes at the end where the median line is farther from it.

@@ -11,6 +11,7 @@ import { IconCircle } from './IconCircle';
 
 /** In a shorter window the picture shrinks, so that the action shows without scrolling. */
 const MIN_SPACIOUS_HEIGHT = 700;
+const MESSAGE_WIDTH = 310;
 
 interface EmptyPlaceholderProps extends PropsWithChildren {
   icon: IconName;
@@ -51,7 +52,7 @@ export function EmptyPlaceholder({
       <AppText role="heading" variant="subtitle" align="center">
         {title}
       </AppText>
-      <AppText color="secondaryText" align="center" style={styles.message}>
+      <AppText color="secondaryText" align="center" style={{ maxWidth: MESSAGE_WIDTH * fontScale }}>
         {message}
       </AppText>
       {action && <Button {...action} style={styles.action} />}
@@ -67,11 +68,11 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
-    paddingVertical: spacing.sm,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.lg,
   },
-  spacious: { paddingVertical: spacing.xl },
+  spacious: { paddingTop: spacing.xl, paddingBottom: spacing.xl },
   picture: { marginBottom: spacing.md },
   badge: { position: 'absolute', right: -10, bottom: -4, padding: 3, borderRadius: radii.full },
-  message: { maxWidth: 310 },
   action: { minWidth: 160, marginTop: spacing.lg, paddingHorizontal: 20 },
 });

@@ -23,8 +23,9 @@ export function SegmentedControl<Value extends string>({
 }: SegmentedControlProps<Value>) {
   const palette = usePalette();
   const isNarrow = useIsNarrow();
+  // In both themes the selected segment is lighter than the track.
   const selectedStyle = {
-    backgroundColor: palette.isDark ? palette.background : palette.surface,
+    backgroundColor: palette.isDark ? palette.border : palette.surface,
     boxShadow: elevations.raised,
   };
 
@@ -37,7 +38,7 @@ export function SegmentedControl<Value extends string>({
     <View
       role="radiogroup"
       aria-label={label}
-      style={[styles.track, { backgroundColor: palette.muted }]}
+      style={[styles.track, { backgroundColor: palette.isDark ? palette.surface : palette.muted }]}
     >
       {options.map((option) => {
         const isSelected = option.value === value;

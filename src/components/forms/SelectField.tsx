@@ -48,7 +48,7 @@ export function SelectField<Values extends FieldValues, Output>({
         {selectedOption?.icon && <Icon name={selectedOption.icon} color="accent" isInline />}
         <AppText
           color={selectedOption ? 'text' : 'secondaryText'}
-          numberOfLines={1}
+          numberOfLines={2}
           style={styles.text}
         >
           {text}
@@ -79,5 +79,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radii.control,
   },
-  text: { flex: 1 },
+  text: { flex: 1, paddingVertical: spacing.xs },
 });

@@ -11,7 +11,7 @@ export function OfflineBanner({ lastUpdatedAt }: { lastUpdatedAt?: number }) {
 
   return (
     <View role="status" style={[styles.banner, { backgroundColor: palette.tints.warning }]}>
-      <Icon name="cloud-offline-outline" color="warning" />
+      <Icon name="cloud-offline-outline" color="warning" isInline />
       <AppText variant="small" weight="medium" color="warning" style={styles.text}>
         You’re offline.
         {lastUpdatedAt ? ` Last updated ${formatRecentTimestamp(lastUpdatedAt)}.` : ''}

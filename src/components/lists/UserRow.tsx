@@ -33,7 +33,12 @@ export function UserRow({ user, detail, isStacked = false, onPress, ...rowProps 
       subtitle={
         isStacked
           ? subtitleParts.map((part, index) => (
-              <AppText key={index} variant="small" color="secondaryText" numberOfLines={1}>
+              <AppText
+                key={index}
+                variant="small"
+                color="secondaryText"
+                numberOfLines={part === detail ? 2 : 1}
+              >
                 {part}
               </AppText>
             ))

@@ -24,7 +24,7 @@ export function DealCard({ deal }: { deal: Deal }) {
       <Card>
         <View style={styles.row}>
           <Avatar name={poster.displayName} photo={poster.photo} size={28} />
-          <AppText variant="small" weight="medium" numberOfLines={1} style={styles.fill}>
+          <AppText variant="small" weight="medium" numberOfLines={2} style={styles.fill}>
             {group?.name ? `${posterName} in ${group.name}` : posterName}
           </AppText>
           <AppText variant="caption" color="secondaryText">

@@ -82,7 +82,7 @@ export function DealForm({ deal, initialGroupId, onSave, onSaved }: DealFormProp
         control={control}
         name="title"
         label="Title"
-        placeholder="e.g. Maple Court Apartments"
+        placeholder="e.g. Maple Court"
         autoCapitalize="words"
         returnKeyType="next"
         onSubmitEditing={() => form.setFocus('sponsor')}
