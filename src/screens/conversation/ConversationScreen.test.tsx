@@ -21,6 +21,7 @@ import type { Conversation, Message } from '../../services/generated/schema';
 import { appLockRestored } from '../../store/appLockSlice';
 import { SEND_TIMEOUT_MS } from '../../store/chat/outboxListeners';
 import { messageQueued } from '../../store/chat/outboxSlice';
+import { createQuote } from '../chats/chatText';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
 
@@ -152,6 +153,22 @@ describe('reading', () => {
     await userEvent.press(screen.getByText('Show'));
 
     expect(screen.getByText('hi')).toBeOnTheScreen();
+  });
+
+  it('loads several older pages to show a quoted message', async () => {
+    const server = new FakeServer();
+    const conversation = new FakeConversation(server, {
+      conversation: buildConversation({ readSequenceNumber: 200 }),
+    });
+    const quotedMessage = conversation.addMessages(199)[19]!;
+    conversation.addMessage({ replyTo: createQuote(quotedMessage) });
+    await renderChat(server, CONVERSATION_ID);
+
+    fireEvent.press(screen.getByText('Message 20'));
+    await advanceTime(1000);
+    await advanceTime(1000);
+
+    expect(screen.getByRole('article', { name: /: Message 20$/ })).toBeOnTheScreen();
   });
 
   it('shows a link’s real host before opening it', async () => {

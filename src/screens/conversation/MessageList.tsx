@@ -36,6 +36,9 @@ const SCROLL_ANCHORING = {
   animateAutoScrollToBottom: false,
 };
 
+/** FlashList opens at the top of the last row, which may be taller than the screen. */
+const BEYOND_END = { viewOffset: 1_000_000 };
+
 /** A jump leaves spare rows in the recycling pool, and each older page renders all of them. */
 const MAX_POOLED_ROW_COUNT = 4;
 
@@ -70,8 +73,8 @@ export const MessageList = memo(function MessageList(props: MessageListProps) {
     messages.findIndex((message) => isStored(message) && message.id === firstUnreadId),
   );
 
-  const { hasFailed, loadOlderMessages } = useOlderMessages(conversation.id, hasOlderMessages);
-  const seekMessage = useMessageSeek({
+  const { hasFailed, loadOlderMessages } = useOlderMessages(conversation.id, startSequenceNumber);
+  const { seekMessage, handleStartReached } = useMessageSeek({
     listRef,
     isListReady,
     messages,
@@ -119,11 +122,12 @@ export const MessageList = memo(function MessageList(props: MessageListProps) {
         renderItem={renderItem}
         keyExtractor={getItemKey}
         getItemType={getItemType}
-        initialScrollIndex={initialIndex < 0 ? undefined : initialIndex}
+        initialScrollIndex={initialIndex < 0 ? messages.length - 1 : initialIndex}
+        initialScrollIndexParams={initialIndex < 0 ? BEYOND_END : undefined}
         maintainVisibleContentPosition={SCROLL_ANCHORING}
         onLoad={() => setIsListReady(true)}
         onScroll={handleScroll}
-        onStartReached={loadOlderMessages}
+        onStartReached={handleStartReached}
         onStartReachedThreshold={1}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"

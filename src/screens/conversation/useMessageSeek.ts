@@ -5,7 +5,7 @@ import { isStored, type TimelineMessage } from './timeline';
 
 /** A message that is more revisions than this before the loaded pages is not sought. */
 const MAX_SEEK_DISTANCE = 500;
-/** The fraction of the list's height above the message, which leaves room for its divider. */
+/** The fraction of the list's height above the message. */
 const VIEW_POSITION = 0.2;
 /** FlashList scrolls by itself for about 100 ms after it loads or its data changes. */
 const SETTLE_DELAY_MS = 150;
@@ -26,13 +26,20 @@ function findMessageIndex(messages: TimelineMessage[], sequenceNumber: number): 
   );
 }
 
-/** Returns a function that scrolls to a sequence number, loading older pages up to it. */
+function isRowTopVisible(list: FlashListRef<TimelineMessage>, index: number): boolean {
+  const rowOffset = list.getFirstItemOffset() + (list.getLayout(index)?.y ?? 0);
+  const distance = Math.round(rowOffset - list.getAbsoluteLastScrollOffset());
+  return distance >= 0 && index <= list.computeVisibleIndices().endIndex;
+}
+
+/** `seekMessage` scrolls to a sequence number, loading older pages up to it. */
 export function useMessageSeek(options: MessageSeekOptions) {
   const { listRef, isListReady, messages, startSequenceNumber, initialSequenceNumber } = options;
   const { loadOlderMessages } = options;
   const [request, setRequest] = useState<{ sequenceNumber: number }>();
   if (!request && initialSequenceNumber) setRequest({ sequenceNumber: initialSequenceNumber });
   const finishedRequestRef = useRef<typeof request>(undefined);
+  const scrollRef = useRef<Promise<void>>(undefined);
 
   useEffect(() => {
     if (!isListReady || !request || request === finishedRequestRef.current) return undefined;
@@ -49,12 +56,23 @@ export function useMessageSeek(options: MessageSeekOptions) {
     const timer = setTimeout(() => {
       finishedRequestRef.current = request;
       const index = findMessageIndex(messages, request.sequenceNumber);
-      const { startIndex = 0, endIndex = 0 } = listRef.current?.computeVisibleIndices() ?? {};
-      if (index > startIndex && index <= endIndex) return;
-      void listRef.current?.scrollToIndex({ index, viewPosition: VIEW_POSITION });
+      const list = listRef.current;
+      if (!list || isRowTopVisible(list, index)) return;
+      // An animation would be interrupted by the measuring of the rows that it passes.
+      scrollRef.current = list.scrollToIndex({
+        index,
+        animated: false,
+        viewPosition: VIEW_POSITION,
+      });
     }, SETTLE_DELAY_MS);
     return () => clearTimeout(timer);
   }, [isListReady, messages, listRef, loadOlderMessages, request, startSequenceNumber]);
 
-  return setRequest;
+  // FlashList does not keep its position for a page that arrives during `scrollToIndex`.
+  async function handleStartReached() {
+    await scrollRef.current;
+    loadOlderMessages();
+  }
+
+  return { seekMessage: setRequest, handleStartReached };
 }
