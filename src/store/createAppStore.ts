@@ -67,6 +67,9 @@ export function createAppStore(
       })
         .prepend(listeners.middleware)
         .concat(keepUnsubscribedQueries, baseApi.middleware),
+    // By default, a query's update renders inside the next animation frame and delays its paint.
+    enhancers: (getDefaultEnhancers) =>
+      getDefaultEnhancers({ autoBatch: { type: 'timer', timeout: 0 } }),
   });
 
   const whenRestored = new Promise<void>((resolve) => {
