@@ -1,5 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
+import { createSelector } from '@reduxjs/toolkit';
 import { useCallback, useEffect, useMemo, useState } from 'react';
+import { shallowEqual } from 'react-redux';
 import useLatestCallback from 'use-latest-callback';
 
 import { EmptyPlaceholder } from '../../components/common/EmptyPlaceholder';
@@ -11,7 +13,6 @@ import { TabHeader } from '../../components/layout/TabHeader';
 import { PagedList } from '../../components/lists/PagedList';
 import { useActionSheet } from '../../contexts/DialogContext';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import type { Conversation } from '../../services/generated/schema';
 import { selectIsConversationListLoaded } from '../../store/chat/conversationsSlice';
 import { refreshConversationList } from '../../store/chat/conversationThunks';
 import { selectListedConversations } from '../../store/chat/listedConversations';
@@ -22,15 +23,13 @@ import { ALL_CONVERSATIONS, filterConversations } from './conversationFilters';
 import { ConversationRow } from './ConversationRow';
 import { useChatRequest } from './useChatRequest';
 
-const renderConversation = (conversation: Conversation) => (
-  <ConversationRow conversation={conversation} />
-);
+const renderConversation = (id: string) => <ConversationRow conversationId={id} />;
 
 export function ChatsScreen() {
   const navigation = useNavigation();
   const showActionSheet = useActionSheet();
   const isOnline = useIsOnline();
-  const conversations = useAppSelector(selectListedConversations);
+  const hasConversations = useAppSelector((state) => selectListedConversations(state).length > 0);
   const isLoaded = useAppSelector(selectIsConversationListLoaded);
   const [filter, setFilter] = useState(ALL_CONVERSATIONS);
   const [query, setQuery] = useState('');
@@ -41,11 +40,15 @@ export function ChatsScreen() {
     if (isOnline) void refetch();
   }, [isOnline, refetch]);
 
-  const shownConversations = useMemo(
-    () => filterConversations(conversations, filter, query),
-    [conversations, filter, query],
+  // Each row selects its own record, so a message renders the list only if it changes the order.
+  const selectShownIds = useMemo(
+    () =>
+      createSelector(selectListedConversations, (conversations) =>
+        filterConversations(conversations, filter, query).map(({ id }) => id),
+      ),
+    [filter, query],
   );
-  const hasConversations = conversations.length > 0;
+  const shownIds = useAppSelector(selectShownIds, shallowEqual);
 
   const showNewChatActions = useLatestCallback(() => {
     showActionSheet({
@@ -72,7 +75,7 @@ export function ChatsScreen() {
     setQuery('');
   }
 
-  // Each message renders this screen again, even while a conversation covers it.
+  // A message that changes the order renders this screen, even while a conversation covers it.
   const header = useMemo(
     () => (
       <TabHeader
@@ -106,10 +109,10 @@ export function ChatsScreen() {
   return (
     <Screen header={header}>
       <PagedList
-        query={{ data: isLoaded || hasConversations ? conversations : undefined, error, refetch }}
-        items={shownConversations}
+        query={{ data: isLoaded || hasConversations ? shownIds : undefined, error, refetch }}
+        items={shownIds}
         renderItem={renderConversation}
-        keyExtractor={({ id }) => id}
+        keyExtractor={(id) => id}
         empty={empty}
         header={
           <>

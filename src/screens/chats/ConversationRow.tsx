@@ -11,20 +11,19 @@ import type { SheetAction } from '../../components/modals/ActionSheet';
 import { spacing } from '../../constants/tokens';
 import { useActionSheet } from '../../contexts/DialogContext';
 import type { Conversation } from '../../services/generated/schema';
-import { conversationRead } from '../../store/chat/conversationsSlice';
-import { useAppDispatch } from '../../store/hooks';
+import { conversationRead, selectConversation } from '../../store/chat/conversationsSlice';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { formatRecentTimestamp } from '../../utils/dates';
 import { getConversationTitle } from './chatText';
 import { useConversationActions } from './useConversationActions';
 import { useConversationPreview } from './useConversationPreview';
 
-interface ConversationRowProps {
-  conversation: Conversation;
-}
+export const ConversationRow = memo(function ConversationRow(props: { conversationId: string }) {
+  const conversation = useAppSelector((state) => selectConversation(state, props.conversationId));
+  return conversation && <ConversationRowContent conversation={conversation} />;
+});
 
-export const ConversationRow = memo(function ConversationRow({
-  conversation,
-}: ConversationRowProps) {
+function ConversationRowContent({ conversation }: { conversation: Conversation }) {
   const { id: conversationId, group, peer, isMuted, lastMessage, unreadCount } = conversation;
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
@@ -88,7 +87,7 @@ export const ConversationRow = memo(function ConversationRow({
       }
     />
   );
-});
+}
 
 const styles = StyleSheet.create({
   indicators: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, minHeight: 20 },
