@@ -1,14 +1,5 @@
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
-import {
-  memo,
-  useCallback,
-  useDeferredValue,
-  useImperativeHandle,
-  useMemo,
-  useRef,
-  useState,
-  type Ref,
-} from 'react';
+import { memo, useCallback, useImperativeHandle, useMemo, useRef, useState, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { LIST_DRAW_DISTANCE } from '../../constants/tokens';
@@ -65,8 +56,6 @@ export const MessageList = memo(function MessageList(props: MessageListProps) {
   const { messages, currentUserId, firstUnreadId, hasOlderMessages } = timeline;
   const listRef = useRef<FlashListRef<TimelineMessage>>(null);
   const [isListReady, setIsListReady] = useState(false);
-  // The rows beyond the screen mount after the visible ones have been drawn.
-  const drawDistance = useDeferredValue(isListReady ? LIST_DRAW_DISTANCE : 0);
   const { isAtEnd, scrollToLatest, handleScroll, handleLayout } = useListEnd(listRef);
   const [viewedItemKey, setViewedItemKey] = useState<string>();
   const [initialIndex] = useState(() =>
@@ -117,7 +106,7 @@ export const MessageList = memo(function MessageList(props: MessageListProps) {
       <FlashList
         ref={listRef}
         data={messages}
-        drawDistance={drawDistance}
+        drawDistance={LIST_DRAW_DISTANCE}
         maxItemsInRecyclePool={MAX_POOLED_ROW_COUNT}
         renderItem={renderItem}
         keyExtractor={getItemKey}
