@@ -35,7 +35,7 @@ func (s *testServer) waitUntilNoTableContains(traces ...string) {
 
 func TestInterruptedAccountDeletion_FinishesAfterRestart(t *testing.T) {
 	t.Parallel()
-	for _, triggerEvent := range []string{"DELETE ON password_resets", "DELETE ON connections", "INSERT ON deleted_senders"} {
+	for _, triggerEvent := range []string{"DELETE ON support_tickets", "DELETE ON connections", "INSERT ON deleted_senders"} {
 		t.Run(triggerEvent, func(t *testing.T) {
 			t.Parallel()
 			account := startPopulatedAccount(t)

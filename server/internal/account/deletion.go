@@ -50,17 +50,10 @@ func (s *Service) Delete(ctx context.Context, userID, password string) error {
 
 // recordDeletion leaves the member suspended, a state that every feature handles, until they are detached.
 func (s *Service) recordDeletion(tx *gorm.DB, member user.User) error {
-	// The password may have changed while bcrypt ran.
-	update := tx.Model(&user.User{ID: member.ID}).Where("password_hash = ?", member.PasswordHash).
-		Updates(map[string]any{"password_hash": "", "suspended_at": s.clock.Now()})
-	if update.Error != nil {
-		return update.Error
+	if err := auth.RevokeUserCredentials(tx, member); err != nil {
+		return err
 	}
-	if update.RowsAffected == 0 {
-		return auth.ErrIncorrectPassword
-	}
-	// Device tokens cascade from sessions.
-	if err := tx.Where("user_id = ?", member.ID).Delete(&auth.Session{}).Error; err != nil {
+	if err := tx.Model(&user.User{ID: member.ID}).Update("suspended_at", s.clock.Now()).Error; err != nil {
 		return err
 	}
 	return tx.Create(&deletedAccount{UserID: member.ID}).Error

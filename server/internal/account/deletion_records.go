@@ -7,10 +7,9 @@ const (
 	isOfDeletedDeal = "deal_id IN (SELECT id FROM deals WHERE poster_id = @userID OR " + isInOwnedGroup + ")"
 )
 
-// accountRemovals does to every table but messages what the schema's cascades would do in one
-// transaction. Dependent rows come before the rows that they cascade from.
+// accountRemovals does to every table but messages and credentials what the schema's cascades would do
+// in one transaction. Dependent rows come before the rows that they cascade from.
 var accountRemovals = []database.BulkWrite{
-	{Table: "password_resets", Condition: "user_id = @userID"},
 	{Table: "support_tickets", Condition: "user_id = @userID"},
 
 	// Deals come before connections and memberships, whose triggers read the audience's deals.

@@ -106,7 +106,7 @@ func insertNewMessage(tx *gorm.DB, draft Draft, now time.Time) (Change, error) {
 
 func findQuotedMessage(tx *gorm.DB, draft Draft) (*Message, error) {
 	if draft.ReplyToMessageID == nil {
-		return nil, nil //nolint:nilnil // A draft without a quote is valid.
+		return nil, nil
 	}
 	quotedMessage, err := database.FindOne[Message](
 		tx.Preload("Sender").Where("id = ? AND conversation_id = ?", *draft.ReplyToMessageID, draft.ConversationID))

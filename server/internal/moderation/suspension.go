@@ -37,8 +37,7 @@ func (s *Service) SuspendMember(ctx context.Context, identifier string, annotati
 		if err := tx.Model(&member).Update("suspended_at", s.dependencies.Clock.Now()).Error; err != nil {
 			return fmt.Errorf("suspend member %s: %w", member.ID, err)
 		}
-		// Device tokens cascade from sessions.
-		if err := tx.Where("user_id = ?", member.ID).Delete(&auth.Session{}).Error; err != nil {
+		if err := auth.DeleteUserSessions(tx, member.ID); err != nil {
 			return fmt.Errorf("end sessions of member %s: %w", member.ID, err)
 		}
 		return recordAction(tx, ActionSuspend, member.ID, Target{TargetMember, member.ID}, annotation)
