@@ -39,7 +39,7 @@ const COMMON_MESSAGES: ErrorMessages = {
   daily_limit_reached: getDailyLimitMessage,
   disk_full: 'Covestly can’t save anything new right now. Please try again later.',
   forbidden: 'This action is not allowed.',
-  internal_error: 'Something went wrong on our side. Try again.',
+  internal_error: 'Something went wrong on our side. Try\u00A0again.',
   not_found: 'This is no longer available.',
   rate_limited: 'Too many attempts. Wait a moment, then try again.',
   timeout: 'The server is taking too long to answer. Please try again.',
