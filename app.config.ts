@@ -13,7 +13,7 @@ const config: ExpoConfig = {
   name: 'Covestly',
   slug: 'covestly',
   scheme: 'covestly',
-  version: '1.0.0',
+  version: '1.1.0',
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
