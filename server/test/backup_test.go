@@ -12,10 +12,12 @@ import (
 	"testing"
 
 	"filippo.io/age"
+	"github.com/jonboulle/clockwork"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 	"gorm.io/gorm"
 
+	"covestly/internal/app"
 	"covestly/internal/backup"
 	"covestly/internal/blob"
 	"covestly/internal/database"
@@ -148,6 +150,16 @@ func TestBackup_RefusesADirectoryInsideTheDataDirectory(t *testing.T) {
 	err := backup.Create(t.Context(), dataDirectory, filepath.Join(dataDirectory, blob.DirectoryName, "backup"))
 
 	assert.ErrorContains(t, err, "must be outside")
+}
+
+func TestBackup_RefusesADirectoryThatWasNeverServed(t *testing.T) {
+	t.Parallel()
+	dataDirectory := t.TempDir()
+	require.NoError(t, app.Migrate(t.Context(), dataDirectory, clockwork.NewRealClock()))
+
+	err := backup.Create(t.Context(), dataDirectory, t.TempDir())
+
+	assert.ErrorContains(t, err, "which the server creates at its first start")
 }
 
 func TestBackup_HasTheFileOfEveryRowWhileFilesComeAndGo(t *testing.T) {

@@ -29,9 +29,13 @@ func Create(ctx context.Context, dataDirectory, backupDirectory string) error {
 	if err := checkHasDatabase(dataDirectory); err != nil {
 		return err
 	}
+	blobDirectory := filepath.Join(dataDirectory, blob.DirectoryName)
+	if _, err := os.Stat(blobDirectory); errors.Is(err, fs.ErrNotExist) {
+		return fmt.Errorf("directory %q has no %q directory, which the server creates at its first start", dataDirectory, blob.DirectoryName)
+	}
 	// A blob is complete before its row commits, and the lock keeps it. So the files that are copied
 	// after the database include all that the database names.
-	unlock, err := blob.LockRemoval(ctx, filepath.Join(dataDirectory, blob.DirectoryName))
+	unlock, err := blob.LockRemoval(ctx, blobDirectory)
 	if err != nil {
 		return err
 	}
