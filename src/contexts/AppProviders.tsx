@@ -9,6 +9,7 @@ import type { AppStore } from '../store/createAppStore';
 import { useAppSelector } from '../store/hooks';
 import { selectAppearance } from '../store/preferencesSlice';
 import { AdaptersContext } from './AdaptersContext';
+import { CalendarDateProvider } from './CalendarDateContext';
 import { PaletteProvider } from './PaletteContext';
 
 interface AppProvidersProps extends PropsWithChildren {
@@ -29,7 +30,9 @@ export function AppProviders({ adapters, store, children }: AppProvidersProps) {
         <KeyboardProvider>
           <Provider store={store}>
             <AdaptersContext value={adapters}>
-              <PreferredPaletteProvider>{children}</PreferredPaletteProvider>
+              <PreferredPaletteProvider>
+                <CalendarDateProvider>{children}</CalendarDateProvider>
+              </PreferredPaletteProvider>
             </AdaptersContext>
           </Provider>
         </KeyboardProvider>

@@ -9,6 +9,7 @@ import { Icon } from '../../components/common/Icon';
 import { ListRow } from '../../components/lists/ListRow';
 import type { SheetAction } from '../../components/modals/ActionSheet';
 import { spacing } from '../../constants/tokens';
+import { useDateRollover } from '../../contexts/CalendarDateContext';
 import { useActionSheet } from '../../contexts/DialogContext';
 import type { Conversation } from '../../services/generated/schema';
 import { conversationRead, selectConversation } from '../../store/chat/conversationsSlice';
@@ -30,6 +31,7 @@ function ConversationRowContent({ conversation }: { conversation: Conversation }
   const showActionSheet = useActionSheet();
   const { muteAction, detailsAction } = useConversationActions(conversation);
   const preview = useConversationPreview(conversation);
+  useDateRollover();
 
   const title = getConversationTitle(conversation);
   const time = formatRecentTimestamp(conversation.lastMessageAt);

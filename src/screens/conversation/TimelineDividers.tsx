@@ -2,10 +2,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/common/AppText';
 import { spacing } from '../../constants/tokens';
+import { useDateRollover } from '../../contexts/CalendarDateContext';
 import { usePalette } from '../../contexts/PaletteContext';
 import { formatRelativeDay } from '../../utils/dates';
 
 export function DaySeparator({ time }: { time: number }) {
+  useDateRollover();
+
   return (
     <AppText
       variant="caption"

@@ -6,6 +6,7 @@ import { Button } from '../../components/common/Button';
 import { IconCircle } from '../../components/common/IconCircle';
 import { Pill } from '../../components/common/Pill';
 import { ListRow } from '../../components/lists/ListRow';
+import { useDateRollover } from '../../contexts/CalendarDateContext';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import type { Valuation } from '../../services/generated/schema';
 import { formatRelativeDay } from '../../utils/dates';
@@ -42,6 +43,7 @@ export const ValuationRow = memo(function ValuationRow({
   onLongPress,
 }: ValuationRowProps) {
   const navigation = useNavigation();
+  useDateRollover();
   const isOnline = useIsOnline();
   const { id, status, mid, currency } = valuation;
   const title = getValuationTitle(valuation);
