@@ -90,7 +90,7 @@ export function useActionSheet() {
   return useRequiredContext(DialogContext, 'DialogProvider').showActionSheet;
 }
 
-/** Returns a function that opens a sheet which outlives its caller, such as a recycled list row. */
+/** Returns a function that opens a sheet from a handler. It outlives a recycled list row. */
 export function useSheet() {
   return useRequiredContext(DialogContext, 'DialogProvider').showSheet;
 }

@@ -1,32 +1,30 @@
-import { useState } from 'react';
-
 import { AiConsentSheet } from '../components/ai/AiConsentSheet';
+import { useSheet } from '../contexts/DialogContext';
 import { aiConsentGranted, selectHasAiConsent } from '../store/aiConsentSlice';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 
 /**
- * Await `requestAiConsent` before an AI request, and render `aiConsentSheet` in the screen.
- * Once the member has agreed, the promise resolves to true without a sheet.
+ * Returns a function to await before an AI request. It resolves to whether the member agrees, and
+ * shows no sheet once they have.
  */
 export function useAiConsent() {
   const dispatch = useAppDispatch();
   const hasConsent = useAppSelector(selectHasAiConsent);
-  const [pendingRequest, setPendingRequest] = useState<{ resolve: (isGranted: boolean) => void }>();
+  const showSheet = useSheet();
 
-  async function requestAiConsent(): Promise<boolean> {
-    return hasConsent || new Promise<boolean>((resolve) => setPendingRequest({ resolve }));
-  }
-
-  function handleResult(isGranted: boolean) {
-    if (isGranted) {
-      dispatch(aiConsentGranted());
-    }
-    pendingRequest?.resolve(isGranted);
-    setPendingRequest(undefined);
-  }
-
-  return {
-    requestAiConsent,
-    aiConsentSheet: pendingRequest && <AiConsentSheet onResult={handleResult} />,
+  return async function requestAiConsent(): Promise<boolean> {
+    if (hasConsent) return true;
+    const isGranted = await new Promise<boolean>((resolve) =>
+      showSheet((closeSheet) => (
+        <AiConsentSheet
+          onResult={(result) => {
+            closeSheet();
+            resolve(result);
+          }}
+        />
+      )),
+    );
+    if (isGranted) dispatch(aiConsentGranted());
+    return isGranted;
   };
 }

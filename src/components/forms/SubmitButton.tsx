@@ -4,7 +4,7 @@ import { Button, type ButtonProps } from '../common/Button';
 import { Callout } from '../common/Callout';
 import { OfflineNotice } from '../common/OfflineNotice';
 
-interface SubmitButtonProps extends Pick<ButtonProps, 'label' | 'variant' | 'disabled'> {
+interface SubmitButtonProps extends Pick<ButtonProps, 'label' | 'icon' | 'variant' | 'disabled'> {
   submission: ReturnType<typeof useFormSubmission>;
   /** Disables the button while offline, and says why. */
   isOnlineOnly?: boolean;

@@ -2,7 +2,7 @@ import { Button, type ButtonProps } from '../../components/common/Button';
 import { useIsOnline } from '../../hooks/useIsOnline';
 
 interface RowButtonProps extends Pick<ButtonProps, 'label' | 'onPress' | 'variant'> {
-  /** The member or group that the button acts on, for screen readers. */
+  /** The name of the record that the button acts on, for screen readers. */
   subject: string;
 }
 

@@ -1,8 +1,8 @@
 import { AppText } from '../../components/common/AppText';
 import { Callout } from '../../components/common/Callout';
 import { Card } from '../../components/common/Card';
-import { IconButton } from '../../components/common/IconButton';
 import { SectionHeading } from '../../components/common/SectionHeading';
+import { MenuButton } from '../../components/layout/MenuButton';
 import { RecordFallback } from '../../components/layout/RecordFallback';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
 import { StackHeader } from '../../components/layout/StackHeader';
@@ -39,14 +39,7 @@ function DealHeader({ deal }: { deal: Deal }) {
     <StackHeader
       title="Deal"
       subtitle={`Shared with ${describeAudience(deal, currentUser.id)}`}
-      actions={
-        <IconButton
-          icon="ellipsis-horizontal"
-          label="More actions"
-          variant="headerPlain"
-          onPress={() => showActionSheet({ title: deal.title, actions })}
-        />
-      }
+      actions={<MenuButton onPress={() => showActionSheet({ title: deal.title, actions })} />}
     />
   );
 }

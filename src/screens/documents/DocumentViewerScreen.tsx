@@ -1,7 +1,7 @@
 import { Button } from '../../components/common/Button';
 import { ButtonRow } from '../../components/common/ButtonRow';
-import { IconButton } from '../../components/common/IconButton';
 import { FilePreview } from '../../components/files/FilePreview';
+import { MenuButton } from '../../components/layout/MenuButton';
 import { isRecordUnavailable, RecordFallback } from '../../components/layout/RecordFallback';
 import { Screen } from '../../components/layout/Screen';
 import { StackHeader } from '../../components/layout/StackHeader';
@@ -21,7 +21,7 @@ export function DocumentViewerScreen({ navigation, route }: AppScreenProps<'Docu
   const isOnline = useIsOnline();
   const { documentId } = route.params;
   const query = useGetDocumentQuery(documentId);
-  const { shareDocument, showActions, sheets } = useDocumentActions(leaveScreen);
+  const { shareDocument, showActions, downloadSheet } = useDocumentActions(leaveScreen);
   // The list holds whole documents, so the download of a listed one starts at once.
   const document = useAppSelector(
     (state) => query.currentData ?? selectListedDocument(state, documentId),
@@ -41,14 +41,7 @@ export function DocumentViewerScreen({ navigation, route }: AppScreenProps<'Docu
     <StackHeader
       title={document.name}
       subtitle={describeDocument(document)}
-      actions={
-        <IconButton
-          icon="ellipsis-horizontal"
-          label="More actions"
-          variant="headerPlain"
-          onPress={() => showActions(document)}
-        />
-      }
+      actions={<MenuButton onPress={() => showActions(document)} />}
     />
   );
 
@@ -80,7 +73,7 @@ export function DocumentViewerScreen({ navigation, route }: AppScreenProps<'Docu
         sizeBytes={document.sizeBytes}
         requestUrl={requestUrl}
       />
-      {sheets}
+      {downloadSheet}
     </Screen>
   );
 }

@@ -30,7 +30,7 @@ export function DocumentsScreen() {
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const launchUpload = useUploadLauncher();
-  const { showActions, sheets } = useDocumentActions();
+  const { showActions, downloadSheet } = useDocumentActions();
   const handleLongPress = useLatestCallback(showActions);
   const [filter, setFilter] = useState<DocumentFilter>({});
   const [searchText, setSearchText] = useState('');
@@ -123,7 +123,7 @@ export function DocumentsScreen() {
         empty={isFiltered ? <NoResultsPlaceholder onClear={clearFilters} /> : emptyVault}
         onRefresh={() => Promise.all([listQuery.refetch(), checklistQuery.refetch()])}
       />
-      {sheets}
+      {downloadSheet}
     </Screen>
   );
 }

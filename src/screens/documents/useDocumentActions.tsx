@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 
 import { DownloadSheet } from '../../components/files/DownloadSheet';
 import type { SheetAction } from '../../components/modals/ActionSheet';
 import { TextPromptSheet } from '../../components/modals/TextPromptSheet';
-import { useActionSheet, useConfirmation } from '../../contexts/DialogContext';
+import { useActionSheet, useConfirmation, useSheet } from '../../contexts/DialogContext';
 import { useFileSharing } from '../../hooks/useFileSharing';
 import { useMutationFeedback } from '../../hooks/useMutationFeedback';
 import { useOnlineActionState } from '../../hooks/useOnlineActionState';
@@ -15,7 +14,7 @@ import { useAppDispatch } from '../../store/hooks';
 import { documentNameSchema } from './documentSchemas';
 import { useUploadLauncher } from './useUploadLauncher';
 
-/** The actions on a document, for the list and the viewer. The screen renders `sheets`. */
+/** The actions on a document, for the list and the viewer. Each renders `downloadSheet`. */
 export function useDocumentActions(onDeleted?: () => void) {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
@@ -24,16 +23,29 @@ export function useDocumentActions(onDeleted?: () => void) {
   const requestConfirmation = useConfirmation();
   const sharing = useFileSharing();
   const showActionSheet = useActionSheet();
+  const showSheet = useSheet();
   const reportMutation = useMutationFeedback();
   const [updateDocument] = useUpdateDocumentMutation();
   const [deleteDocument] = useDeleteDocumentMutation();
-  const [documentToRename, setDocumentToRename] = useState<VaultDocument>();
 
   function shareDocument({ fileKey, fileName, mimeType, sizeBytes }: VaultDocument) {
     return sharing.shareRemoteFile(async () => {
       const { url } = await dispatch(signFileUrl(fileKey)).unwrap();
       return { url, fileName, mimeType, sizeBytes };
     });
+  }
+
+  function showRenameSheet({ id, name: initialName }: VaultDocument) {
+    showSheet((closeSheet) => (
+      <TextPromptSheet
+        title="Rename document"
+        label="Name"
+        initialValue={initialName}
+        schema={documentNameSchema}
+        onSubmit={(name) => updateDocument({ id, changes: { name } }).unwrap()}
+        onClose={closeSheet}
+      />
+    ));
   }
 
   function uploadAmendment({ id, name, taxYear, issuer, isFinal }: VaultDocument) {
@@ -70,7 +82,7 @@ export function useDocumentActions(onDeleted?: () => void) {
     };
     const actions: SheetAction[] = [
       { label: 'Share', icon: 'share-outline', onPress: () => shareDocument(document) },
-      { label: 'Rename', icon: 'pencil', onPress: () => setDocumentToRename(document) },
+      { label: 'Rename', icon: 'pencil', onPress: () => showRenameSheet(document) },
       {
         label: 'Edit details',
         icon: 'options',
@@ -90,23 +102,7 @@ export function useDocumentActions(onDeleted?: () => void) {
     });
   }
 
-  const sheets = (
-    <>
-      <DownloadSheet title="Preparing to share" sharing={sharing} />
-      {documentToRename && (
-        <TextPromptSheet
-          title="Rename document"
-          label="Name"
-          initialValue={documentToRename.name}
-          schema={documentNameSchema}
-          onSubmit={(name) =>
-            updateDocument({ id: documentToRename.id, changes: { name } }).unwrap()
-          }
-          onClose={() => setDocumentToRename(undefined)}
-        />
-      )}
-    </>
-  );
+  const downloadSheet = <DownloadSheet title="Preparing to share" sharing={sharing} />;
 
-  return { shareDocument, showActions, sheets };
+  return { shareDocument, showActions, downloadSheet };
 }

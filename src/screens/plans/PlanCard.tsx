@@ -3,16 +3,15 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/common/AppText';
-import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
 import { IconCircle } from '../../components/common/IconCircle';
 import { IndeterminateBar } from '../../components/common/IndeterminateBar';
 import { Pill } from '../../components/common/Pill';
 import { ProgressBar } from '../../components/common/ProgressBar';
 import { Touchable } from '../../components/common/Touchable';
+import { RowButton } from '../../components/lists/RowButton';
 import { spacing } from '../../constants/tokens';
 import { useHasLargeText } from '../../hooks/useHasLargeText';
-import { useIsOnline } from '../../hooks/useIsOnline';
 import type { Plan } from '../../services/generated/schema';
 import { formatCount, formatFractionAsPercent } from '../../utils/formatting';
 import { formatMoney } from '../../utils/money';
@@ -52,7 +51,6 @@ function StepProgress({ plan }: { plan: Plan }) {
 
 export const PlanCard = memo(function PlanCard({ plan }: { plan: Plan }) {
   const navigation = useNavigation();
-  const isOnline = useIsOnline();
   const hasLargeText = useHasLargeText();
   const { retryPlan, showPlanMenu } = usePlanActions();
   const { icon, tone, message } = statusStyles[plan.status];
@@ -89,13 +87,10 @@ export const PlanCard = memo(function PlanCard({ plan }: { plan: Plan }) {
         {plan.status === 'ready' && <StepProgress plan={plan} />}
       </Touchable>
       {plan.status === 'failed' && (
-        <Button
+        <RowButton
           key={plan.id}
           label="Retry"
-          aria-label={`Retry ${plan.title}`}
-          variant="secondary"
-          size="compact"
-          disabled={!isOnline}
+          subject={plan.title}
           onPress={() => retryPlan(plan)}
         />
       )}

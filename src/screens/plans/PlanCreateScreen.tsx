@@ -1,9 +1,9 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm } from 'react-hook-form';
 
-import { AiSubmitFooter } from '../../components/ai/AiSubmitFooter';
 import { SegmentedField } from '../../components/forms/SegmentedField';
 import { StepperField } from '../../components/forms/StepperField';
+import { SubmitButton } from '../../components/forms/SubmitButton';
 import { TagsField } from '../../components/forms/TagsField';
 import { TextField } from '../../components/forms/TextField';
 import { FormScreen } from '../../components/layout/FormScreen';
@@ -55,7 +55,7 @@ export function PlanCreateScreen({ navigation, route }: AppScreenProps<'PlanCrea
     isEarlierVersionStored: ({ id }) => dispatch(checkRecordExists(`/plans/${id}`)).unwrap(),
     duplicateConfirmation,
   });
-  const { requestAiConsent, aiConsentSheet } = useAiConsent();
+  const requestAiConsent = useAiConsent();
   const form = useForm<PlanFormValues>({
     resolver: yupResolver(planFormSchema),
     defaultValues: getPlanFormValues(route.params),
@@ -75,11 +75,7 @@ export function PlanCreateScreen({ navigation, route }: AppScreenProps<'PlanCrea
     <FormScreen
       header={<StackHeader title="New plan" />}
       footer={
-        <AiSubmitFooter
-          label="Create plan"
-          errorMessage={submission.errorMessage}
-          onSubmit={submission.submit}
-        />
+        <SubmitButton label="Create plan" icon="sparkles" submission={submission} isOnlineOnly />
       }
     >
       <TextField
@@ -116,7 +112,6 @@ export function PlanCreateScreen({ navigation, route }: AppScreenProps<'PlanCrea
       />
       <SegmentedField control={control} name="risk" label="Risk tolerance" options={riskOptions} />
       <ProjectionFields control={control} />
-      {aiConsentSheet}
     </FormScreen>
   );
 }

@@ -1,8 +1,8 @@
 import { AiFailureCard, AiPendingCard } from '../../components/ai/AiStatusCard';
 import { AppText } from '../../components/common/AppText';
 import { Card } from '../../components/common/Card';
-import { IconButton } from '../../components/common/IconButton';
 import { NoticeLine } from '../../components/common/NoticeLine';
+import { MenuButton } from '../../components/layout/MenuButton';
 import { isRecordUnavailable, RecordFallback } from '../../components/layout/RecordFallback';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
 import { StackHeader } from '../../components/layout/StackHeader';
@@ -69,14 +69,7 @@ export function PlanDetailScreen({ route }: AppScreenProps<'PlanDetail'>) {
         <StackHeader
           title={plan.title}
           subtitle={formatPlanSubtitle(plan)}
-          actions={
-            <IconButton
-              icon="ellipsis-horizontal"
-              label="More actions"
-              variant="headerPlain"
-              onPress={() => showPlanMenu(plan, leaveScreen)}
-            />
-          }
+          actions={<MenuButton onPress={() => showPlanMenu(plan, leaveScreen)} />}
         />
       }
       summary={

@@ -53,7 +53,7 @@ describe('PlansScreen', () => {
     const { server } = await renderPlans(buildPlanWithoutResult({ status: 'failed' }));
     server.on('POST /plans/plan-1/retry', () => createProblem(429, 'daily_limit_reached'));
 
-    await userEvent.press(await screen.findByRole('button', { name: 'Retry Retire at 60' }));
+    await userEvent.press(await screen.findByRole('button', { name: 'Retry: Retire at 60' }));
 
     expect(await screen.findByText(/Daily limit reached/)).toBeOnTheScreen();
   });

@@ -1,8 +1,8 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { FormProvider, type UseFormReturn } from 'react-hook-form';
 
-import { AiSubmitFooter } from '../../components/ai/AiSubmitFooter';
 import { UploadProgress } from '../../components/common/UploadProgress';
+import { SubmitButton } from '../../components/forms/SubmitButton';
 import { FormScreen } from '../../components/layout/FormScreen';
 import { useAiConsent } from '../../hooks/useAiConsent';
 import { useFormSubmission } from '../../hooks/useFormSubmission';
@@ -42,7 +42,7 @@ export function AssetForm<Values extends AssetValues>({
   onSent,
   children,
 }: AssetFormProps<Values>) {
-  const { requestAiConsent, aiConsentSheet } = useAiConsent();
+  const requestAiConsent = useAiConsent();
   const { uploadPhotos, cancelUpload, clearUploads, progress } = usePhotoUploads();
   const leaveScreen = useUnsavedChangesGuard(form.formState.isDirty);
 
@@ -64,7 +64,7 @@ export function AssetForm<Values extends AssetValues>({
     leaveScreen(() => onSent(valuation));
   }
 
-  const { submit, errorMessage } = useFormSubmission(form, submitRequest, VALUATION_ERROR_MESSAGES);
+  const submission = useFormSubmission(form, submitRequest, VALUATION_ERROR_MESSAGES);
 
   return (
     <FormScreen
@@ -74,17 +74,17 @@ export function AssetForm<Values extends AssetValues>({
           {progress !== null && (
             <UploadProgress label="Photo upload" progress={progress} onCancel={cancelUpload} />
           )}
-          <AiSubmitFooter
+          <SubmitButton
             label={submitLabel}
-            errorMessage={errorMessage}
+            icon="sparkles"
+            submission={submission}
+            isOnlineOnly
             disabled={isPickingPhotos}
-            onSubmit={submit}
           />
         </>
       }
     >
       <FormProvider {...form}>{children}</FormProvider>
-      {aiConsentSheet}
     </FormScreen>
   );
 }

@@ -3,9 +3,9 @@ import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
 import { ButtonRow } from '../../components/common/ButtonRow';
 import { Card } from '../../components/common/Card';
-import { IconButton } from '../../components/common/IconButton';
 import { OfflineNotice } from '../../components/common/OfflineNotice';
 import { SectionHeading } from '../../components/common/SectionHeading';
+import { MenuButton } from '../../components/layout/MenuButton';
 import { RecordFallback } from '../../components/layout/RecordFallback';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
 import { StackHeader } from '../../components/layout/StackHeader';
@@ -24,7 +24,7 @@ export function ValuationDetailScreen({ navigation, route }: AppScreenProps<'Val
   const leaveScreen = useLeaveScreen();
   const isOnline = useIsOnline();
   const { query, valuation, lastUpdatedAt } = useValuation(route.params.valuationId);
-  const { retryValuation, openRerunForm, showValuationMenu, renameSheet } = useValuationActions();
+  const { retryValuation, openRerunForm, showValuationMenu } = useValuationActions();
 
   usePendingPolling(valuation?.status === 'pending', query.refetch);
 
@@ -90,14 +90,7 @@ export function ValuationDetailScreen({ navigation, route }: AppScreenProps<'Val
         <StackHeader
           title={title}
           subtitle={`${categoryStyles[category].label} · ${currency}`}
-          actions={
-            <IconButton
-              icon="ellipsis-horizontal"
-              label="More actions"
-              variant="headerPlain"
-              onPress={() => showValuationMenu(valuation, leaveScreen)}
-            />
-          }
+          actions={<MenuButton onPress={() => showValuationMenu(valuation, leaveScreen)} />}
         />
       }
       summary={
@@ -130,7 +123,6 @@ export function ValuationDetailScreen({ navigation, route }: AppScreenProps<'Val
           </Card>
         </>
       )}
-      {renameSheet}
     </ScrollScreen>
   );
 }

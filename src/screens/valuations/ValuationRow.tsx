@@ -2,12 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 
 import { AppText } from '../../components/common/AppText';
-import { Button } from '../../components/common/Button';
 import { IconCircle } from '../../components/common/IconCircle';
 import { Pill } from '../../components/common/Pill';
 import { ListRow } from '../../components/lists/ListRow';
+import { RowButton } from '../../components/lists/RowButton';
 import { useDateRollover } from '../../contexts/CalendarDateContext';
-import { useIsOnline } from '../../hooks/useIsOnline';
 import type { Valuation } from '../../services/generated/schema';
 import { formatRelativeDay } from '../../utils/dates';
 import { formatMoney } from '../../utils/money';
@@ -44,7 +43,6 @@ export const ValuationRow = memo(function ValuationRow({
 }: ValuationRowProps) {
   const navigation = useNavigation();
   useDateRollover();
-  const isOnline = useIsOnline();
   const { id, status, mid, currency } = valuation;
   const title = getValuationTitle(valuation);
   const { icon, tone } =
@@ -70,15 +68,7 @@ export const ValuationRow = memo(function ValuationRow({
         status === 'failed' &&
         !mid &&
         !isUnidentified && (
-          <Button
-            key={id}
-            label="Retry"
-            aria-label={`Retry ${title}`}
-            variant="secondary"
-            size="compact"
-            disabled={!isOnline}
-            onPress={() => onRetry(valuation)}
-          />
+          <RowButton key={id} label="Retry" subject={title} onPress={() => onRetry(valuation)} />
         )
       }
       onPress={() => navigation.navigate('ValuationDetail', { valuationId: id })}

@@ -69,7 +69,7 @@ it('retries a failed valuation from its row', async () => {
   server.on('POST /valuations/valuation-1/retry', () => buildPendingValuation());
   server.on('GET /valuations', () => ({ items: [buildPendingValuation()] }));
 
-  await userEvent.press(screen.getByRole('button', { name: 'Retry 1968 roadster' }));
+  await userEvent.press(screen.getByRole('button', { name: 'Retry: 1968 roadster' }));
 
   expect(await screen.findByText('Estimating…')).toBeOnTheScreen();
   expect(server.getRequests('POST /valuations/valuation-1/retry')).toHaveLength(1);

@@ -24,7 +24,7 @@ import { ESTIMATE_NOTICE } from './valuationText';
 export function ValuationsScreen() {
   const navigation = useNavigation();
   const isOnline = useIsOnline();
-  const { retryValuation, showValuationMenu, renameSheet } = useValuationActions();
+  const { retryValuation, showValuationMenu } = useValuationActions();
   const handleRetry = useLatestCallback(retryValuation);
   const handleLongPress = useLatestCallback(showValuationMenu);
   const query = useListValuationsInfiniteQuery();
@@ -88,7 +88,6 @@ export function ValuationsScreen() {
           />
         }
       />
-      {renameSheet}
     </Screen>
   );
 }

@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 
 import { TextPromptSheet } from '../../components/modals/TextPromptSheet';
-import { useActionSheet, useConfirmation } from '../../contexts/DialogContext';
+import { useActionSheet, useConfirmation, useSheet } from '../../contexts/DialogContext';
 import { useMutationFeedback } from '../../hooks/useMutationFeedback';
 import { useOnlineActionState } from '../../hooks/useOnlineActionState';
 import { useReportAction } from '../../hooks/useReportAction';
@@ -15,18 +14,18 @@ import {
 import { renameSchema } from './valuationForm';
 import { getValuationTitle } from './valuationText';
 
-/** The actions that the list and the detail screen share. Render `renameSheet` in the screen. */
+/** The actions that the list and the detail screen share. */
 export function useValuationActions() {
   const navigation = useNavigation();
   const onlineState = useOnlineActionState();
   const showActionSheet = useActionSheet();
+  const showSheet = useSheet();
   const requestConfirmation = useConfirmation();
   const reportMutation = useMutationFeedback();
   const createReportAction = useReportAction();
   const [sendRetry] = useRetryValuationMutation();
   const [renameValuation] = useRenameValuationMutation();
   const [deleteValuation] = useDeleteValuationMutation();
-  const [renamedValuation, setRenamedValuation] = useState<Valuation>();
 
   function retryValuation({ id }: Valuation) {
     return reportMutation(sendRetry(id));
@@ -34,6 +33,19 @@ export function useValuationActions() {
 
   function openRerunForm({ id }: Valuation) {
     navigation.navigate('ValuationRerun', { valuationId: id });
+  }
+
+  function showRenameSheet({ id, title: initialTitle }: Valuation) {
+    showSheet((closeSheet) => (
+      <TextPromptSheet
+        title="Rename valuation"
+        label="Name"
+        initialValue={initialTitle}
+        schema={renameSchema}
+        onSubmit={(title) => renameValuation({ id, title }).unwrap()}
+        onClose={closeSheet}
+      />
+    ));
   }
 
   async function confirmDeletion(valuation: Valuation, onDeleted?: () => void) {
@@ -59,7 +71,7 @@ export function useValuationActions() {
           ...onlineState,
           label: 'Rename',
           icon: 'pencil',
-          onPress: () => setRenamedValuation(valuation),
+          onPress: () => showRenameSheet(valuation),
         },
         {
           ...onlineState,
@@ -83,16 +95,5 @@ export function useValuationActions() {
     });
   }
 
-  const renameSheet = renamedValuation && (
-    <TextPromptSheet
-      title="Rename valuation"
-      label="Name"
-      initialValue={renamedValuation.title}
-      schema={renameSchema}
-      onSubmit={(title) => renameValuation({ id: renamedValuation.id, title }).unwrap()}
-      onClose={() => setRenamedValuation(undefined)}
-    />
-  );
-
-  return { retryValuation, openRerunForm, showValuationMenu, renameSheet };
+  return { retryValuation, openRerunForm, showValuationMenu };
 }
