@@ -6,7 +6,7 @@ import { buildPlan } from '../../test/planBuilders';
 import { advanceTime, renderApp } from '../../test/render';
 import { createProblem } from '../../test/responses';
 import { navigationRef } from '../navigation/navigationRef';
-import { appForegrounded } from '../store/refetchListeners';
+import { appForegrounded } from '../store/appEvents';
 
 it.each([
   { focusedTab: 'Plans', expectedCount: 1 },

@@ -1,5 +1,5 @@
+import { signedImageFailed } from '../store/appEvents';
 import { useAppDispatch } from '../store/hooks';
-import { signedImageFailed } from '../store/refetchListeners';
 
 /** Returns the `onError` handler of an image with a signed URL. It fetches new URLs. */
 export function useSignedUrlRenewal(): () => void {

@@ -61,6 +61,11 @@ export function hasErrorCode(error: unknown, ...codes: string[]): boolean {
   return isApiError(error) && codes.includes(error.code);
 }
 
+/** Returns whether the record was deleted or is closed to the member, whatever is cached. */
+export function isRecordUnavailable(error: unknown): boolean {
+  return hasErrorCode(error, 'not_found', 'forbidden');
+}
+
 /** Returns the member-facing wording of any error. `featureMessages` take precedence. */
 export function getErrorMessage(error: unknown, featureMessages: ErrorMessages = {}): string {
   if (!isApiError(error)) return FALLBACK_MESSAGE;

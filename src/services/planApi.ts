@@ -1,6 +1,6 @@
 import type { ThunkDispatch, UnknownAction } from '@reduxjs/toolkit';
 
-import { baseApi } from './baseApi';
+import { type ApiState, baseApi } from './baseApi';
 import type {
   CreatePlanRequest,
   CreateProjectionRequest,
@@ -13,7 +13,6 @@ import { CURSOR_PAGINATION, type Cursor } from './pagination';
 const LIST_TAG = { type: 'Plan', id: 'LIST' } as const;
 const PROJECTION_RETENTION_SECONDS = 30;
 
-type ApiState = Parameters<typeof baseApi.util.selectInvalidatedBy>[0];
 type ApiDispatch = ThunkDispatch<ApiState, unknown, UnknownAction>;
 
 interface StepUpdate {

@@ -1,9 +1,9 @@
 import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
 import { AppState, type AppStateStatus } from 'react-native';
 
+import { appBackgrounded, appForegrounded } from './appEvents';
 import { connectivityChanged } from './connectivitySlice';
 import { subscribeToDeviceEvents } from './deviceEvents';
-import { appBackgrounded, appForegrounded } from './refetchListeners';
 
 const dispatch = jest.fn();
 

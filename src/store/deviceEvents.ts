@@ -2,8 +2,8 @@ import NetInfo from '@react-native-community/netinfo';
 import { AppState } from 'react-native';
 
 import { invalidateDeviceLocale } from '../utils/formatting';
+import { appBackgrounded, appForegrounded } from './appEvents';
 import { connectivityChanged } from './connectivitySlice';
-import { appBackgrounded, appForegrounded } from './refetchListeners';
 import type { AppDispatch } from './types';
 
 /**

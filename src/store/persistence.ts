@@ -6,6 +6,9 @@ import { sessionEnded } from './sessionSlice';
 
 const MEMBER_KEY_PREFIX = 'member:';
 
+/** The `throttle` of a slice that the server can supply again. */
+export const CACHE_WRITE_INTERVAL_MS = 1000;
+
 type PersistOptions<State> = Pick<
   PersistConfig<State>,
   'blacklist' | 'key' | 'throttle' | 'transforms' | 'whitelist'

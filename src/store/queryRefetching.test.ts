@@ -3,9 +3,9 @@ import { buildPlan } from '../../test/planBuilders';
 import { createDeferredResponse } from '../../test/responses';
 import type { TestApp } from '../../test/testApp';
 import { planApi } from '../services/planApi';
+import { appForegrounded, signedImageFailed } from './appEvents';
 import { connectivityChanged } from './connectivitySlice';
 import { refetchSubscribedQueries } from './queryRefetching';
-import { appForegrounded, signedImageFailed } from './refetchListeners';
 
 const plan = buildPlan();
 const PLAN_ROUTE = `GET /plans/${plan.id}`;

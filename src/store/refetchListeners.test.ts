@@ -1,7 +1,7 @@
 import { startTestApp } from '../../test/testApp';
 import { profileApi } from '../services/profileApi';
+import { appForegrounded, signedImageFailed } from './appEvents';
 import { selectIsOnline } from './connectivitySlice';
-import { appForegrounded, signedImageFailed } from './refetchListeners';
 
 const PROFILE_ROUTE = 'GET /users/me';
 
@@ -52,4 +52,13 @@ it('renews signed URLs once when several images fail', async () => {
   await jest.advanceTimersByTimeAsync(1000);
 
   expect(server.getRequests(PROFILE_ROUTE)).toHaveLength(2);
+});
+
+it('renews the signed URLs of the chats list when an image fails', async () => {
+  const { store, server } = await startTestApp();
+
+  store.dispatch(signedImageFailed());
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(server.getRequests('GET /conversations')).toHaveLength(1);
 });

@@ -1,6 +1,6 @@
-import { createAction } from '@reduxjs/toolkit';
-
 import { baseApi } from '../services/baseApi';
+import { appForegrounded, signedImageFailed } from './appEvents';
+import { refreshConversationList } from './chat/conversationThunks';
 import { selectIsOnline } from './connectivitySlice';
 import { refetchSubscribedQueries } from './queryRefetching';
 import { revokePendingSessions } from './sessionThunks';
@@ -8,14 +8,6 @@ import type { StartAppListening } from './types';
 
 const HEALTH_CHECK_INTERVAL_MS = 3000;
 const MIN_URL_RENEWAL_INTERVAL_MS = 30_000;
-
-export const appBackgrounded = createAction('app/appBackgrounded');
-
-/** The app returned from the background. */
-export const appForegrounded = createAction('app/appForegrounded');
-
-/** An image failed to load, usually because its signed URL has expired. */
-export const signedImageFailed = createAction('app/signedImageFailed');
 
 export function addRefetchListeners(startListening: StartAppListening) {
   // NetInfo reports nothing when only the server was down, so poll until it answers.
@@ -56,7 +48,10 @@ export function addRefetchListeners(startListening: StartAppListening) {
     effect: async (_action, { delay, dispatch, getState, subscribe, unsubscribe }) => {
       if (!selectIsOnline(getState())) return;
       unsubscribe();
-      await dispatch(refetchSubscribedQueries());
+      await Promise.all([
+        dispatch(refetchSubscribedQueries()),
+        dispatch(refreshConversationList()),
+      ]);
       await delay(MIN_URL_RENEWAL_INTERVAL_MS);
       subscribe();
     },

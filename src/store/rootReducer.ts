@@ -6,12 +6,15 @@ import { appLockSlice } from './appLockSlice';
 import { createChatReducers } from './chat/chatReducers';
 import { connectivitySlice } from './connectivitySlice';
 import { notificationsSlice } from './notifications/notificationsSlice';
-import { persistDeviceState, persistMemberState, resetOnSessionEnd } from './persistence';
+import {
+  CACHE_WRITE_INTERVAL_MS,
+  persistDeviceState,
+  persistMemberState,
+  resetOnSessionEnd,
+} from './persistence';
 import { preferencesSlice } from './preferencesSlice';
 import { queryCacheTransform } from './queryCacheTransform';
 import { sessionSlice } from './sessionSlice';
-
-const CACHE_WRITE_INTERVAL_MS = 1000;
 
 /** A persisted reducer holds its own write queue, so each store needs new ones. */
 export function createRootReducer() {

@@ -45,11 +45,17 @@ export const sessionSlice = createSlice({
   },
   selectors: {
     selectCurrentUser: (state) => state.user,
+    /** For responses and frames, which arrive only during a session. */
+    selectCurrentUserId: (state) => state.user?.id ?? '',
     selectNeedsProfileSetup: (state) => state.needsProfileSetup,
     selectWasSessionRejected: (state) => state.wasRejected === true,
   },
 });
 
 export const { sessionStarted, sessionRejected, profileSetupFinished } = sessionSlice.actions;
-export const { selectCurrentUser, selectNeedsProfileSetup, selectWasSessionRejected } =
-  sessionSlice.selectors;
+export const {
+  selectCurrentUser,
+  selectCurrentUserId,
+  selectNeedsProfileSetup,
+  selectWasSessionRejected,
+} = sessionSlice.selectors;

@@ -6,8 +6,8 @@ import { createFakeAdapters } from '../../test/fakeAdapters';
 import { createDeferredResponse } from '../../test/responses';
 import { restartTestApp, signInAs, startTestApp, type TestApp } from '../../test/testApp';
 import { profileApi } from '../services/profileApi';
+import { appBackgrounded } from './appEvents';
 import { appearanceChanged, selectAppearance } from './preferencesSlice';
-import { appBackgrounded } from './refetchListeners';
 import { selectCurrentUser } from './sessionSlice';
 import { signOut } from './sessionThunks';
 

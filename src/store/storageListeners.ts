@@ -1,8 +1,8 @@
 import { Image } from 'expo-image';
 import type { Persistor } from 'redux-persist';
 
+import { appBackgrounded } from './appEvents';
 import { removeStoredMemberState } from './persistence';
-import { appBackgrounded } from './refetchListeners';
 import { sessionEnded } from './sessionSlice';
 import type { StartAppListening } from './types';
 

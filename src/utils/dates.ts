@@ -1,3 +1,5 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
+
 import { getDeviceLocale } from './formatting';
 
 /** An RFC 3339 string, milliseconds since the epoch, or a Date. */
@@ -13,16 +15,17 @@ const formatOptions = {
   fullDate: { year: 'numeric', month: 'short', day: 'numeric' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
-// Constructing a formatter is too slow to repeat for each row of a list.
-const formatters = new Map<string, Intl.DateTimeFormat>();
+type DateFormat = keyof typeof formatOptions;
 
-function formatTimestamp(timestamp: Timestamp, format: keyof typeof formatOptions): string {
-  const locale = getDeviceLocale();
-  // A formatter keeps the time zone of its construction, so a zone change needs a new one.
-  const cacheKey = `${locale} ${format} ${new Date().getTimezoneOffset()}`;
-  const formatter =
-    formatters.get(cacheKey) ?? new Intl.DateTimeFormat(locale, formatOptions[format]);
-  formatters.set(cacheKey, formatter);
+// Constructing a formatter is too slow to repeat for each row of a list. It keeps the time zone of
+// its construction, so the zone's offset is part of the cache key.
+const getDateFormatter = weakMapMemoize(
+  (locale: string, format: DateFormat, _timeZoneOffset: number) =>
+    new Intl.DateTimeFormat(locale, formatOptions[format]),
+);
+
+function formatTimestamp(timestamp: Timestamp, format: DateFormat): string {
+  const formatter = getDateFormatter(getDeviceLocale(), format, new Date().getTimezoneOffset());
   return formatter.format(new Date(timestamp));
 }
 

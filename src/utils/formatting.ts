@@ -1,10 +1,14 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { getLocales } from 'expo-localization';
 
 const BYTES_PER_KILOBYTE = 1024;
 
 // Reading the locale and constructing a formatter are too slow to repeat for each row of a list.
-const decimalFormatters = new Map<string, Intl.NumberFormat>();
 let deviceLocale: string | undefined;
+const getDecimalFormatter = weakMapMemoize(
+  (locale: string, maximumFractionDigits: number) =>
+    new Intl.NumberFormat(locale, { maximumFractionDigits }),
+);
 
 /** Makes `getDeviceLocale` read the system's setting again. */
 export function invalidateDeviceLocale() {
@@ -19,12 +23,7 @@ export function getDeviceLocale(): string {
 
 /** Formats a number with the locale's separators: `4,000`. */
 export function formatDecimal(value: number, maximumFractionDigits = 0): string {
-  const locale = getDeviceLocale();
-  const cacheKey = `${locale} ${maximumFractionDigits}`;
-  const formatter =
-    decimalFormatters.get(cacheKey) ?? new Intl.NumberFormat(locale, { maximumFractionDigits });
-  decimalFormatters.set(cacheKey, formatter);
-  return formatter.format(value);
+  return getDecimalFormatter(getDeviceLocale(), maximumFractionDigits).format(value);
 }
 
 /** Formats a count with its noun: `1 member`, `38 members`. */

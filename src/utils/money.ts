@@ -1,3 +1,5 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
+
 import { getFractionDigits } from './currencies';
 import { getDeviceLocale } from './formatting';
 
@@ -14,21 +16,15 @@ const COMPACT_UNITS = [
 const LAST_DIGIT_PATTERN = /[0-9٠-٩۰-۹०-९](?!.*[0-9٠-٩۰-۹०-९])/;
 
 // Constructing a formatter is too slow to repeat for each row of a list.
-const formatters = new Map<string, Intl.NumberFormat>();
-
-function formatWithDigits(value: number, currency: string, digits: number, locale: string) {
-  const cacheKey = `${locale} ${currency} ${digits}`;
-  const formatter =
-    formatters.get(cacheKey) ??
+const getMoneyFormatter = weakMapMemoize(
+  (locale: string, currency: string, digits: number) =>
     new Intl.NumberFormat(locale, {
       style: 'currency',
       currency,
       minimumFractionDigits: digits,
       maximumFractionDigits: digits,
-    });
-  formatters.set(cacheKey, formatter);
-  return formatter.format(value);
-}
+    }),
+);
 
 /** Formats an amount with its currency's digits, or with none when it is whole: `$7.50`, `$48,500`. */
 export function formatMoney(
@@ -38,7 +34,7 @@ export function formatMoney(
 ): string {
   const value = Number(amount);
   const digits = Number.isInteger(value) ? 0 : getFractionDigits(currency);
-  return formatWithDigits(value, currency, digits, locale);
+  return getMoneyFormatter(locale, currency, digits).format(value);
 }
 
 /** Formats an amount to three significant digits: `$1.29M`, `$803K`. Hermes lacks compact notation. */
@@ -55,8 +51,7 @@ export function formatCompactMoney(
   }
   const scaledValue = Number((value / unit.size).toPrecision(COMPACT_SIGNIFICANT_DIGITS));
   const digits = String(scaledValue).split('.')[1]?.length ?? 0;
-  return formatWithDigits(scaledValue, currency, digits, locale).replace(
-    LAST_DIGIT_PATTERN,
-    `$&${unit.suffix}`,
-  );
+  return getMoneyFormatter(locale, currency, digits)
+    .format(scaledValue)
+    .replace(LAST_DIGIT_PATTERN, `$&${unit.suffix}`);
 }

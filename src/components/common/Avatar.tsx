@@ -4,6 +4,7 @@ import type { Tone } from '../../constants/palettes';
 import { radii } from '../../constants/tokens';
 import { usePalette } from '../../contexts/PaletteContext';
 import { getInitials, getToneForName } from '../../utils/avatars';
+import { getThumbnailSource } from '../../utils/thumbnails';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { SignedPhoto } from './SignedPhoto';
@@ -49,13 +50,7 @@ export function Avatar({
           {getInitials(name)}
         </AppText>
       )}
-      {photo && (
-        <SignedPhoto
-          source={{ uri: photo.thumbnailUrl, cacheKey: `${photo.key}:thumbnail` }}
-          label=""
-          onError={onPhotoError}
-        />
-      )}
+      {photo && <SignedPhoto source={getThumbnailSource(photo)} label="" onError={onPhotoError} />}
     </View>
   );
 }

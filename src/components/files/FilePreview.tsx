@@ -5,12 +5,12 @@ import { spacing } from '../../constants/tokens';
 import { usePalette } from '../../contexts/PaletteContext';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useTemporaryDownload } from '../../hooks/useTemporaryDownload';
+import { isRecordUnavailable } from '../../services/apiError';
 import { EmptyPlaceholder } from '../common/EmptyPlaceholder';
 import { ErrorPlaceholder } from '../common/ErrorPlaceholder';
 import { NotFoundPlaceholder } from '../common/NotFoundPlaceholder';
 import { TransferProgress } from '../common/TransferProgress';
 import { ZoomableImage } from '../common/ZoomableImage';
-import { isRecordUnavailable } from '../layout/RecordFallback';
 import { PdfPreview } from './PdfPreview';
 import { PreviewMessage } from './PreviewMessage';
 

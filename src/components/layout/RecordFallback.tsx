@@ -1,4 +1,4 @@
-import { getErrorMessage, hasErrorCode } from '../../services/apiError';
+import { getErrorMessage, isRecordUnavailable } from '../../services/apiError';
 import { ErrorPlaceholder } from '../common/ErrorPlaceholder';
 import { NotFoundPlaceholder } from '../common/NotFoundPlaceholder';
 import { ListSkeleton } from '../lists/ListSkeleton';
@@ -11,11 +11,6 @@ interface RecordFallbackProps {
   /** The kind of record in the member's words, such as `plan`. */
   noun: string;
   query: { error?: unknown; refetch: () => unknown };
-}
-
-/** Returns whether the record was deleted or is closed to the member, whatever is cached. */
-export function isRecordUnavailable(error: unknown): boolean {
-  return hasErrorCode(error, 'not_found', 'forbidden');
 }
 
 /** A detail screen without its record: loading, failed or not found. */

@@ -4,9 +4,8 @@ import { EmptyPlaceholder } from '../../components/common/EmptyPlaceholder';
 import { ErrorPlaceholder } from '../../components/common/ErrorPlaceholder';
 import { NotFoundPlaceholder } from '../../components/common/NotFoundPlaceholder';
 import { Skeleton, SkeletonBlock } from '../../components/common/Skeleton';
-import { isRecordUnavailable } from '../../components/layout/RecordFallback';
 import { radii, spacing } from '../../constants/tokens';
-import { getErrorMessage, type ApiError } from '../../services/apiError';
+import { type ApiError, getErrorMessage, isRecordUnavailable } from '../../services/apiError';
 
 const SKELETON_BUBBLES = [
   { width: '62%', height: 64, alignItems: 'flex-start' },

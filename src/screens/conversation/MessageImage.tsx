@@ -6,6 +6,7 @@ import { radii } from '../../constants/tokens';
 import { usePalette } from '../../contexts/PaletteContext';
 import { refetchMessage } from '../../store/chat/historyThunks';
 import { useAppDispatch } from '../../store/hooks';
+import { getThumbnailSource } from '../../utils/thumbnails';
 import { getMessageImage, hasExpiredImage } from './messageImages';
 import { isStored, type TimelineMessage } from './timeline';
 
@@ -28,7 +29,7 @@ export function MessageImage({ itemKey, message }: MessageImageProps) {
     <View style={[styles.frame, { backgroundColor: palette.muted }]}>
       <Icon name="image-outline" size={32} />
       <Image
-        source={image && { uri: image.thumbnailUrl, cacheKey: `${image.key}:thumbnail` }}
+        source={image && getThumbnailSource(image)}
         // The key outlives the upload, so the local file stays until the thumbnail has loaded.
         recyclingKey={itemKey}
         accessibilityLabel=""

@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import { ImageViewer } from '../../components/modals/ImageViewer';
 import { refetchMessage } from '../../store/chat/historyThunks';
 import { useAppDispatch } from '../../store/hooks';
+import { getThumbnailSource } from '../../utils/thumbnails';
 import { getMessageImage, hasExpiredImage } from './messageImages';
 import type { TimelineMessage } from './timeline';
 
@@ -22,10 +23,10 @@ export function MessageImageViewer({ message, onClose }: MessageImageViewerProps
 
   const image = getMessageImage(message);
   if (!image) return null;
-  const thumbnail = { key: `${image.key}:thumbnail`, url: image.thumbnailUrl };
+  const { uri, cacheKey } = getThumbnailSource(image);
   return (
     <ImageViewer
-      image={message === expiredMessage ? thumbnail : image}
+      image={message === expiredMessage ? { key: cacheKey, url: uri } : image}
       label="Photo"
       onClose={onClose}
     />

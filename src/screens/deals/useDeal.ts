@@ -1,4 +1,4 @@
-import { isRecordUnavailable } from '../../components/layout/RecordFallback';
+import { isRecordUnavailable } from '../../services/apiError';
 import { selectCachedDeal, useGetDealQuery } from '../../services/dealsApi';
 import { useAppSelector } from '../../store/hooks';
 

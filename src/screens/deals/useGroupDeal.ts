@@ -1,6 +1,6 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 
-import { isRecordUnavailable } from '../../components/layout/RecordFallback';
+import { isRecordUnavailable } from '../../services/apiError';
 import { useGetDealQuery, useListDealsInfiniteQuery } from '../../services/dealsApi';
 import { getPageItems } from '../../services/pagination';
 

@@ -1,5 +1,6 @@
-import { isRecordUnavailable, RecordFallback } from '../../components/layout/RecordFallback';
+import { RecordFallback } from '../../components/layout/RecordFallback';
 import { useSnackbar } from '../../contexts/SnackbarContext';
+import { isRecordUnavailable } from '../../services/apiError';
 import { useGetGroupQuery, useUpdateGroupMutation } from '../../services/groupsApi';
 import type { AppScreenProps } from '../../types/routes/appRoutes';
 import { GroupForm } from './GroupForm';

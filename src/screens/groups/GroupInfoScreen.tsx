@@ -1,9 +1,10 @@
 import { NoticeLine } from '../../components/common/NoticeLine';
-import { isRecordUnavailable, RecordFallback } from '../../components/layout/RecordFallback';
+import { RecordFallback } from '../../components/layout/RecordFallback';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
 import { StackHeader } from '../../components/layout/StackHeader';
 import { ReportButton } from '../../components/safety/ReportButton';
+import { isRecordUnavailable } from '../../services/apiError';
 import { selectListedGroup, useGetGroupQuery } from '../../services/groupsApi';
 import { useAppSelector } from '../../store/hooks';
 import type { AppScreenProps } from '../../types/routes/appRoutes';

@@ -1,7 +1,7 @@
 import { NoticeLine } from '../../components/common/NoticeLine';
 import { ProfileSummaryCard } from '../../components/common/ProfileSummaryCard';
 import { SectionHeading } from '../../components/common/SectionHeading';
-import { isRecordUnavailable, RecordFallback } from '../../components/layout/RecordFallback';
+import { RecordFallback } from '../../components/layout/RecordFallback';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
 import { StackHeader } from '../../components/layout/StackHeader';
 import { RowGroup } from '../../components/lists/RowGroup';
@@ -9,6 +9,7 @@ import { SettingsRow } from '../../components/lists/SettingsRow';
 import { UserRow } from '../../components/lists/UserRow';
 import { ReportButton } from '../../components/safety/ReportButton';
 import { useConnectionActions } from '../../hooks/useConnectionActions';
+import { isRecordUnavailable } from '../../services/apiError';
 import type { Member } from '../../services/generated/schema';
 import { useGetMemberProfileQuery } from '../../services/peopleApi';
 import type { AppScreenProps } from '../../types/routes/appRoutes';

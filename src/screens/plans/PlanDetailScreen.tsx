@@ -3,12 +3,13 @@ import { AppText } from '../../components/common/AppText';
 import { Card } from '../../components/common/Card';
 import { NoticeLine } from '../../components/common/NoticeLine';
 import { MenuButton } from '../../components/layout/MenuButton';
-import { isRecordUnavailable, RecordFallback } from '../../components/layout/RecordFallback';
+import { RecordFallback } from '../../components/layout/RecordFallback';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
 import { StackHeader } from '../../components/layout/StackHeader';
 import { useLeaveScreen } from '../../hooks/useLeaveScreen';
 import { usePendingPolling } from '../../hooks/usePendingPolling';
-import { getPageItems } from '../../services/pagination';
+import { isRecordUnavailable } from '../../services/apiError';
+import { findListedItem } from '../../services/pagination';
 import { planApi, useGetPlanQuery } from '../../services/planApi';
 import type { AppScreenProps } from '../../types/routes/appRoutes';
 import { formatFullDate } from '../../utils/dates';
@@ -26,7 +27,7 @@ export function PlanDetailScreen({ route }: AppScreenProps<'PlanDetail'>) {
   const query = useGetPlanQuery(planId);
   // The list holds whole plans, so a listed plan opens at once, and offline too.
   const listQuery = planApi.endpoints.listPlans.useInfiniteQueryState();
-  const plan = query.currentData ?? getPageItems(listQuery.data).find(({ id }) => id === planId);
+  const plan = query.currentData ?? findListedItem([listQuery], planId);
   const isUnavailable = isRecordUnavailable(query.error);
 
   usePendingPolling(plan?.status === 'pending' && !isUnavailable, query.refetch);

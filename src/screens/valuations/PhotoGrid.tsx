@@ -5,6 +5,7 @@ import { Icon } from '../../components/common/Icon';
 import { SignedPhoto } from '../../components/common/SignedPhoto';
 import { radii, spacing } from '../../constants/tokens';
 import { usePalette } from '../../contexts/PaletteContext';
+import { getThumbnailSource } from '../../utils/thumbnails';
 import type { AssetPhoto } from './valuationForm';
 
 const TILE_INSET = spacing.xs;
@@ -40,10 +41,7 @@ interface PhotoTileProps {
 
 function getImageSource({ photo, isLarge }: PhotoTileProps) {
   if ('uri' in photo) return { uri: photo.uri, cacheKey: photo.uri };
-  // A signed URL changes with each fetch, and the file key does not.
-  return isLarge
-    ? { uri: photo.url, cacheKey: photo.key }
-    : { uri: photo.thumbnailUrl, cacheKey: `${photo.key}:thumbnail` };
+  return isLarge ? { uri: photo.url, cacheKey: photo.key } : getThumbnailSource(photo);
 }
 
 /** The icon lies under the photo, so it shows until the photo has loaded. */

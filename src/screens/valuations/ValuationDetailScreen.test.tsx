@@ -11,7 +11,7 @@ import {
   buildValuation,
 } from '../../../test/valuationBuilders';
 import type { Valuation } from '../../services/generated/schema';
-import { appForegrounded } from '../../store/refetchListeners';
+import { appForegrounded } from '../../store/appEvents';
 
 const PATH = '/valuations/valuation-1';
 

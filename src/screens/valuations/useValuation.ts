@@ -1,13 +1,12 @@
-import { isRecordUnavailable } from '../../components/layout/RecordFallback';
-import { getPageItems } from '../../services/pagination';
+import { isRecordUnavailable } from '../../services/apiError';
+import { findListedItem } from '../../services/pagination';
 import { useGetValuationQuery, valuationApi } from '../../services/valuationApi';
 
 /** The list holds whole valuations, so a listed one is available at once, and offline too. */
 export function useValuation(valuationId: string) {
   const query = useGetValuationQuery(valuationId);
   const listQuery = valuationApi.endpoints.listValuations.useInfiniteQueryState();
-  const valuation =
-    query.currentData ?? getPageItems(listQuery.data).find(({ id }) => id === valuationId);
+  const valuation = query.currentData ?? findListedItem([listQuery], valuationId);
 
   return {
     query,

@@ -1,6 +1,6 @@
 import { createTransform } from 'redux-persist';
 
-import { persistMemberState, resetOnSessionEnd } from '../persistence';
+import { CACHE_WRITE_INTERVAL_MS, persistMemberState, resetOnSessionEnd } from '../persistence';
 import { limitConversations, limitHistories } from './chatCacheLimits';
 import { conversationsSlice } from './conversationsSlice';
 import { draftsSlice } from './draftsSlice';
@@ -9,7 +9,6 @@ import { outboxSlice } from './outboxSlice';
 import { socketSlice } from './socketSlice';
 import { typingSlice } from './typingSlice';
 
-const CACHE_WRITE_INTERVAL_MS = 1000;
 const DRAFT_WRITE_INTERVAL_MS = 250;
 
 /** Each persisted slice has its own storage key, so a lost cache loses no unsent message. */

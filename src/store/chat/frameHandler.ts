@@ -1,7 +1,7 @@
 import type { ServerFrame } from '../../services/generated/schema';
+import { selectCurrentUserId } from '../sessionSlice';
 import type { AppThunk } from '../types';
 import { messageReceived, readMarkerReceived, resourceChanged, socketReady } from './chatEvents';
-import { selectCurrentUserId } from './historyThunks';
 import { messageFailed } from './outboxSlice';
 import { typingReceived } from './typingSlice';
 

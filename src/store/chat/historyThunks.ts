@@ -5,8 +5,8 @@ import {
   sendMessageRequest,
   type MessageReference,
 } from '../../services/chatRequests';
-import { selectCurrentUser } from '../sessionSlice';
-import type { AppThunk, RootState } from '../types';
+import { selectCurrentUserId } from '../sessionSlice';
+import type { AppThunk } from '../types';
 import {
   changesReceived,
   messageReceived,
@@ -18,11 +18,6 @@ import { selectHistory } from './historiesSlice';
 
 /** A thunk that resolves with its error, or with undefined on success. */
 export type ChatThunk = AppThunk<Promise<ApiError | undefined>>;
-
-/** Responses and frames arrive only during a session, so the fallback is never dispatched. */
-export function selectCurrentUserId(state: RootState): string {
-  return selectCurrentUser(state)?.id ?? '';
-}
 
 /** Replaces the conversation's history with its newest page. */
 export function loadNewestPage(conversationId: string): ChatThunk {

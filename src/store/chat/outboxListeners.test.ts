@@ -4,7 +4,7 @@ import { getShownTexts, receiveFrame, reconnectSocket, startChatApp } from '../.
 import { buildMessage, CONVERSATION_ID } from '../../../test/chatBuilders';
 import { createDeferredResponse, createProblem } from '../../../test/responses';
 import { restartTestApp, type TestApp } from '../../../test/testApp';
-import { appBackgrounded, appForegrounded } from '../refetchListeners';
+import { appBackgrounded, appForegrounded } from '../appEvents';
 import { signOut } from '../sessionThunks';
 import { SEND_TIMEOUT_MS } from './outboxListeners';
 import {

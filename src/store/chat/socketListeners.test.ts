@@ -1,7 +1,7 @@
 import { startChatApp } from '../../../test/chatApp';
 import { startTestApp } from '../../../test/testApp';
+import { appBackgrounded, appForegrounded } from '../appEvents';
 import { connectivityChanged } from '../connectivitySlice';
-import { appBackgrounded, appForegrounded } from '../refetchListeners';
 import { signOut } from '../sessionThunks';
 import { refreshConversationList } from './conversationThunks';
 

@@ -1,8 +1,8 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 
 import type { ChatSocket } from '../../services/chatSocket';
+import { appBackgrounded, appForegrounded } from '../appEvents';
 import { connectivityChanged, selectIsOnline } from '../connectivitySlice';
-import { appBackgrounded, appForegrounded } from '../refetchListeners';
 import { sessionEnded, sessionRefreshed, sessionStarted } from '../sessionSlice';
 import type { StartAppListening } from '../types';
 

@@ -1,6 +1,4 @@
 import type { ChatSocket } from '../../services/chatSocket';
-import { selectIsOnline } from '../connectivitySlice';
-import { signedImageFailed } from '../refetchListeners';
 import type { StartAppListening } from '../types';
 import {
   conversationsReceived,
@@ -14,7 +12,6 @@ import { catchUpHistory } from './historyThunks';
 import { selectIsSocketReady } from './socketSlice';
 
 const LIST_RETRY_DELAY_MS = 5000;
-const MIN_PHOTO_RENEWAL_INTERVAL_MS = 30_000;
 
 /** Fetches whatever the socket's events leave unknown, and reports the member's read markers. */
 export function addSyncListeners(startListening: StartAppListening, socket: ChatSocket) {
@@ -64,17 +61,6 @@ export function addSyncListeners(startListening: StartAppListening, socket: Chat
           socket.send({ type: 'read', data: { conversationId, sequenceNumber } });
         }
       }
-    },
-  });
-
-  startListening({
-    actionCreator: signedImageFailed,
-    effect: async (_action, { delay, dispatch, getState, subscribe, unsubscribe }) => {
-      if (!selectIsOnline(getState())) return;
-      unsubscribe();
-      await dispatch(refreshConversationList());
-      await delay(MIN_PHOTO_RENEWAL_INTERVAL_MS);
-      subscribe();
     },
   });
 }

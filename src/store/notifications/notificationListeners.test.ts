@@ -8,8 +8,8 @@ import type { NotificationPermission } from '../../platform/pushNotifications';
 import type { UserSummary } from '../../services/generated/schema';
 import { peopleApi } from '../../services/peopleApi';
 import { valuationApi } from '../../services/valuationApi';
+import { appForegrounded } from '../appEvents';
 import { messageReceived } from '../chat/chatEvents';
-import { appForegrounded } from '../refetchListeners';
 import { signOut } from '../sessionThunks';
 
 const TOKEN_ROUTE = 'PUT /device-token';
