@@ -63,7 +63,7 @@ export function useConnectionActions({ id: userId, displayName }: UserSummary) {
       reportMutation(declineConnection(connectionId), 'Request declined.'),
     withdrawRequest: (connectionId: string) =>
       reportMutation(removeConnection(connectionId), 'Request withdrawn.'),
-    liftBlock: () => reportMutation(unblockMember(userId), `${displayName} is unblocked.`),
+    removeBlock: () => reportMutation(unblockMember(userId), `${displayName} is unblocked.`),
     confirmRemoval,
     confirmBlock,
   };

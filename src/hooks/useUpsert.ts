@@ -15,7 +15,10 @@ interface UpsertRequests<Saved> {
 export function useUpsert() {
   const uncertainIdRef = useRef<string>(undefined);
 
-  return async function upsert<Saved>({ create, update }: UpsertRequests<Saved>): Promise<Saved> {
+  return async function upsertRecord<Saved>({
+    create,
+    update,
+  }: UpsertRequests<Saved>): Promise<Saved> {
     const isRetry = uncertainIdRef.current !== undefined;
     const id = uncertainIdRef.current ?? randomUUID();
     try {

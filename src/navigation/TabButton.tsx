@@ -9,7 +9,7 @@ import { spacing } from '../constants/tokens';
 import { MAX_CHROME_FONT_SCALE } from '../constants/typography';
 import type { TabRoutes } from '../types/routes/appRoutes';
 
-const tabIcons = {
+const TAB_ICONS = {
   Chats: 'chatbubbles',
   Plans: 'flag',
   Valuations: 'pricetags',
@@ -32,7 +32,7 @@ export const TabButton = memo(function TabButton({
   badgeCount,
   onPress,
 }: TabButtonProps) {
-  const icon = tabIcons[name];
+  const icon = TAB_ICONS[name];
   const color = isSelected ? 'accent' : 'secondaryText';
 
   return (

@@ -11,7 +11,7 @@ import { navigationRef } from './navigationRef';
 
 const URL_PREFIX = 'covestly://';
 
-const routePaths = {
+const ROUTE_PATHS = {
   Conversation: 'conversations/:conversationId',
   GroupInfo: 'groups/:groupId',
   Invitations: 'invitations',
@@ -21,12 +21,12 @@ const routePaths = {
   ValuationDetail: 'valuations/:valuationId',
 } satisfies Partial<Record<keyof AppRoutes, string>>;
 
-const notificationPaths: Partial<Record<string, string>> = {
-  conversation: routePaths.Conversation,
-  invitations: routePaths.Invitations,
-  plan: routePaths.PlanDetail,
-  user: routePaths.UserProfile,
-  valuation: routePaths.ValuationDetail,
+const NOTIFICATION_PATHS: Partial<Record<string, string>> = {
+  conversation: ROUTE_PATHS.Conversation,
+  invitations: ROUTE_PATHS.Invitations,
+  plan: ROUTE_PATHS.PlanDetail,
+  user: ROUTE_PATHS.UserProfile,
+  valuation: ROUTE_PATHS.ValuationDetail,
 } satisfies Record<PushTarget, string>;
 
 // Screens put ids into request paths, so a link may not contain a query or an escaped character.
@@ -38,12 +38,12 @@ export function parseDeepLink(url: string) {
   if (!url.startsWith(URL_PREFIX) || !PATH_PATTERN.test(path)) {
     return undefined;
   }
-  return getStateFromPath(path, { screens: routePaths })?.routes[0];
+  return getStateFromPath(path, { screens: ROUTE_PATHS })?.routes[0];
 }
 
 /** Returns the link of a notification's PushData, or undefined for a target that is unknown here. */
 function getNotificationUrl({ target, targetId }: Record<string, unknown>): string | undefined {
-  const path = notificationPaths[String(target)];
+  const path = NOTIFICATION_PATHS[String(target)];
   return path && URL_PREFIX + path.replace(/:\w+/, String(targetId));
 }
 

@@ -8,20 +8,20 @@ type Timestamp = string | number | Date;
 const MILLISECONDS_PER_DAY = 86_400_000;
 const DAYS_PER_WEEK = 7;
 
-const formatOptions = {
+const FORMAT_OPTIONS = {
   time: { hour: 'numeric', minute: '2-digit' },
   weekday: { weekday: 'long' },
   monthDay: { month: 'short', day: 'numeric' },
   fullDate: { year: 'numeric', month: 'short', day: 'numeric' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
-type DateFormat = keyof typeof formatOptions;
+type DateFormat = keyof typeof FORMAT_OPTIONS;
 
 // Constructing a formatter is too slow to repeat for each row of a list. It keeps the time zone of
 // its construction, so the zone's offset is part of the cache key.
 const getDateFormatter = weakMapMemoize(
   (locale: string, format: DateFormat, _timeZoneOffset: number) =>
-    new Intl.DateTimeFormat(locale, formatOptions[format]),
+    new Intl.DateTimeFormat(locale, FORMAT_OPTIONS[format]),
 );
 
 function formatTimestamp(timestamp: Timestamp, format: DateFormat): string {

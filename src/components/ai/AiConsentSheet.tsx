@@ -6,7 +6,7 @@ import { Button } from '../common/Button';
 import { IconCircle } from '../common/IconCircle';
 import { BottomSheet } from '../modals/BottomSheet';
 
-const disclosures = [
+const DISCLOSURES = [
   {
     icon: 'sparkles',
     tone: 'highlight',
@@ -40,7 +40,7 @@ export function AiConsentSheet({ onResult }: { onResult: (isGranted: boolean) =>
         </>
       }
     >
-      {disclosures.map(({ icon, tone, title, detail }) => (
+      {DISCLOSURES.map(({ icon, tone, title, detail }) => (
         <View key={title} style={styles.row}>
           <IconCircle icon={icon} tone={tone} size={40} />
           <View style={styles.text}>

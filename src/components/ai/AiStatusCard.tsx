@@ -12,7 +12,7 @@ import { IconCircle } from '../common/IconCircle';
 import { IndeterminateBar } from '../common/IndeterminateBar';
 import { NoticeLine } from '../common/NoticeLine';
 
-const failureMessages: Record<AiFailureReason, string> = {
+const FAILURE_MESSAGES: Record<AiFailureReason, string> = {
   model_unavailable: 'The AI service isn’t answering right now.',
   timed_out: 'The AI service took too long to answer.',
   invalid_response: 'The answer didn’t pass our checks, so we haven’t shown it.',
@@ -74,7 +74,7 @@ export function AiFailureCard({
   children,
 }: AiFailureCardProps) {
   const isOnline = useIsOnline();
-  const message = failureMessages[reason];
+  const message = FAILURE_MESSAGES[reason];
 
   return (
     <StatusCard

@@ -71,7 +71,7 @@ export function PagedList<Item>({
   const listRef = useRef<FlashListRef<Item>>(null);
   useScrollToTop(listRef);
 
-  const retry = async () => query.refetch();
+  const retryQuery = async () => query.refetch();
   const hasStaleData = isOnline && query.data !== undefined && query.error !== undefined;
 
   function handleEndReached() {
@@ -105,7 +105,7 @@ export function PagedList<Item>({
       return empty;
     }
     return query.error ? (
-      <ErrorPlaceholder message={getErrorMessage(query.error)} onRetry={retry} />
+      <ErrorPlaceholder message={getErrorMessage(query.error)} onRetry={retryQuery} />
     ) : (
       <ListSkeleton layout={layout} />
     );
@@ -133,7 +133,7 @@ export function PagedList<Item>({
             <Callout
               tone="warning"
               message={getErrorMessage(query.error)}
-              action={{ label: 'Retry', onPress: retry }}
+              action={{ label: 'Retry', onPress: retryQuery }}
             />
           )}
           {header}

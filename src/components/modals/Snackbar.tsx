@@ -13,12 +13,12 @@ import { Touchable } from '../common/Touchable';
 /** Clears the tab bar, a pinned footer and the message composer. */
 const BOTTOM_OFFSET = 84;
 
-const kindIcons = { success: 'checkmark-circle', error: 'alert-circle' } as const;
+const KIND_ICONS = { success: 'checkmark-circle', error: 'alert-circle' } as const;
 
 export interface SnackbarOptions {
   message: string;
   /** Adds an icon and a haptic. */
-  kind?: keyof typeof kindIcons;
+  kind?: keyof typeof KIND_ICONS;
   action?: { label: string; onPress: () => unknown };
 }
 
@@ -51,7 +51,7 @@ export function Snackbar({ message, kind, action, onDismiss }: SnackbarProps) {
         entering={FadeInDown.duration(TRANSITION_DURATION_MS)}
         style={[styles.snackbar, { backgroundColor: palette.inverseSurface }]}
       >
-        {kind && <Icon name={kindIcons[kind]} color="onFilled" />}
+        {kind && <Icon name={KIND_ICONS[kind]} color="onFilled" />}
         <AppText variant="small" weight="medium" color="onFilled" style={styles.message}>
           {message}
         </AppText>

@@ -6,14 +6,14 @@ import { useAppLock } from './useAppLock';
 
 /** Covers the app while it is locked. The app stays mounted, so typed input survives. */
 export function AppLockGate({ children }: PropsWithChildren) {
-  const { isLocked, isUnlocking, unlock } = useAppLock();
+  const { isLocked, isUnlocking, requestUnlock } = useAppLock();
 
   return (
     <>
       <View collapsable={false} aria-hidden={isLocked} style={styles.content}>
         {children}
       </View>
-      {isLocked && <LockScreen isUnlocking={isUnlocking} onUnlock={unlock} />}
+      {isLocked && <LockScreen isUnlocking={isUnlocking} onUnlock={requestUnlock} />}
     </>
   );
 }

@@ -17,7 +17,7 @@ export function useAppLock() {
   const { biometrics, crashReporter } = useAdapters();
   const isEnabled = useAppSelector(selectIsAppLockEnabled);
   const isLocked = useAppSelector(selectIsAppLocked);
-  const { runAction: unlock, isPending: isUnlocking } = usePendingAction(() =>
+  const { runAction: requestUnlock, isPending: isUnlocking } = usePendingAction(() =>
     dispatch(unlockApp()),
   );
   /** From this time on, a return to the foreground needs authentication. */
@@ -35,12 +35,12 @@ export function useAppLock() {
       lockDeadlineRef.current = null;
       if (lockDeadline === null || Date.now() < lockDeadline) return;
       dispatch(appLocked());
-      void unlock();
+      void requestUnlock();
     }
   });
 
   const promptAtLaunch = useEffectEvent(() => {
-    if (isLocked) void unlock();
+    if (isLocked) void requestUnlock();
   });
 
   useEffect(() => promptAtLaunch(), []);
@@ -55,5 +55,5 @@ export function useAppLock() {
     };
   }, [biometrics, crashReporter, isEnabled]);
 
-  return { isLocked, isUnlocking, unlock };
+  return { isLocked, isUnlocking, requestUnlock };
 }

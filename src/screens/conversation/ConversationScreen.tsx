@@ -25,7 +25,7 @@ function ConversationLoader({ conversationId }: { conversationId: string }) {
     return heldConversation && getConversationDetails(heldConversation);
   }, shallowEqual);
   const { status, error, sendRequest } = useChatRequest();
-  const load = useCallback(
+  const fetchConversation = useCallback(
     () => sendRequest(loadConversation(conversationId)),
     [conversationId, sendRequest],
   );
@@ -33,15 +33,15 @@ function ConversationLoader({ conversationId }: { conversationId: string }) {
   // This runs again when the network returns, and when the store drops the conversation, whose
   // refetch then gives the not-found error.
   const wasDropped = status === 'settled' && !conversation && !error;
-  useEffect(() => void load(), [load, isOnline]);
+  useEffect(() => void fetchConversation(), [fetchConversation, isOnline]);
   useEffect(() => {
-    if (wasDropped) void load();
-  }, [load, wasDropped]);
+    if (wasDropped) void fetchConversation();
+  }, [fetchConversation, wasDropped]);
 
   if (!conversation) {
     return (
       <Screen header={<StackHeader title="Chat" />}>
-        <ConversationPlaceholder error={error} onRetry={load} />
+        <ConversationPlaceholder error={error} onRetry={fetchConversation} />
       </Screen>
     );
   }
@@ -50,7 +50,7 @@ function ConversationLoader({ conversationId }: { conversationId: string }) {
       conversation={conversation}
       isFetchSettled={status === 'settled'}
       error={error}
-      onRetry={load}
+      onRetry={fetchConversation}
     />
   );
 }

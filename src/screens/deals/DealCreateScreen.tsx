@@ -13,7 +13,7 @@ export function DealCreateScreen({ navigation, route }: AppScreenProps<'DealCrea
   const [createDeal] = useCreateDealMutation();
   const [updateDeal] = useUpdateDealMutation();
   const [deleteDeal] = useDeleteDealMutation();
-  const upsert = useUpsert();
+  const upsertRecord = useUpsert();
 
   function saveDeal(request: DealRequest) {
     const create = (id: string) => createDeal({ ...request, id }).unwrap();
@@ -25,7 +25,7 @@ export function DealCreateScreen({ navigation, route }: AppScreenProps<'DealCrea
       return create(dealId);
     }
 
-    return upsert({ create, update });
+    return upsertRecord({ create, update });
   }
 
   function showDeal({ id: dealId }: Deal) {

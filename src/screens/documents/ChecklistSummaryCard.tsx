@@ -28,7 +28,11 @@ export function ChecklistSummaryCard({ taxYear, query, children }: ChecklistSumm
           </AppText>
           {checklist && <MissingCountPill checklist={checklist} />}
         </View>
-        {checklist ? <ReceivedCount checklist={checklist} /> : <Unloaded isError={query.isError} />}
+        {checklist ? (
+          <ReceivedCount checklist={checklist} />
+        ) : (
+          <CountFallback isError={query.isError} />
+        )}
       </View>
       <ButtonRow>{children}</ButtonRow>
     </Card>
@@ -53,7 +57,7 @@ function ReceivedCount({ checklist: { items, receivedCount } }: { checklist: K1C
   );
 }
 
-function Unloaded({ isError }: { isError: boolean }) {
+function CountFallback({ isError }: { isError: boolean }) {
   if (isError) return <AppText variant="heading">Checklist unavailable</AppText>;
 
   return (

@@ -34,7 +34,7 @@ export function IssuerFormScreen({ route }: AppScreenProps<'IssuerForm'>) {
   const [createIssuer] = useCreateIssuerMutation();
   const [updateIssuer] = useUpdateIssuerMutation();
   const [deleteIssuer] = useDeleteIssuerMutation();
-  const upsert = useUpsert();
+  const upsertRecord = useUpsert();
   const form = useForm({
     resolver: yupResolver(issuerSchema),
     defaultValues: {
@@ -50,7 +50,7 @@ export function IssuerFormScreen({ route }: AppScreenProps<'IssuerForm'>) {
   async function saveIssuer(values: IssuerValues) {
     const create = (id: string) => createIssuer({ id, ...values }).unwrap();
     const update = (id: string) => updateIssuer({ id, changes: values }).unwrap();
-    await (issuer ? update(issuer.id) : upsert({ create, update }));
+    await (issuer ? update(issuer.id) : upsertRecord({ create, update }));
     showSnackbar({ kind: 'success', message: `${values.name} saved.` });
   }
 

@@ -13,10 +13,10 @@ interface IssuerPromptSheetProps {
 export function IssuerPromptSheet({ firstTaxYear, onAdded, onClose }: IssuerPromptSheetProps) {
   const [createIssuer] = useCreateIssuerMutation();
   const [updateIssuer] = useUpdateIssuerMutation();
-  const upsert = useUpsert();
+  const upsertRecord = useUpsert();
 
   async function addIssuer(name: string) {
-    const issuer = await upsert({
+    const issuer = await upsertRecord({
       create: (id) => createIssuer({ id, name, firstTaxYear }).unwrap(),
       update: (id) => updateIssuer({ id, changes: { name } }).unwrap(),
     });

@@ -29,7 +29,7 @@ export function useDocumentUpload(
   const { startUpload, cancelUpload, progress } = useFileUpload('document');
   const [createDocument] = useCreateDocumentMutation();
   const [updateDocument] = useUpdateDocumentMutation();
-  const upsert = useUpsert();
+  const upsertRecord = useUpsert();
   const [upload, setUpload] = useState<UploadedFile>();
 
   const form = useForm<DocumentValues>({
@@ -50,7 +50,7 @@ export function useDocumentUpload(
   async function saveDetails(fileKey: string, values: DocumentValues) {
     try {
       const details = omitHiddenValues(values);
-      const document = await upsert({
+      const document = await upsertRecord({
         create: (id) => createDocument({ id, fileKey, ...details }).unwrap(),
         update: (id) => updateDocument({ id, changes: details }).unwrap(),
       });

@@ -6,14 +6,14 @@ import { GroupForm } from './GroupForm';
 export function GroupCreateScreen({ navigation }: AppScreenProps<'GroupCreate'>) {
   const [createGroup] = useCreateGroupMutation();
   const [updateGroup] = useUpdateGroupMutation();
-  const upsert = useUpsert();
+  const upsertRecord = useUpsert();
 
   return (
     <GroupForm
       title="New group"
       submitLabel="Create group"
       onSave={(fields, photoKey) =>
-        upsert({
+        upsertRecord({
           create: (id) => createGroup({ ...fields, id, photoKey: photoKey ?? undefined }).unwrap(),
           update: (groupId) => updateGroup({ groupId, changes: { ...fields, photoKey } }).unwrap(),
         })

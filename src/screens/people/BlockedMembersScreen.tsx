@@ -48,13 +48,13 @@ export function BlockedMembersScreen({ navigation }: AppScreenProps<'BlockedMemb
 }
 
 function BlockedMemberRow({ user }: { user: UserSummary }) {
-  const { liftBlock } = useConnectionActions(user);
+  const { removeBlock } = useConnectionActions(user);
 
   return (
     <UserRow
       user={user}
       action={
-        <RowButton key={user.id} label="Unblock" subject={user.displayName} onPress={liftBlock} />
+        <RowButton key={user.id} label="Unblock" subject={user.displayName} onPress={removeBlock} />
       }
     />
   );

@@ -77,7 +77,7 @@ function ConnectionButtons({ profile, variant }: ConnectionControlsProps) {
     );
   }
   if (connectionState === 'blocked') {
-    return <Button {...secondary} label="Unblock" onPress={actions.liftBlock} />;
+    return <Button {...secondary} label="Unblock" onPress={actions.removeBlock} />;
   }
   if (!connectionId) {
     return (

@@ -18,7 +18,7 @@ import { formatMoney } from '../../utils/money';
 import { countDoneSteps, formatPlanSubtitle, getChanceTone } from './planText';
 import { usePlanActions } from './usePlanActions';
 
-const statusStyles = {
+const STATUS_STYLES = {
   ready: { icon: 'flag', tone: 'accent', message: undefined },
   pending: { icon: 'sparkles', tone: 'highlight', message: 'Writing your plan…' },
   failed: { icon: 'alert-circle', tone: 'danger', message: 'We couldn’t finish this plan' },
@@ -53,7 +53,7 @@ export const PlanCard = memo(function PlanCard({ plan }: { plan: Plan }) {
   const navigation = useNavigation();
   const hasLargeText = useHasLargeText();
   const { retryPlan, showPlanMenu } = usePlanActions();
-  const { icon, tone, message } = statusStyles[plan.status];
+  const { icon, tone, message } = STATUS_STYLES[plan.status];
   const probability = plan.projection?.successProbability;
 
   return (

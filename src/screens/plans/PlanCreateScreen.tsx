@@ -26,10 +26,10 @@ import {
   planLimits,
   type PlanFormValues,
 } from './planForm';
-import { riskLabels } from './planText';
+import { RISK_LABELS } from './planText';
 import { ProjectionFields } from './ProjectionFields';
 
-const goalSuggestions = [
+const GOAL_SUGGESTIONS = [
   'Retire early',
   'Buy a home',
   'Pay off debt',
@@ -38,7 +38,10 @@ const goalSuggestions = [
   'Lower my taxes',
 ];
 
-const riskOptions = planLimits.risk.enum.map((risk) => ({ value: risk, label: riskLabels[risk] }));
+const RISK_OPTIONS = planLimits.risk.enum.map((risk) => ({
+  value: risk,
+  label: RISK_LABELS[risk],
+}));
 
 const duplicateConfirmation = {
   title: 'Create a second plan?',
@@ -101,7 +104,7 @@ export function PlanCreateScreen({ navigation, route }: AppScreenProps<'PlanCrea
         addLabel="Add a goal"
         placeholder="e.g. Retire early"
         maxItems={planLimits.goals.maxItems}
-        suggestions={goalSuggestions}
+        suggestions={GOAL_SUGGESTIONS}
       />
       <StepperField
         control={control}
@@ -110,7 +113,7 @@ export function PlanCreateScreen({ navigation, route }: AppScreenProps<'PlanCrea
         {...planLimits.horizonYears}
         formatValue={(years) => formatCount(years, 'year')}
       />
-      <SegmentedField control={control} name="risk" label="Risk tolerance" options={riskOptions} />
+      <SegmentedField control={control} name="risk" label="Risk tolerance" options={RISK_OPTIONS} />
       <ProjectionFields control={control} />
     </FormScreen>
   );

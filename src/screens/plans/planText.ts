@@ -4,14 +4,14 @@ import { formatCount } from '../../utils/formatting';
 
 export const ADVICE_NOTICE = 'Not financial advice. Estimates only.';
 
-export const riskLabels: Record<RiskTolerance, string> = {
+export const RISK_LABELS: Record<RiskTolerance, string> = {
   low: 'Low',
   medium: 'Medium',
   high: 'High',
 };
 
 export function formatPlanSubtitle({ horizonYears, risk }: Plan): string {
-  return `${formatCount(horizonYears, 'year')} · ${riskLabels[risk]} risk`;
+  return `${formatCount(horizonYears, 'year')} · ${RISK_LABELS[risk]} risk`;
 }
 
 export function countDoneSteps({ steps }: Plan): number {

@@ -13,7 +13,7 @@ import type { PhotoPicker } from '../../hooks/usePhotoPicker';
 import type { ValuationCategory } from '../../services/generated/schema';
 import { PhotoGrid, PhotoTile } from './PhotoGrid';
 import { valuationLimits, type AssetValues } from './valuationForm';
-import { categoryStyles } from './valuationText';
+import { CATEGORY_STYLES } from './valuationText';
 
 const MAX_PHOTO_COUNT = valuationLimits.photoKeys.maxItems;
 
@@ -98,7 +98,7 @@ export function AssetFields({ category = 'other', photoPicker }: AssetFieldsProp
         name="description"
         label="Description"
         hint={photos.length > 0 ? 'Optional, but details narrow the range.' : undefined}
-        placeholder={categoryStyles[category].descriptionHint}
+        placeholder={CATEGORY_STYLES[category].descriptionHint}
         multiline
         characterLimit={valuationLimits.description.maxLength}
       />

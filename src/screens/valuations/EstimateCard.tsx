@@ -8,7 +8,7 @@ import { Pill } from '../../components/common/Pill';
 import { spacing } from '../../constants/tokens';
 import type { ValuationEstimate } from '../../services/generated/schema';
 import { formatMoney } from '../../utils/money';
-import { confidenceStyles, ESTIMATE_NOTICE, formatRange } from './valuationText';
+import { CONFIDENCE_STYLES, ESTIMATE_NOTICE, formatRange } from './valuationText';
 
 interface RangeEndProps {
   label: string;
@@ -44,7 +44,7 @@ export function EstimateCard({ estimate, currency }: EstimateCardProps) {
           <AppText variant="small" color="secondaryText">
             Estimated value
           </AppText>
-          <Pill {...confidenceStyles[confidence]} />
+          <Pill {...CONFIDENCE_STYLES[confidence]} />
         </View>
         <AppText variant="amount" numberOfLines={1} adjustsFontSizeToFit>
           {formatMoney(mid, currency)}

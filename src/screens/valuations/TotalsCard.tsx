@@ -8,7 +8,7 @@ import { usePalette } from '../../contexts/PaletteContext';
 import type { ValuationCurrencyTotal } from '../../services/generated/schema';
 import { formatCount, formatFractionAsPercent } from '../../utils/formatting';
 import { formatMoney } from '../../utils/money';
-import { categoryStyles, formatRange } from './valuationText';
+import { CATEGORY_STYLES, formatRange } from './valuationText';
 
 /** A bar split by category, with a legend in the same order. */
 function CategoryShares({ total }: { total: ValuationCurrencyTotal }) {
@@ -16,8 +16,8 @@ function CategoryShares({ total }: { total: ValuationCurrencyTotal }) {
   const shares = total.categories
     .filter(({ mid }) => Number(mid) > 0)
     .map(({ category, mid }) => ({
-      label: categoryStyles[category].label,
-      color: palette[categoryStyles[category].tone],
+      label: CATEGORY_STYLES[category].label,
+      color: palette[CATEGORY_STYLES[category].tone],
       share: Number(mid) / Number(total.mid),
     }));
 

@@ -16,12 +16,12 @@ import { getDeviceCurrency } from '../../utils/currencies';
 import { AssetFields } from './AssetFields';
 import { AssetForm } from './AssetForm';
 import { newValuationSchema, valuationLimits, type NewValuationValues } from './valuationForm';
-import { categoryStyles } from './valuationText';
+import { CATEGORY_STYLES } from './valuationText';
 
-const categoryOptions = valuationLimits.category.enum.map((value) => ({
+const CATEGORY_OPTIONS = valuationLimits.category.enum.map((value) => ({
   value,
-  label: categoryStyles[value].label,
-  icon: categoryStyles[value].icon,
+  label: CATEGORY_STYLES[value].label,
+  icon: CATEGORY_STYLES[value].icon,
 }));
 
 const duplicateConfirmation = {
@@ -72,7 +72,7 @@ export function ValuationCreateScreen({ navigation }: AppScreenProps<'ValuationC
       sendRequest={sendRequest}
       onSent={({ id }) => navigation.replace('ValuationDetail', { valuationId: id })}
     >
-      <SelectField control={control} name="category" label="Category" options={categoryOptions} />
+      <SelectField control={control} name="category" label="Category" options={CATEGORY_OPTIONS} />
       <AssetFields category={category} photoPicker={photoPicker} />
       <CurrencyField control={control} name="currency" />
       <TextField

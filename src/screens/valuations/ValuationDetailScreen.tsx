@@ -18,7 +18,7 @@ import { EstimateHistory } from './EstimateHistory';
 import { useValuation } from './useValuation';
 import { useValuationActions } from './useValuationActions';
 import { ValuationPhotos } from './ValuationPhotos';
-import { buildPlanScenario, categoryStyles, getValuationTitle } from './valuationText';
+import { buildPlanScenario, CATEGORY_STYLES, getValuationTitle } from './valuationText';
 
 export function ValuationDetailScreen({ navigation, route }: AppScreenProps<'ValuationDetail'>) {
   const leaveScreen = useLeaveScreen();
@@ -89,7 +89,7 @@ export function ValuationDetailScreen({ navigation, route }: AppScreenProps<'Val
       header={
         <StackHeader
           title={title}
-          subtitle={`${categoryStyles[category].label} · ${currency}`}
+          subtitle={`${CATEGORY_STYLES[category].label} · ${currency}`}
           actions={<MenuButton onPress={() => showValuationMenu(valuation, leaveScreen)} />}
         />
       }

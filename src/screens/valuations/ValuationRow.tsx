@@ -10,7 +10,7 @@ import { useDateRollover } from '../../contexts/CalendarDateContext';
 import type { Valuation } from '../../services/generated/schema';
 import { formatRelativeDay } from '../../utils/dates';
 import { formatMoney } from '../../utils/money';
-import { categoryStyles, getValuationTitle } from './valuationText';
+import { CATEGORY_STYLES, getValuationTitle } from './valuationText';
 
 interface ValuationRowProps {
   valuation: Valuation;
@@ -27,11 +27,11 @@ function getSubtitle({ status, failureReason, category, history, createdAt }: Va
       if (failureReason === 'unidentified_asset') return 'Needs more detail';
       return estimate ? 'Couldn’t update' : 'Couldn’t finish';
     case 'ready':
-      return `${categoryStyles[category].label} · ${formatRelativeDay(estimate?.estimatedAt ?? createdAt)}`;
+      return `${CATEGORY_STYLES[category].label} · ${formatRelativeDay(estimate?.estimatedAt ?? createdAt)}`;
   }
 }
 
-const statusIcons = {
+const STATUS_ICONS = {
   pending: { icon: 'sparkles', tone: 'highlight' },
   failed: { icon: 'alert-circle', tone: 'danger' },
 } as const;
@@ -46,7 +46,7 @@ export const ValuationRow = memo(function ValuationRow({
   const { id, status, mid, currency } = valuation;
   const title = getValuationTitle(valuation);
   const { icon, tone } =
-    status === 'ready' ? categoryStyles[valuation.category] : statusIcons[status];
+    status === 'ready' ? CATEGORY_STYLES[valuation.category] : STATUS_ICONS[status];
   const isUnidentified = valuation.failureReason === 'unidentified_asset';
 
   return (

@@ -18,7 +18,7 @@ interface CategoryStyle {
   descriptionHint: string;
 }
 
-export const categoryStyles: Record<ValuationCategory, CategoryStyle> = {
+export const CATEGORY_STYLES: Record<ValuationCategory, CategoryStyle> = {
   real_estate: {
     label: 'Real estate',
     icon: 'home',
@@ -75,7 +75,7 @@ export const categoryStyles: Record<ValuationCategory, CategoryStyle> = {
   },
 };
 
-export const confidenceStyles: Record<ValuationConfidence, { label: string; tone: Tone }> = {
+export const CONFIDENCE_STYLES: Record<ValuationConfidence, { label: string; tone: Tone }> = {
   low: { label: 'Low confidence', tone: 'danger' },
   medium: { label: 'Medium confidence', tone: 'warning' },
   high: { label: 'High confidence', tone: 'success' },
@@ -85,7 +85,7 @@ export const confidenceStyles: Record<ValuationConfidence, { label: string; tone
 export function getValuationTitle({ title, category }: Valuation): string {
   return (
     title ||
-    (category === 'other' ? 'Untitled asset' : `${categoryStyles[category].label} valuation`)
+    (category === 'other' ? 'Untitled asset' : `${CATEGORY_STYLES[category].label} valuation`)
   );
 }
 
@@ -99,7 +99,7 @@ export function buildPlanScenario(valuation: Valuation): string {
   const { category, currency, description, history } = valuation;
   const [estimate] = history;
   const lines = [
-    `I own this asset: ${getValuationTitle(valuation)} (${categoryStyles[category].label.toLowerCase()}).`,
+    `I own this asset: ${getValuationTitle(valuation)} (${CATEGORY_STYLES[category].label.toLowerCase()}).`,
     estimate &&
       `An AI estimate puts it at ${formatMoney(estimate.mid, currency)}, in a range of ${formatRange(estimate, currency)}.`,
     description,
