@@ -1,8 +1,6 @@
-import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 
-import { fontAssets } from './src/constants/fontAssets';
 import { AppProviders } from './src/contexts/AppProviders';
 import { DialogProvider } from './src/contexts/DialogContext';
 import { SnackbarProvider } from './src/contexts/SnackbarContext';
@@ -15,18 +13,16 @@ import type { AppStore } from './src/store/createAppStore';
 interface AppProps {
   adapters: Adapters;
   store: AppStore;
-  /** Resolves once the store holds the cache and the session. */
-  whenRestored: Promise<void>;
+  /** Resolves once the fonts have settled, and the store holds the cache and the session. */
+  whenReady: Promise<unknown>;
 }
 
-export function App({ adapters, store, whenRestored }: AppProps) {
-  const [areFontsLoaded, fontError] = useFonts(fontAssets);
-  const [isRestored, setIsRestored] = useState(false);
-  const isReady = isRestored && (areFontsLoaded || fontError !== null);
+export function App({ adapters, store, whenReady }: AppProps) {
+  const [isReady, setIsReady] = useState(false);
 
   useEffect(() => {
-    void whenRestored.then(() => setIsRestored(true));
-  }, [whenRestored]);
+    void whenReady.then(() => setIsReady(true));
+  }, [whenReady]);
 
   useEffect(() => {
     if (isReady) SplashScreen.hide();

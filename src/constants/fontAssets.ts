@@ -7,7 +7,7 @@ import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 
 import { fontFamilies } from './typography';
 
-/** The argument for expo-font's `useFonts`. */
+/** The argument for expo-font's `loadAsync`. */
 export const fontAssets = {
   [fontFamilies.regular]: Inter_400Regular,
   [fontFamilies.medium]: Inter_500Medium,
