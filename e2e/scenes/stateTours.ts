@@ -13,9 +13,18 @@ import {
   selectTab,
   setOffline,
   signInAsSampleMember,
+  toggle,
   waitForText,
 } from './steps';
 import { getSampleMember, type Step, type Tour } from './tour';
+
+/** The lists that open from another list or a record, which must load first. */
+const NESTED_LIST_PATHS = [
+  '/tax-years/*/k1-checklist',
+  '/issuers',
+  '/deals/*/interests{,?*}',
+  '/groups/*/invite-candidates{,?*}',
+];
 
 /** Every list other than the chats, which lead to the conversation scenes. */
 const LIST_PATHS =
@@ -45,6 +54,41 @@ function createListScenes(suffix: string, interceptRequests: Step) {
     devices: [goBack, press('Account'), press('Signed-in devices')],
     'owned-groups': [goBack, press('Delete account')],
   };
+  return appendSuffix(scenes, suffix);
+}
+
+/** One scene for each list of NESTED_LIST_PATHS, named `<list><suffix>`. */
+function createNestedListScenes(suffix: string, interceptRequests: (path: string) => Step) {
+  const scenes = {
+    checklist: [
+      ...NESTED_LIST_PATHS.map((path) => interceptRequests(path)),
+      signInAsSampleMember,
+      waitForChats,
+      selectTab('Documents'),
+      press('See checklist'),
+    ],
+    issuers: [press('Edit issuers')],
+    'group-invite': [
+      goBack,
+      goBack,
+      selectTab('People'),
+      select('Groups'),
+      press(/^Multifamily Club/),
+      press(/^Invite/),
+    ],
+    interests: [
+      goBack,
+      goBack,
+      select('Deals'),
+      toggle('Yours'),
+      press(/Prairie Community Solar/),
+      press(/Who’s interested/),
+    ],
+  };
+  return appendSuffix(scenes, suffix);
+}
+
+function appendSuffix(scenes: Tour['scenes'], suffix: string) {
   return Object.fromEntries(Object.entries(scenes).map(([name, steps]) => [name + suffix, steps]));
 }
 
@@ -56,6 +100,14 @@ export const stateTours: Tour[] = [
   {
     name: 'failing-server',
     scenes: createListScenes('-error', failRequests(LIST_PATHS)),
+  },
+  {
+    name: 'slow-nested-list',
+    scenes: createNestedListScenes('-loading', holdRequests),
+  },
+  {
+    name: 'failing-nested-list',
+    scenes: createNestedListScenes('-error', failRequests),
   },
   {
     name: 'offline',
