@@ -1,4 +1,4 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { buildUserSummary } from '../../../test/builders';
 import {
@@ -12,6 +12,8 @@ import { FakeConversation } from '../../../test/fakeConversation';
 import { FakeServer } from '../../../test/fakeServer';
 import { advanceTime } from '../../../test/render';
 import { renderChat } from '../../../test/renderChat';
+import { connectivityChanged } from '../../store/connectivitySlice';
+import { formatRecentTimestamp } from '../../utils/dates';
 
 const TITLE_PATTERN = /^(Marcus Bell|Multifamily Club|Zoë Adler)$/;
 
@@ -103,6 +105,28 @@ it('updates a row when a message arrives', async () => {
   await deliverFrame({ type: 'message.new', data: buildMessage(2, { text: 'Any news?' }) });
 
   expect(screen.getByLabelText(/^Marcus Bell, 2 unread, Any news\?/)).toBeOnTheScreen();
+});
+
+it('says when the list was fetched while offline', async () => {
+  const { store } = await renderChats([]);
+  const fetchTime = formatRecentTimestamp(Date.now());
+  jest.setSystemTime(Date.now() + 5 * 60_000);
+
+  await act(async () => store.dispatch(connectivityChanged(false)));
+
+  expect(screen.getByText(`You’re offline. Last updated ${fetchTime}.`)).toBeOnTheScreen();
+});
+
+it('counts a message after the fetch as the last update while offline', async () => {
+  const { store, deliverFrame } = await renderChats();
+  jest.setSystemTime(Date.now() + 5 * 60_000);
+  const sentAt = new Date().toISOString();
+  await deliverFrame({ type: 'message.new', data: buildMessage(2, { sentAt }) });
+
+  await act(async () => store.dispatch(connectivityChanged(false)));
+
+  const messageTime = formatRecentTimestamp(sentAt);
+  expect(screen.getByText(`You’re offline. Last updated ${messageTime}.`)).toBeOnTheScreen();
 });
 
 it('shows who is typing', async () => {

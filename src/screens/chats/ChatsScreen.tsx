@@ -16,6 +16,7 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { selectIsConversationListLoaded } from '../../store/chat/conversationsSlice';
 import { refreshConversationList } from '../../store/chat/conversationThunks';
 import { selectListedConversations } from '../../store/chat/listedConversations';
+import { selectListUpdateTime } from '../../store/chat/listFetchTimeSlice';
 import { useAppSelector } from '../../store/hooks';
 import { InvitationsSummaryCard } from '../people/InvitationsSummaryCard';
 import { ConversationFilterChips } from './ConversationFilterChips';
@@ -31,6 +32,9 @@ export function ChatsScreen() {
   const isOnline = useIsOnline();
   const hasConversations = useAppSelector((state) => selectListedConversations(state).length > 0);
   const isLoaded = useAppSelector(selectIsConversationListLoaded);
+  const lastUpdatedAt = useAppSelector((state) =>
+    isOnline ? undefined : selectListUpdateTime(state),
+  );
   const [filter, setFilter] = useState(ALL_CONVERSATIONS);
   const [query, setQuery] = useState('');
 
@@ -107,7 +111,7 @@ export function ChatsScreen() {
   );
 
   return (
-    <Screen header={header}>
+    <Screen header={header} lastUpdatedAt={lastUpdatedAt}>
       <PagedList
         query={{ data: isLoaded || hasConversations ? shownIds : undefined, error, refetch }}
         items={shownIds}

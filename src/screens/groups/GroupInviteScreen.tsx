@@ -42,6 +42,7 @@ export function GroupInviteScreen({ route }: AppScreenProps<'GroupInvite'>) {
           />
         </StackHeader>
       }
+      lastUpdatedAt={candidates.fulfilledTimeStamp}
     >
       <PagedList
         query={candidates}

@@ -5,6 +5,7 @@ import { limitConversations, limitHistories } from './chatCacheLimits';
 import { conversationsSlice } from './conversationsSlice';
 import { draftsSlice } from './draftsSlice';
 import { historiesSlice } from './historiesSlice';
+import { listFetchTimeSlice } from './listFetchTimeSlice';
 import { outboxSlice } from './outboxSlice';
 import { socketSlice } from './socketSlice';
 import { typingSlice } from './typingSlice';
@@ -35,6 +36,10 @@ export function createChatReducers() {
         throttle: CACHE_WRITE_INTERVAL_MS,
       },
       historiesSlice.reducer,
+    ),
+    listFetchTime: persistMemberState(
+      { key: 'listFetchTime', version: 1 },
+      listFetchTimeSlice.reducer,
     ),
     outbox: persistMemberState({ key: 'outbox', version: 1 }, outboxSlice.reducer),
     socket: socketSlice.reducer,

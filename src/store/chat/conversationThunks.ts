@@ -42,7 +42,7 @@ export function refreshConversationList(): ChatThunk {
       }
       cursor = page.nextCursor;
     } while (cursor);
-    dispatch(conversationListLoaded());
+    dispatch(conversationListLoaded({ fetchedAt: Date.now() }));
 
     // A conversation is also unlisted when it has no message yet, or when a message moved it to a
     // page that was already read, so each one is confirmed before it is removed.

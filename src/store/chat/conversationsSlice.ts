@@ -64,7 +64,7 @@ export const conversationsSlice = createSlice({
   name: 'conversations',
   initialState,
   reducers: {
-    conversationListLoaded(state) {
+    conversationListLoaded(state, _action: PayloadAction<{ fetchedAt: number }>) {
       state.isListLoaded = true;
     },
     /** The member has seen the messages up to `sequenceNumber` on this device. */
