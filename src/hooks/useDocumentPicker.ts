@@ -75,7 +75,7 @@ export function useDocumentPicker() {
       actions: [
         {
           label: 'Choose a file',
-          description: 'PDF or image, up to 25 MB',
+          description: 'PDF or image, up to 25\u00A0MB',
           icon: 'folder-open',
           onPress: () => pickFrom('files'),
         },

@@ -38,7 +38,7 @@ describe('parseAmountText', () => {
     ['0,500', 'USD', 'en-US', 'Use “.” for decimals'],
     ['1.234,50', 'USD', 'en-US', 'Use “.” for decimals'],
     ['1.000', 'USD', 'en-US', 'For thousands, leave out the “.”'],
-    ['1.2345', 'USD', 'en-US', 'USD has 2 decimals'],
+    ['1.2345', 'USD', 'en-US', 'USD has 2\u00A0decimals'],
     ['5.5', 'JPY', 'en-US', 'JPY has no decimals'],
     ['-5', 'USD', 'en-US', 'negative'],
     ['(5)', 'USD', 'en-US', 'negative'],

@@ -26,22 +26,22 @@ export function formatDecimal(value: number, maximumFractionDigits = 0): string 
   return getDecimalFormatter(getDeviceLocale(), maximumFractionDigits).format(value);
 }
 
-/** Formats a count with its noun: `1 member`, `38 members`. */
+/** Formats a count with its noun, joined by a no-break space: `1 member`, `38 members`. */
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
-  return `${formatDecimal(count)} ${count === 1 ? singular : plural}`;
+  return `${formatDecimal(count)}\u00A0${count === 1 ? singular : plural}`;
 }
 
 /** Formats a size in binary units, which the upload limit also uses: `412 KB`, `1.2 MB`. */
 export function formatFileSize(sizeBytes: number): string {
   const kilobytes = Math.ceil(sizeBytes / BYTES_PER_KILOBYTE);
   if (kilobytes < BYTES_PER_KILOBYTE) {
-    return `${formatDecimal(kilobytes)} KB`;
+    return `${formatDecimal(kilobytes)}\u00A0KB`;
   }
   const megabytes = kilobytes / BYTES_PER_KILOBYTE;
   if (megabytes < BYTES_PER_KILOBYTE) {
-    return `${formatDecimal(megabytes, 1)} MB`;
+    return `${formatDecimal(megabytes, 1)}\u00A0MB`;
   }
-  return `${formatDecimal(megabytes / BYTES_PER_KILOBYTE, 1)} GB`;
+  return `${formatDecimal(megabytes / BYTES_PER_KILOBYTE, 1)}\u00A0GB`;
 }
 
 /** Formats an estimated chance or share. Rounding never presents it as 0% or 100%. */

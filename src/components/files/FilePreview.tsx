@@ -47,7 +47,7 @@ export function FilePreview({ label, mimeType, sizeBytes, requestUrl }: FilePrev
 
   if (download.status === 'failed') {
     const message = isOnline
-      ? 'The download didn’t finish. Please try again.'
+      ? 'The download didn’t finish. Try\u00A0again.'
       : 'Files aren’t kept on this phone, so opening one needs an internet connection.';
     return (
       <PreviewMessage>

@@ -36,7 +36,9 @@ it('names the groups that are owned at the time of the confirmation', async () =
 });
 
 it('counts the groups that do not fit the confirmation', () => {
-  expect(describeDeletion(buildOwnedGroups(...'ABCDEFG'))).toMatch(/“E” and 2 more groups will/);
+  expect(describeDeletion(buildOwnedGroups(...'ABCDEFG'))).toMatch(
+    /“E” and 2\u00A0more groups will/,
+  );
 });
 
 it('deletes nothing when the confirmation is canceled', async () => {
