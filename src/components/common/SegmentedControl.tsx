@@ -1,7 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
 import { elevations, radii, sizes, spacing } from '../../constants/tokens';
+import { MAX_CHROME_FONT_SCALE, MAX_FONT_SCALE } from '../../constants/typography';
 import { usePalette } from '../../contexts/PaletteContext';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { playHaptic } from '../../utils/haptics';
 import { AppText } from './AppText';
@@ -13,6 +15,8 @@ interface SegmentedControlProps<Value> {
   options: readonly { value: Value; label: string }[];
   value: Value;
   onChange: (value: Value) => void;
+  /** Keeps the segments in one row with large text, by limiting their font scale. */
+  isChrome?: boolean;
 }
 
 export function SegmentedControl<Value extends string>({
@@ -20,9 +24,11 @@ export function SegmentedControl<Value extends string>({
   options,
   value,
   onChange,
+  isChrome = false,
 }: SegmentedControlProps<Value>) {
   const palette = usePalette();
   const isNarrow = useIsNarrow();
+  const isStacked = useHasLargeText() && !isChrome && options.length > 2;
   // In both themes the selected segment is lighter than the track.
   const selectedStyle = {
     backgroundColor: palette.isDark ? palette.border : palette.surface,
@@ -38,7 +44,11 @@ export function SegmentedControl<Value extends string>({
     <View
       role="radiogroup"
       aria-label={label}
-      style={[styles.track, { backgroundColor: palette.isDark ? palette.surface : palette.muted }]}
+      style={[
+        styles.track,
+        !isStacked && styles.row,
+        { backgroundColor: palette.isDark ? palette.surface : palette.muted },
+      ]}
     >
       {options.map((option) => {
         const isSelected = option.value === value;
@@ -62,6 +72,7 @@ export function SegmentedControl<Value extends string>({
                 weight="semibold"
                 color={isSelected ? 'text' : 'secondaryText'}
                 align="center"
+                maxFontSizeMultiplier={isChrome ? MAX_CHROME_FONT_SCALE : MAX_FONT_SCALE}
               >
                 {option.label}
               </AppText>
@@ -74,14 +85,10 @@ export function SegmentedControl<Value extends string>({
 }
 
 const styles = StyleSheet.create({
-  track: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    paddingHorizontal: spacing.xs,
-    borderRadius: radii.control,
-  },
+  track: { paddingHorizontal: spacing.xs, borderRadius: radii.control },
+  row: { flexDirection: 'row', flexWrap: 'wrap' },
   target: { flexGrow: 1, minHeight: sizes.touchTarget, paddingVertical: spacing.xs },
   equalTarget: { flexBasis: 0 },
   segment: { flexGrow: 1, justifyContent: 'center', borderRadius: radii.control - 3 },
-  paddedSegment: { paddingHorizontal: spacing.md },
+  paddedSegment: { paddingHorizontal: spacing.sm },
 });

@@ -2,7 +2,7 @@ import type { PropsWithChildren } from 'react';
 import { StyleSheet, View, type DimensionValue } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 
-import { radii, spacing } from '../../constants/tokens';
+import { radii, sizes, spacing } from '../../constants/tokens';
 import { usePalette } from '../../contexts/PaletteContext';
 
 const pulseAnimation = {
@@ -41,6 +41,15 @@ export function SkeletonBlock({
 }: SkeletonBlockProps) {
   const palette = usePalette();
   return <View style={{ width, height, borderRadius, backgroundColor: palette.border }} />;
+}
+
+/** Reserves the space of a compact Button that appears once a list has loaded. */
+export function ButtonSkeleton() {
+  return (
+    <Skeleton>
+      <SkeletonBlock height={sizes.touchTarget} borderRadius={radii.control} />
+    </Skeleton>
+  );
 }
 
 const styles = StyleSheet.create({

@@ -7,6 +7,7 @@ import { Card } from '../../components/common/Card';
 import { Pill } from '../../components/common/Pill';
 import { Touchable } from '../../components/common/Touchable';
 import { spacing } from '../../constants/tokens';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useCurrentUser } from '../../hooks/useSession';
 import type { Deal } from '../../services/generated/schema';
 import { formatRecentTimestamp } from '../../utils/dates';
@@ -17,6 +18,7 @@ export function DealCard({ deal }: { deal: Deal }) {
   const { poster, group } = deal;
   const navigation = useNavigation();
   const currentUser = useCurrentUser();
+  const hasLargeText = useHasLargeText();
   const posterName = poster.id === currentUser.id ? 'You' : poster.displayName;
 
   return (
@@ -24,12 +26,19 @@ export function DealCard({ deal }: { deal: Deal }) {
       <Card>
         <View style={styles.row}>
           <Avatar name={poster.displayName} photo={poster.photo} size={28} />
-          <AppText variant="small" weight="medium" numberOfLines={2} style={styles.fill}>
-            {group?.name ? `${posterName} in ${group.name}` : posterName}
-          </AppText>
-          <AppText variant="caption" color="secondaryText">
-            {formatRecentTimestamp(deal.createdAt)}
-          </AppText>
+          <View style={[styles.fill, !hasLargeText && styles.row]}>
+            <AppText
+              variant="small"
+              weight="medium"
+              numberOfLines={2}
+              style={!hasLargeText && styles.fill}
+            >
+              {group?.name ? `${posterName} in ${group.name}` : posterName}
+            </AppText>
+            <AppText variant="caption" color="secondaryText">
+              {formatRecentTimestamp(deal.createdAt)}
+            </AppText>
+          </View>
         </View>
         <DealOverview deal={deal} />
         <AppText variant="small" numberOfLines={2}>

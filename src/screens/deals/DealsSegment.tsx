@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { Button } from '../../components/common/Button';
 import { EmptyPlaceholder } from '../../components/common/EmptyPlaceholder';
 import { NoResultsPlaceholder } from '../../components/common/NoResultsPlaceholder';
+import { ButtonSkeleton } from '../../components/common/Skeleton';
 import { PagedList } from '../../components/lists/PagedList';
 import { useListDealsInfiniteQuery, type DealFilters } from '../../services/dealsApi';
 import { getPageItems } from '../../services/pagination';
@@ -33,6 +34,7 @@ export function DealsSegment({ query, onClearQuery }: SegmentProps) {
   const header = (
     <>
       <DealFilterChips filters={filters} onChange={setFilters} />
+      {feed.isLoading && <ButtonSkeleton />}
       {deals.length > 0 && <Button {...createAction} variant="secondary" size="compact" />}
     </>
   );
@@ -44,7 +46,7 @@ export function DealsSegment({ query, onClearQuery }: SegmentProps) {
       items={deals}
       keyExtractor={({ id }) => id}
       renderItem={(deal) => <DealCard deal={deal} />}
-      header={isFiltered || deals.length > 0 ? header : undefined}
+      header={isFiltered || feed.isLoading || deals.length > 0 ? header : undefined}
       empty={
         isFiltered ? (
           <NoResultsPlaceholder message="No deals match these filters." onClear={clearFilters} />

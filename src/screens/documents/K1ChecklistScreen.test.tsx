@@ -56,6 +56,14 @@ it('adds an issuer that starts in the shown year', async () => {
   });
 });
 
+it('leads to the issuers of other years from an empty checklist', async () => {
+  await renderChecklist([]);
+
+  await pressButton('Edit issuers');
+
+  expect(await screen.findByText('No issuers yet')).toBeOnTheScreen();
+});
+
 it('adds several issuers without leaving the form', async () => {
   const { server } = await renderChecklist([]);
   server.on('POST /issuers', () => buildIssuer());

@@ -25,6 +25,7 @@ export function K1ChecklistScreen({ navigation, route }: AppScreenProps<'K1Check
   ];
 
   const addIssuer = () => navigation.navigate('IssuerForm', { firstTaxYear: taxYear });
+  const editAction = { label: 'Edit issuers', onPress: () => navigation.navigate('Issuers') };
 
   function uploadK1({ id, name }: Issuer) {
     launchUpload(`${taxYear} K-1 from ${name}`, { name, docType: 'k1', taxYear, issuerId: id });
@@ -48,12 +49,7 @@ export function K1ChecklistScreen({ navigation, route }: AppScreenProps<'K1Check
 
   const summary = (
     <ChecklistSummaryCard taxYear={taxYear} query={query}>
-      <Button
-        label="Edit issuers"
-        variant="secondary"
-        size="compact"
-        onPress={() => navigation.navigate('Issuers')}
-      />
+      <Button {...editAction} variant="secondary" size="compact" />
       <TaxPackageButton taxYear={taxYear} />
     </ChecklistSummaryCard>
   );
@@ -66,8 +62,14 @@ export function K1ChecklistScreen({ navigation, route }: AppScreenProps<'K1Check
         keyExtractor={({ issuer }) => issuer.id}
         renderItem={(item) => <ChecklistRow item={item} onUpload={() => uploadK1(item.issuer)} />}
         getSectionTitle={({ status }) => (status === 'missing' ? 'Missing' : 'Received')}
-        summary={summary}
-        empty={<NoIssuersPlaceholder title={`No K-1s expected for ${taxYear}`} onAdd={addIssuer} />}
+        summary={query.currentData?.items.length !== 0 && summary}
+        empty={
+          <NoIssuersPlaceholder
+            title={`No K-1s expected for ${taxYear}`}
+            onAdd={addIssuer}
+            secondaryAction={editAction}
+          />
+        }
       />
     </Screen>
   );

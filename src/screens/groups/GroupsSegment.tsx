@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { Button } from '../../components/common/Button';
 import { EmptyPlaceholder } from '../../components/common/EmptyPlaceholder';
 import { NoResultsPlaceholder } from '../../components/common/NoResultsPlaceholder';
+import { ButtonSkeleton } from '../../components/common/Skeleton';
 import { PagedList } from '../../components/lists/PagedList';
 import { chainLists } from '../../services/chainLists';
 import {
@@ -30,7 +31,7 @@ function GroupList() {
 
   function renderHeader() {
     if (!ownGroups.data) {
-      return undefined;
+      return ownGroups.isLoading && <ButtonSkeleton />;
     }
     return getPageItems(ownGroups.data).length > 0 ? (
       <Button {...createAction} variant="secondary" size="compact" />

@@ -10,7 +10,7 @@ export function SegmentBar<Value extends string>(
 ) {
   return (
     <View style={styles.bar}>
-      <SegmentedControl {...props} />
+      <SegmentedControl {...props} isChrome />
     </View>
   );
 }
