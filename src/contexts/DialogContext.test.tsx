@@ -1,5 +1,6 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
+import { pressButton } from '../../test/interactions';
 import { renderWithProviders } from '../../test/render';
 import { Button } from '../components/common/Button';
 import { endSession } from '../store/sessionThunks';
@@ -14,7 +15,7 @@ function DeleteButton({ onResult }: { onResult: (isConfirmed: boolean) => void }
 async function openConfirmation() {
   const onResult = jest.fn();
   const { store } = await renderWithProviders(<DeleteButton onResult={onResult} />);
-  await userEvent.press(screen.getByRole('button', { name: 'Open' }));
+  await pressButton('Open');
   return { onResult, store };
 }
 
@@ -25,7 +26,7 @@ describe('useConfirmation', () => {
   ])('resolves a press on %s to %p', async (name, expected) => {
     const { onResult } = await openConfirmation();
 
-    await userEvent.press(screen.getByRole('button', { name }));
+    await pressButton(name);
 
     expect(onResult).toHaveBeenCalledWith(expected);
   });

@@ -8,8 +8,11 @@ it.each([
   [390, 1.3, false],
   [320, 1.3, true],
   [430, 2, true],
-])('for width %d and fontScale %d returns %s', (width, fontScale, expected) => {
-  Dimensions.set({ window: { width, height: 800, scale: 2, fontScale } });
+])(
+  'for a width of %d and a font scale of %d, reports large text as %s',
+  (width, fontScale, expected) => {
+    Dimensions.set({ window: { width, height: 800, scale: 2, fontScale } });
 
-  expect(renderHook(useHasLargeText).result.current).toBe(expected);
-});
+    expect(renderHook(useHasLargeText).result.current).toBe(expected);
+  },
+);

@@ -1,9 +1,10 @@
-import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { buildCurrentUser } from '../../test/builders';
 import { FakeServer } from '../../test/fakeServer';
 import { TEST_PASSWORD } from '../../test/inMemoryAuth';
+import { enterText, pressButton } from '../../test/interactions';
 import { buildPlan } from '../../test/planBuilders';
 import { renderApp } from '../../test/render';
 import { parseDeepLink } from './deepLinks';
@@ -63,9 +64,9 @@ describe('useDeepLinks', () => {
     server.on('GET /plans/plan-1', () => buildPlan());
     await openLink('covestly://plans/plan-1');
 
-    fireEvent.changeText(screen.getByLabelText('Email'), user.email);
-    fireEvent.changeText(screen.getByLabelText('Password'), TEST_PASSWORD);
-    await userEvent.press(screen.getByRole('button', { name: 'Sign in' }));
+    await enterText('Email', user.email);
+    await enterText('Password', TEST_PASSWORD);
+    await pressButton('Sign in');
 
     expect(await screen.findByText('Steady saving matters most.')).toBeOnTheScreen();
   });

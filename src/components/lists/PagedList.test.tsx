@@ -1,7 +1,8 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { useState, type ComponentProps } from 'react';
 import { Text } from 'react-native';
 
+import { pressButton } from '../../../test/interactions';
 import { renderWithProviders } from '../../../test/render';
 import { PagedList } from './PagedList';
 
@@ -34,7 +35,7 @@ describe('PagedList', () => {
     const refetch = jest.fn();
     await renderList({ error: TIMEOUT_ERROR, refetch });
 
-    await userEvent.press(screen.getByRole('button', { name: 'Retry' }));
+    await pressButton('Retry');
 
     expect(refetch).toHaveBeenCalledTimes(1);
   });

@@ -1,6 +1,6 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { pressButton } from '../../../test/interactions';
+import { enterText, pressButton, selectOption } from '../../../test/interactions';
 import { buildGroup, buildMemberProfile, createPeopleServer } from '../../../test/peopleBuilders';
 import { buildPlan, buildPlanWithoutResult } from '../../../test/planBuilders';
 import { renderApp } from '../../../test/render';
@@ -33,8 +33,8 @@ async function openProfileReport() {
 }
 
 async function sendReport(reasonLabel: string) {
-  await userEvent.press(screen.getByRole('button', { name: /^Reason/ }));
-  await userEvent.press(screen.getByRole('radio', { name: reasonLabel }));
+  await pressButton(/^Reason/);
+  await selectOption(reasonLabel);
   await pressButton('Send report');
 }
 
@@ -46,7 +46,7 @@ it.each([
 ])('reports a %s from its screen', async (targetType, targetId, route, buttonNames) => {
   const { server } = await renderApp({ server: createReportServer(), route });
   for (const name of buttonNames) await pressButton(name);
-  fireEvent.changeText(screen.getByLabelText(DETAILS_LABEL), ' Look at this. ');
+  await enterText(DETAILS_LABEL, ' Look at this. ');
 
   await sendReport('Offensive or harmful');
 
@@ -69,7 +69,7 @@ it('asks for a reason without sending a request', async () => {
 it('keeps the details after a failure', async () => {
   const server = await openProfileReport();
   server.on(REPORT_ROUTE, () => createProblem(429, 'rate_limited'));
-  fireEvent.changeText(screen.getByLabelText(DETAILS_LABEL), 'Asked for a wire');
+  await enterText(DETAILS_LABEL, 'Asked for a wire');
 
   await sendReport('Scam or fraud');
 
@@ -90,7 +90,7 @@ it('repeats the id in a retry', async () => {
 
 it('asks before it discards typed details', async () => {
   await openProfileReport();
-  fireEvent.changeText(screen.getByLabelText(DETAILS_LABEL), 'Asked for a wire');
+  await enterText(DETAILS_LABEL, 'Asked for a wire');
 
   await pressButton('Close');
   await pressButton('Keep editing');

@@ -1,17 +1,14 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
+import { pressButton } from '../../../test/interactions';
 import { renderApp } from '../../../test/render';
 import { messageQueued } from '../../store/chat/outboxSlice';
-
-function pressSignOut() {
-  return userEvent.press(screen.getByRole('button', { name: 'Sign out' }));
-}
 
 it('returns to Welcome after a confirmation', async () => {
   await renderApp({ route: { name: 'Account' } });
 
-  await pressSignOut();
-  await pressSignOut();
+  await pressButton('Sign out');
+  await pressButton('Sign out');
 
   expect(await screen.findByText('Plan your money, together.')).toBeOnTheScreen();
 });
@@ -20,7 +17,7 @@ it('warns about unsent messages', async () => {
   const { store } = await renderApp({ route: { name: 'Account' } });
   await act(async () => store.dispatch(messageQueued('conversation-1', { text: 'Hello' })));
 
-  await pressSignOut();
+  await pressButton('Sign out');
 
   expect(screen.getByText(/You have 1 unsent message\./)).toBeOnTheScreen();
 });

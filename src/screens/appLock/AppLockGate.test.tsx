@@ -1,6 +1,7 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 import { AppState, Platform, TextInput, type AppStateStatus } from 'react-native';
 
+import { pressButton } from '../../../test/interactions';
 import { advanceTime, renderWithProviders } from '../../../test/render';
 import { createDeferredResponse } from '../../../test/responses';
 import { startTestApp } from '../../../test/testApp';
@@ -97,7 +98,7 @@ it('prompts again from the Unlock button', async () => {
   await changeStatus('background', 'active');
   authenticate.mockResolvedValue('succeeded');
 
-  await userEvent.press(screen.getByRole('button', { name: 'Unlock' }));
+  await pressButton('Unlock');
 
   expect(screen.queryByText(LOCK_TITLE)).not.toBeOnTheScreen();
 });

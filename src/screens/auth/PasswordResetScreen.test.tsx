@@ -1,7 +1,8 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildCurrentUser } from '../../../test/builders';
 import { TEST_RESET_CODE } from '../../../test/inMemoryAuth';
+import { enterText, pressButton } from '../../../test/interactions';
 import { renderApp } from '../../../test/render';
 import { createProblem } from '../../../test/responses';
 
@@ -14,9 +15,9 @@ async function renderPasswordReset() {
 }
 
 async function submitCode(code: string) {
-  fireEvent.changeText(screen.getByLabelText('Code'), code);
-  fireEvent.changeText(screen.getByLabelText('New password'), 'a new password');
-  await userEvent.press(screen.getByRole('button', { name: 'Change password' }));
+  await enterText('Code', code);
+  await enterText('New password', 'a new password');
+  await pressButton('Change password');
 }
 
 it('signs in with a code pasted in lower case with spaces', async () => {
@@ -51,7 +52,7 @@ it('signs in when an attempt whose response was lost has used the code', async (
 it('requests a new code for the same address', async () => {
   const { server } = await renderPasswordReset();
 
-  await userEvent.press(screen.getByRole('button', { name: 'Send a new code' }));
+  await pressButton('Send a new code');
 
   expect(server.getRequests('POST /auth/password-reset')).toMatchObject([{ body: { email } }]);
 });

@@ -1,7 +1,8 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildCurrentUser } from '../../../test/builders';
 import { TEST_PASSWORD } from '../../../test/inMemoryAuth';
+import { enterText, pressButton } from '../../../test/interactions';
 import { advanceTime, renderApp } from '../../../test/render';
 import { createDeferredResponse } from '../../../test/responses';
 
@@ -14,9 +15,9 @@ async function renderSignIn() {
 }
 
 async function submitCredentials(email: string, password: string) {
-  fireEvent.changeText(screen.getByLabelText('Email'), email);
-  fireEvent.changeText(screen.getByLabelText('Password'), password);
-  await userEvent.press(screen.getByRole('button', { name: 'Sign in' }));
+  await enterText('Email', email);
+  await enterText('Password', password);
+  await pressButton('Sign in');
 }
 
 it('opens Home for an address typed with spaces and capitals', async () => {

@@ -1,7 +1,8 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildCurrentUser } from '../../../test/builders';
 import { TEST_PASSWORD } from '../../../test/inMemoryAuth';
+import { enterText, pressButton } from '../../../test/interactions';
 import { renderApp } from '../../../test/render';
 
 function renderSignUp() {
@@ -9,10 +10,10 @@ function renderSignUp() {
 }
 
 async function submitForm({ displayName = 'Alex Rivera', password = TEST_PASSWORD } = {}) {
-  fireEvent.changeText(screen.getByLabelText('Display name'), displayName);
-  fireEvent.changeText(screen.getByLabelText('Email'), 'alex@example.com');
-  fireEvent.changeText(screen.getByLabelText('Password'), password);
-  await userEvent.press(screen.getByRole('button', { name: 'Create account' }));
+  await enterText('Display name', displayName);
+  await enterText('Email', 'alex@example.com');
+  await enterText('Password', password);
+  await pressButton('Create account');
 }
 
 it('accepts a display name of 50 emoji', async () => {
@@ -76,7 +77,7 @@ it('opens My Profile once the profile is set up', async () => {
   await submitForm();
 
   fireEvent.changeText(await screen.findByLabelText('About Me'), 'Saving for a duplex.');
-  await userEvent.press(screen.getByRole('button', { name: 'Save profile' }));
+  await pressButton('Save profile');
 
   expect(await screen.findByRole('button', { name: 'Edit profile' })).toBeOnTheScreen();
   expect(screen.getByText('Saving for a duplex.')).toBeOnTheScreen();
@@ -86,7 +87,7 @@ it('opens Home when the profile setup is skipped', async () => {
   await renderSignUp();
   await submitForm();
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Skip for now' }));
+  await pressButton('Skip for now');
 
   expect(await screen.findByRole('tab', { name: 'Plans' })).toBeOnTheScreen();
 });

@@ -10,6 +10,7 @@ import {
 } from '../../../test/chatBuilders';
 import { FakeConversation } from '../../../test/fakeConversation';
 import { FakeServer } from '../../../test/fakeServer';
+import { pressButton, selectOption } from '../../../test/interactions';
 import { advanceTime } from '../../../test/render';
 import { renderChat } from '../../../test/renderChat';
 import { connectivityChanged } from '../../store/connectivitySlice';
@@ -61,7 +62,7 @@ function getTitles(): string[] {
 it('invites a new member to start a chat', async () => {
   await renderChats([]);
 
-  await userEvent.press(screen.getByRole('button', { name: 'Start a chat' }));
+  await pressButton('Start a chat');
 
   expect(screen.getByText('New direct chat')).toBeOnTheScreen();
   expect(screen.getByText('New group')).toBeOnTheScreen();
@@ -80,7 +81,7 @@ it.each([
 ])('filters by %s', async (name, expectedTitles) => {
   await renderChats();
 
-  await userEvent.press(screen.getByRole('radio', { name }));
+  await selectOption(name);
 
   expect(getTitles()).toEqual(expectedTitles);
 });
@@ -143,7 +144,7 @@ it('shows the draft that was left in a conversation', async () => {
   await userEvent.press(screen.getByText('Marcus Bell'));
 
   fireEvent.changeText(await screen.findByLabelText('Message'), 'About the K-1');
-  await userEvent.press(screen.getByRole('button', { name: 'Back' }));
+  await pressButton('Back');
 
   expect(screen.getByText('Draft: About the K-1')).toBeOnTheScreen();
 });
@@ -152,7 +153,7 @@ it('mutes a conversation from its long press', async () => {
   await renderOneChat();
 
   fireEvent(screen.getByText('Marcus Bell'), 'longPress');
-  await userEvent.press(screen.getByRole('button', { name: 'Mute' }));
+  await pressButton('Mute');
 
   expect(await screen.findByLabelText(/^Marcus Bell, 1 unread, muted/)).toBeOnTheScreen();
 });

@@ -80,7 +80,7 @@ describe('sending', () => {
     ['only spaces', '  \n', true],
     ['4,000 emoji', '😀'.repeat(4000), false],
     ['4,001 characters', 'a'.repeat(4001), true],
-  ])('decides whether %s can be sent', async (_name, text, disabled) => {
+  ])('disables Send only for blank or overlong text (%s)', async (_name, text, disabled) => {
     await openConversation();
 
     typeText(text);

@@ -1,6 +1,7 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
 
+import { pressButton } from '../../../test/interactions';
 import { renderWithProviders } from '../../../test/render';
 import { CrashBoundary } from './CrashBoundary';
 
@@ -31,7 +32,7 @@ it('mounts the content again on Try again', async () => {
   const { Content } = await renderCrashedContent();
   Content.mockReturnValue(<Text>Chats</Text>);
 
-  await userEvent.press(screen.getByRole('button', { name: 'Try again' }));
+  await pressButton('Try again');
 
   expect(screen.getByText('Chats')).toBeOnTheScreen();
 });

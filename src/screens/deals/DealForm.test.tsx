@@ -1,8 +1,8 @@
-import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 
 import { buildOwnDeal, createDealServer } from '../../../test/dealBuilders';
-import { pressButton } from '../../../test/interactions';
+import { enterText, pressButton, selectOption } from '../../../test/interactions';
 import { buildGroup } from '../../../test/peopleBuilders';
 import { advanceTime, renderApp } from '../../../test/render';
 import { createProblem } from '../../../test/responses';
@@ -17,14 +17,6 @@ const REQUIRED_TERMS = {
   summary: 'A 96-unit garden complex.',
   relation: 'investor',
 };
-
-function enterText(label: string, text: string) {
-  return act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
-}
-
-function selectOption(name: string | RegExp) {
-  return userEvent.press(screen.getByRole('radio', { name }));
-}
 
 async function openForm(group?: Group) {
   const server = createDealServer();

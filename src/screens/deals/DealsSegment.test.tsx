@@ -1,7 +1,7 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { buildDeal, createDealServer } from '../../../test/dealBuilders';
-import { pressButton } from '../../../test/interactions';
+import { pressButton, selectOption } from '../../../test/interactions';
 import { advanceTime, renderApp } from '../../../test/render';
 import type { Deal } from '../../services/generated/schema';
 import { toCalendarDate } from '../../utils/calendarDates';
@@ -9,7 +9,7 @@ import { toCalendarDate } from '../../utils/calendarDates';
 async function openFeed(deals: Deal[] = [buildDeal()]) {
   const server = createDealServer(deals);
   await renderApp({ server, route: { name: 'Home', params: { screen: 'People' } } });
-  await userEvent.press(screen.getByRole('radio', { name: 'Deals' }));
+  await selectOption('Deals');
   await advanceTime(0);
   return { server, getLastParams: () => server.getRequests('GET /deals').at(-1)?.params };
 }
@@ -45,7 +45,7 @@ describe('DealsSegment', () => {
 
     await userEvent.press(screen.getByRole('checkbox', { name: 'Interested' }));
     await pressButton(/^Category/);
-    await userEvent.press(screen.getByRole('radio', { name: /Energy/ }));
+    await selectOption(/Energy/);
     fireEvent.changeText(screen.getByRole('searchbox', { name: 'Search deals' }), 'solar');
     await advanceTime(1000);
 

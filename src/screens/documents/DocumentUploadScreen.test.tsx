@@ -6,7 +6,7 @@ import {
   createVaultServer,
   FILING_TAX_YEAR,
 } from '../../../test/documentBuilders';
-import { pressButton } from '../../../test/interactions';
+import { pressButton, selectOption } from '../../../test/interactions';
 import { advanceTime, renderApp } from '../../../test/render';
 import { createDeferredResponse, createProblem } from '../../../test/responses';
 import type { DocumentPrefill } from '../../types/routes/documentRoutes';
@@ -27,7 +27,7 @@ async function renderUpload(prefill: DocumentPrefill = {}) {
 
 async function chooseOption(field: string, option: string | RegExp) {
   await pressButton(new RegExp(`^${field}.*:`));
-  await userEvent.press(screen.getByRole('radio', { name: option }));
+  await selectOption(option);
 }
 
 it('saves the details with the key of the uploaded file', async () => {

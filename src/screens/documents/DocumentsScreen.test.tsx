@@ -1,4 +1,4 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 
 import {
@@ -7,10 +7,9 @@ import {
   createVaultServer,
   FILING_TAX_YEAR,
 } from '../../../test/documentBuilders';
-import { pressButton } from '../../../test/interactions';
+import { pressButton, reportOffline, selectOption } from '../../../test/interactions';
 import { advanceTime, renderApp } from '../../../test/render';
-import { createProblem } from '../../../test/responses';
-import { connectivityChanged } from '../../store/connectivitySlice';
+import { createDeferredResponse, createProblem } from '../../../test/responses';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 
@@ -37,7 +36,7 @@ it('leads from the empty state to the upload form', async () => {
 
 it('starts the download of a listed document before its own request is answered', async () => {
   const { adapters, server } = await renderDocuments();
-  server.on('GET /documents/document-1', () => new Promise(() => undefined));
+  server.on('GET /documents/document-1', () => createDeferredResponse().promise);
 
   await pressButton(/^Maple K-1/);
   await advanceTime(100);
@@ -86,9 +85,9 @@ it('summarizes the K-1s of the filing year', async () => {
 it('combines type, tax year and search text in one request', async () => {
   const { server } = await renderDocuments();
 
-  await userEvent.press(await screen.findByRole('radio', { name: 'Deed' }));
+  await selectOption('Deed');
   await pressButton('Tax year: All years');
-  await userEvent.press(screen.getByRole('radio', { name: '2019' }));
+  await selectOption('2019');
   await userEvent.paste(screen.getByRole('searchbox'), ' duplex ');
   await advanceTime(300);
 
@@ -102,7 +101,7 @@ it('combines type, tax year and search text in one request', async () => {
 it('clears a filter that has no results', async () => {
   const { server } = await renderDocuments();
   server.on('GET /documents', ({ params }) => ({ items: params.docType ? [] : [buildDocument()] }));
-  await userEvent.press(await screen.findByRole('radio', { name: 'Deed' }));
+  await selectOption('Deed');
 
   await pressButton('Show all');
 
@@ -113,7 +112,7 @@ it('hides the rows of the previous filter when a new one fails', async () => {
   const { server } = await renderDocuments();
   server.on('GET /documents', () => createProblem(500, 'internal_error'));
 
-  await userEvent.press(await screen.findByRole('radio', { name: 'Deed' }));
+  await selectOption('Deed');
 
   expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
   expect(screen.queryByText('Maple K-1')).toBeNull();
@@ -123,7 +122,7 @@ it('keeps the list and disables uploads while offline', async () => {
   const { server, store } = await renderDocuments();
   server.isReachable = false;
 
-  act(() => void store.dispatch(connectivityChanged(false)));
+  await reportOffline(store);
 
   expect(await screen.findByText('Maple K-1')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Upload a document' })).toBeDisabled();

@@ -1,7 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
 import { buildIssuer, createVaultServer, FILING_TAX_YEAR } from '../../../test/documentBuilders';
-import { pressButton } from '../../../test/interactions';
+import { pressButton, selectOption } from '../../../test/interactions';
 import { mockPickedPhoto } from '../../../test/photoMocks';
 import { renderApp } from '../../../test/render';
 
@@ -37,7 +37,7 @@ it('loads the checklist of another year', async () => {
   const { server } = await renderChecklist();
 
   await pressButton(`Tax year: ${FILING_TAX_YEAR}`);
-  await userEvent.press(screen.getByRole('radio', { name: '2019' }));
+  await selectOption('2019');
 
   expect(server.getRequests('GET /tax-years/2019/k1-checklist')).toHaveLength(1);
 });
@@ -100,7 +100,7 @@ it('refuses a last tax year before the first', async () => {
   await openIssuerForm();
 
   await pressButton(/Last tax year/);
-  await userEvent.press(screen.getByRole('radio', { name: '2019' }));
+  await selectOption('2019');
   await pressButton('Save issuer');
 
   expect(await screen.findByText('The last year can’t be before the first.')).toBeOnTheScreen();

@@ -1,12 +1,13 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
+import { pressButton, selectOption } from '../../../test/interactions';
 import { buildGroup, createPeopleServer } from '../../../test/peopleBuilders';
 import { renderApp } from '../../../test/render';
 import { createProblem } from '../../../test/responses';
 
 async function submitNewGroup(name: string) {
   await userEvent.paste(screen.getByLabelText('Group name'), name);
-  await userEvent.press(screen.getByRole('button', { name: 'Create group' }));
+  await pressButton('Create group');
 }
 
 describe('GroupForm', () => {
@@ -38,7 +39,7 @@ describe('GroupForm', () => {
     await submitNewGroup('Multifamily Club');
     await screen.findByText(/unavailable right now/);
 
-    await userEvent.press(screen.getByRole('button', { name: 'Create group' }));
+    await pressButton('Create group');
 
     const [firstId, secondId] = server.getRequests('POST /groups').map(({ body }) => body.id);
     expect(firstId).toEqual(expect.any(String));
@@ -49,13 +50,13 @@ describe('GroupForm', () => {
     const server = createPeopleServer();
     server.on('POST /groups', () => createProblem(504, 'unavailable'));
     await renderApp({ server, route: { name: 'GroupCreate' } });
-    await userEvent.press(screen.getByRole('radio', { name: 'Public' }));
+    await selectOption('Public');
     await submitNewGroup('Multifamily Club');
     const groupId = String(server.getRequests('POST /groups')[0]?.body.id);
     server.on('POST /groups', () => buildGroup({ id: groupId, visibility: 'public' }));
-    await userEvent.press(screen.getByRole('radio', { name: 'Private' }));
+    await selectOption('Private');
 
-    await userEvent.press(screen.getByRole('button', { name: 'Create group' }));
+    await pressButton('Create group');
 
     expect(server.getRequests(`PATCH /groups/${groupId}`)).toMatchObject([
       { body: { visibility: 'private' } },
@@ -70,8 +71,8 @@ describe('GroupForm', () => {
     server.on('PATCH /groups/group-1', () => createProblem(409, 'group_history_private'));
     await renderApp({ server, route: { name: 'GroupEdit', params: { groupId: 'group-1' } } });
 
-    await userEvent.press(await screen.findByRole('radio', { name: 'Public' }));
-    await userEvent.press(screen.getByRole('button', { name: 'Save group' }));
+    await selectOption('Public');
+    await pressButton('Save group');
 
     expect(await screen.findByText(/can’t become public/)).toBeOnTheScreen();
   });

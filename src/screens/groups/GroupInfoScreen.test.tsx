@@ -1,8 +1,10 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
 import { buildUserSummary } from '../../../test/builders';
+import { pressButton } from '../../../test/interactions';
 import { buildGroup, buildGroupInvite, createPeopleServer } from '../../../test/peopleBuilders';
 import { renderApp } from '../../../test/render';
+import { createDeferredResponse } from '../../../test/responses';
 import type { Group } from '../../services/generated/schema';
 
 const CONTROL_NAMES = [
@@ -42,7 +44,7 @@ describe('GroupInfoScreen', () => {
     server.on('GET /groups', () => ({
       items: [buildGroup({ name: 'Harbor Club', membership: 'owner' })],
     }));
-    server.on('GET /groups/group-1', () => new Promise(() => undefined));
+    server.on('GET /groups/group-1', () => createDeferredResponse().promise);
     await renderApp({ server, route: { name: 'Home', params: { screen: 'People' } } });
     await userEvent.press(screen.getByText('Groups'));
 
@@ -88,8 +90,8 @@ describe('GroupInfoScreen', () => {
     const server = await renderGroupInfo({ membership: 'member' });
     server.on('POST /groups/group-1/leave', () => '');
 
-    await userEvent.press(screen.getByRole('button', { name: 'Leave group' }));
-    await userEvent.press(screen.getByRole('button', { name: 'Leave' }));
+    await pressButton('Leave group');
+    await pressButton('Leave');
 
     expect(await screen.findByText('You left Multifamily Club.')).toBeOnTheScreen();
     expect(screen.queryByText('Group info')).not.toBeOnTheScreen();
@@ -99,8 +101,8 @@ describe('GroupInfoScreen', () => {
     const server = await renderGroupInfo({ membership: 'owner' });
     server.isReachable = false;
 
-    await userEvent.press(screen.getByRole('button', { name: 'Delete group' }));
-    await userEvent.press(screen.getByRole('button', { name: 'Delete' }));
+    await pressButton('Delete group');
+    await pressButton('Delete');
 
     expect(await screen.findAllByText(/couldn’t reach Covestly/)).not.toEqual([]);
     expect(screen.getByText('Group info')).toBeOnTheScreen();
@@ -109,7 +111,7 @@ describe('GroupInfoScreen', () => {
   it('offers to invite only those who are not members', async () => {
     await renderGroupInfo({ membership: 'owner' });
 
-    await userEvent.press(screen.getByRole('button', { name: 'Invite' }));
+    await pressButton('Invite');
 
     expect(await screen.findByRole('button', { name: 'Invite: Marcus Bell' })).toBeEnabled();
     expect(screen.queryByRole('button', { name: 'Invite: Priya Nair' })).not.toBeOnTheScreen();

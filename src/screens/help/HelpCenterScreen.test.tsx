@@ -2,6 +2,7 @@ import { screen, userEvent } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { FakeServer } from '../../../test/fakeServer';
+import { pressButton } from '../../../test/interactions';
 import { advanceTime, renderApp } from '../../../test/render';
 import { restartTestApp } from '../../../test/testApp';
 import type { HelpArticle } from '../../services/generated/schema';
@@ -104,7 +105,7 @@ describe('an article', () => {
     await userEvent.press(screen.getByRole('link', { name: 'your regulator' }));
     expect(screen.getByText('Open regulator.example?')).toBeOnTheScreen();
     expect(openUrl).not.toHaveBeenCalled();
-    await userEvent.press(screen.getByRole('button', { name: 'Open link' }));
+    await pressButton('Open link');
 
     expect(openUrl).toHaveBeenCalledWith('https://regulator.example/check');
   });
@@ -114,7 +115,7 @@ describe('legal links', () => {
   it('open the configured privacy policy from the Help Center', async () => {
     await renderHelpCenter();
 
-    await userEvent.press(screen.getByRole('button', { name: /Privacy policy/ }));
+    await pressButton(/Privacy policy/);
 
     expect(await screen.findByText(/https:\/\/club\.example\/privacy/)).toBeOnTheScreen();
   });
@@ -122,7 +123,7 @@ describe('legal links', () => {
   it('open the configured terms for a visitor at sign-up', async () => {
     await renderApp({ server: createServer(), user: null, route: { name: 'SignUp' } });
 
-    await userEvent.press(screen.getByRole('button', { name: 'Terms of use' }));
+    await pressButton('Terms of use');
 
     expect(await screen.findByText(/https:\/\/club\.example\/terms/)).toBeOnTheScreen();
   });

@@ -1,9 +1,9 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 
 import { FakeServer } from '../../../test/fakeServer';
+import { pressButton, reportOffline } from '../../../test/interactions';
 import { renderApp } from '../../../test/render';
 import { createProblem } from '../../../test/responses';
-import { connectivityChanged } from '../../store/connectivitySlice';
 
 const TICKET_ROUTE = 'POST /support/tickets';
 
@@ -13,14 +13,10 @@ function renderTicketForm() {
   return renderApp({ server, route: { name: 'SupportTicketCreate' } });
 }
 
-function pressSend() {
-  return userEvent.press(screen.getByRole('button', { name: 'Send message' }));
-}
-
 async function submitTicket() {
   await userEvent.paste(screen.getByLabelText('Subject'), 'Missing K-1');
   await userEvent.paste(screen.getByLabelText('Message'), 'It is not in the checklist.');
-  await pressSend();
+  await pressButton('Send message');
 }
 
 it('confirms a saved ticket with its reference', async () => {
@@ -34,7 +30,7 @@ it('confirms a saved ticket with its reference', async () => {
 it('requires a subject and a message', async () => {
   const { server } = await renderTicketForm();
 
-  await pressSend();
+  await pressButton('Send message');
 
   expect(await screen.findByText('Enter a subject.')).toBeOnTheScreen();
   expect(screen.getByText('Tell us how we can help.')).toBeOnTheScreen();
@@ -47,7 +43,7 @@ it('repeats the same text and id after a failure', async () => {
   await submitTicket();
   await screen.findByText(/unavailable right now/);
 
-  await pressSend();
+  await pressButton('Send message');
 
   const [first, second] = server.getRequests(TICKET_ROUTE);
   expect(first?.body).toMatchObject({ id: expect.any(String), subject: 'Missing K-1' });
@@ -65,7 +61,7 @@ describe('an edit after a lost response', () => {
       reference: '4FA2C91B',
     }));
     await userEvent.paste(screen.getByLabelText('Message'), 'It is for 2025.');
-    await pressSend();
+    await pressButton('Send message');
     return server;
   }
 
@@ -86,7 +82,7 @@ describe('an edit after a lost response', () => {
 it('disables sending offline and says why', async () => {
   const { store } = await renderTicketForm();
 
-  await act(async () => store.dispatch(connectivityChanged(false)));
+  await reportOffline(store);
 
   expect(screen.getByRole('button', { name: 'Send message' })).toBeDisabled();
   expect(screen.getByText(/once you’re online/)).toBeOnTheScreen();

@@ -1,12 +1,12 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { createFakeAdapters } from '../../../test/fakeAdapters';
 import { FakeServer } from '../../../test/fakeServer';
+import { pressButton, reportOffline } from '../../../test/interactions';
 import { advanceTime, renderWithProviders } from '../../../test/render';
 import { createDeferredResponse, createProblem } from '../../../test/responses';
 import type { NotificationPermission } from '../../platform/pushNotifications';
-import { connectivityChanged } from '../../store/connectivitySlice';
 import { NotificationSettingsScreen } from './NotificationSettingsScreen';
 
 const GET_ROUTE = 'GET /notification-preferences';
@@ -59,7 +59,7 @@ it('disables the switches while offline and says why', async () => {
   const { store } = await renderSettings();
   await screen.findAllByRole('switch');
 
-  act(() => void store.dispatch(connectivityChanged(false)));
+  await reportOffline(store);
 
   expect(getSwitch('Messages')).toBeDisabled();
   expect(screen.getByText('Go online to change these settings.')).toBeOnTheScreen();
@@ -71,7 +71,7 @@ it('offers a retry when loading fails', async () => {
   await renderWithProviders(<NotificationSettingsScreen />, { server });
   server.on(GET_ROUTE, () => PREFERENCES);
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Retry' }));
+  await pressButton('Retry');
 
   expect(await screen.findAllByRole('switch')).toHaveLength(4);
 });
@@ -80,7 +80,7 @@ it('links to the system settings when the permission is denied', async () => {
   const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
   await renderSettings('denied');
 
-  await userEvent.press(screen.getByRole('button', { name: 'Open Settings' }));
+  await pressButton('Open Settings');
 
   expect(openSettings).toHaveBeenCalledTimes(1);
 });
@@ -88,7 +88,7 @@ it('links to the system settings when the permission is denied', async () => {
 it('asks for the permission on request, and hides the hint after a grant', async () => {
   await renderSettings('requestable');
 
-  await userEvent.press(screen.getByRole('button', { name: 'Turn on notifications' }));
+  await pressButton('Turn on notifications');
   await advanceTime(0);
 
   expect(screen.queryByText('Get alerts on this phone')).toBeNull();

@@ -1,6 +1,7 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildUserSummary } from '../../../test/builders';
+import { pressButton } from '../../../test/interactions';
 import { createPeopleServer } from '../../../test/peopleBuilders';
 import { renderApp } from '../../../test/render';
 
@@ -15,7 +16,7 @@ describe('BlockedMembersScreen', () => {
     });
     await renderApp({ server, route: { name: 'BlockedMembers' } });
 
-    await userEvent.press(await screen.findByRole('button', { name: 'Unblock: Marcus Bell' }));
+    await pressButton('Unblock: Marcus Bell');
 
     expect(await screen.findByText('Nobody is blocked')).toBeOnTheScreen();
   });

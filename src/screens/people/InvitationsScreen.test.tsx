@@ -1,5 +1,6 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
+import { pressButton, selectOption } from '../../../test/interactions';
 import {
   buildConnection,
   buildGroupInvite,
@@ -46,8 +47,8 @@ describe('InvitationsScreen', () => {
     server.on('DELETE /connections/connection-1', () => '');
     await renderApp({ server, route });
 
-    await userEvent.press(screen.getByRole('radio', { name: 'Sent' }));
-    await userEvent.press(await screen.findByRole('button', { name: 'Withdraw: Marcus Bell' }));
+    await selectOption('Sent');
+    await pressButton('Withdraw: Marcus Bell');
 
     expect(await screen.findByText('Request withdrawn.')).toBeOnTheScreen();
   });

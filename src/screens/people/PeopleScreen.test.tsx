@@ -1,6 +1,7 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 
 import type { FakeServer } from '../../../test/fakeServer';
+import { pressButton, reportOffline, selectOption } from '../../../test/interactions';
 import {
   buildConnection,
   buildGroup,
@@ -9,7 +10,6 @@ import {
 } from '../../../test/peopleBuilders';
 import { advanceTime, renderApp } from '../../../test/render';
 import { createProblem } from '../../../test/responses';
-import { connectivityChanged } from '../../store/connectivitySlice';
 
 function renderPeople(server: FakeServer) {
   return renderApp({ server, route: { name: 'Home', params: { screen: 'People' } } });
@@ -36,7 +36,7 @@ describe('PeopleScreen', () => {
   it('says when the list was last updated while offline', async () => {
     const { store } = await renderPeople(createPeopleServer());
 
-    await act(async () => store.dispatch(connectivityChanged(false)));
+    await reportOffline(store);
 
     expect(screen.getByText(/You’re offline. Last updated/)).toBeOnTheScreen();
   });
@@ -53,7 +53,7 @@ describe('PeopleScreen', () => {
     }));
     await renderPeople(server);
 
-    await userEvent.press(await screen.findByRole('button', { name: 'Accept: Marcus Bell' }));
+    await pressButton('Accept: Marcus Bell');
 
     expect(await screen.findByRole('button', { name: 'Message Marcus Bell' })).toBeOnTheScreen();
     expect(screen.queryByText('Requests')).not.toBeOnTheScreen();
@@ -106,7 +106,7 @@ describe('PeopleScreen', () => {
     server.on('POST /connections', () => createProblem(403, 'member_unavailable'));
     await renderPeople(server);
 
-    await userEvent.press(await screen.findByRole('button', { name: 'Connect: Marcus Bell' }));
+    await pressButton('Connect: Marcus Bell');
 
     expect(await screen.findByText('This member can’t be reached right now.')).toBeOnTheScreen();
   });
@@ -125,7 +125,7 @@ describe('PeopleScreen', () => {
   it('invites a member without groups to create one', async () => {
     await renderPeople(createPeopleServer());
 
-    await userEvent.press(screen.getByRole('radio', { name: 'Groups' }));
+    await selectOption('Groups');
 
     expect(await screen.findByText('No groups yet')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Create a group' })).toBeOnTheScreen();

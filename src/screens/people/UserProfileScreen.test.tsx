@@ -1,5 +1,6 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
+import { pressButton } from '../../../test/interactions';
 import { buildMemberProfile, createPeopleServer } from '../../../test/peopleBuilders';
 import { renderApp } from '../../../test/render';
 import type { ConnectionState } from '../../services/generated/schema';
@@ -49,8 +50,8 @@ describe('UserProfileScreen', () => {
     const server = await renderProfile('connected');
     server.on('DELETE /connections/connection-1', () => '');
 
-    await userEvent.press(screen.getByRole('button', { name: 'Remove connection' }));
-    await userEvent.press(screen.getByRole('button', { name: 'Remove' }));
+    await pressButton('Remove connection');
+    await pressButton('Remove');
 
     expect(await screen.findByText('Connection removed.')).toBeOnTheScreen();
   });
@@ -58,8 +59,8 @@ describe('UserProfileScreen', () => {
   it('does not block when the confirmation is canceled', async () => {
     const server = await renderProfile('none');
 
-    await userEvent.press(screen.getByRole('button', { name: 'Block' }));
-    await userEvent.press(screen.getByRole('button', { name: 'Cancel' }));
+    await pressButton('Block');
+    await pressButton('Cancel');
 
     expect(server.getRequests('PUT /blocks/user-marcus')).toEqual([]);
   });

@@ -1,18 +1,13 @@
-import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { FakeServer } from '../../../test/fakeServer';
-import { pressButton } from '../../../test/interactions';
+import { enterText, pressButton, reportOffline, selectOption } from '../../../test/interactions';
 import { buildPlanWithoutResult } from '../../../test/planBuilders';
 import { renderApp } from '../../../test/render';
 import { createProblem } from '../../../test/responses';
 import { aiConsentGranted } from '../../store/aiConsentSlice';
-import { connectivityChanged } from '../../store/connectivitySlice';
 
 const SCENARIO = 'I own a duplex and rent a unit';
-
-function enterText(label: string, text: string) {
-  return act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
-}
 
 /** Leaves the goal typed but not confirmed, as a member who goes straight to the button does. */
 async function renderCompletedForm({ hasConsent = true } = {}) {
@@ -55,7 +50,7 @@ describe('PlanCreateScreen', () => {
   it('cannot be submitted offline', async () => {
     const { store } = await renderCompletedForm();
 
-    await act(async () => store.dispatch(connectivityChanged(false)));
+    await reportOffline(store);
 
     expect(screen.getByRole('button', { name: 'Create plan' })).toBeDisabled();
   });
@@ -72,7 +67,7 @@ describe('PlanCreateScreen', () => {
     const { getBodies } = await renderCompletedForm();
     await pressButton(/^Currency/);
     await enterText('Search currency or country', 'kuwait');
-    await userEvent.press(screen.getByRole('radio', { name: /KWD/ }));
+    await selectOption(/KWD/);
     await enterText('Saved so far', '240,000.125');
 
     await pressButton('Create plan');

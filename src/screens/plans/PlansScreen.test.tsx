@@ -1,11 +1,11 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 
 import { FakeServer } from '../../../test/fakeServer';
+import { pressButton, reportOffline } from '../../../test/interactions';
 import { buildPlan, buildPlanWithoutResult, buildProjectedPlan } from '../../../test/planBuilders';
 import { advanceTime, renderApp } from '../../../test/render';
 import { createProblem } from '../../../test/responses';
 import type { Plan } from '../../services/generated/schema';
-import { connectivityChanged } from '../../store/connectivitySlice';
 
 function renderPlans(...plans: Plan[]) {
   const server = new FakeServer();
@@ -17,7 +17,7 @@ describe('PlansScreen', () => {
   it('leads from the empty state to the form', async () => {
     await renderPlans();
 
-    await userEvent.press(await screen.findByRole('button', { name: 'Create your first plan' }));
+    await pressButton('Create your first plan');
 
     expect(screen.getByLabelText('Title')).toBeOnTheScreen();
   });
@@ -43,7 +43,7 @@ describe('PlansScreen', () => {
     server.on('PATCH /plans/plan-1/steps/2', () => buildPlan());
 
     await userEvent.press(await screen.findByRole('checkbox'));
-    await userEvent.press(await screen.findByRole('button', { name: 'Undo' }));
+    await pressButton('Undo');
 
     const requests = server.getRequests('PATCH /plans/plan-1/steps/2');
     expect(requests.map(({ body }) => body.isDone)).toEqual([true, false]);
@@ -53,7 +53,7 @@ describe('PlansScreen', () => {
     const { server } = await renderPlans(buildPlanWithoutResult({ status: 'failed' }));
     server.on('POST /plans/plan-1/retry', () => createProblem(429, 'daily_limit_reached'));
 
-    await userEvent.press(await screen.findByRole('button', { name: 'Retry: Retire at 60' }));
+    await pressButton('Retry: Retire at 60');
 
     expect(await screen.findByText(/Daily limit reached/)).toBeOnTheScreen();
   });
@@ -70,7 +70,7 @@ describe('PlansScreen', () => {
   it('disables New plan while offline', async () => {
     const { store } = await renderPlans(buildPlan());
 
-    await act(async () => store.dispatch(connectivityChanged(false)));
+    await reportOffline(store);
 
     expect(screen.getByRole('button', { name: 'New plan' })).toBeDisabled();
     expect(screen.getByText(/You’re offline/)).toBeOnTheScreen();
@@ -80,7 +80,7 @@ describe('PlansScreen', () => {
     const { server } = await renderPlans(buildPlan());
     server.isReachable = false;
 
-    await userEvent.press(await screen.findByRole('button', { name: /Retire at 60/ }));
+    await pressButton(/Retire at 60/);
 
     expect(await screen.findByText('Steady saving matters most.')).toBeOnTheScreen();
   });

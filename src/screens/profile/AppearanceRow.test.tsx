@@ -1,5 +1,6 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
+import { pressButton, selectOption } from '../../../test/interactions';
 import { renderWithProviders } from '../../../test/render';
 import { darkPalette } from '../../constants/palettes';
 import { AppearanceRow } from './AppearanceRow';
@@ -7,8 +8,8 @@ import { AppearanceRow } from './AppearanceRow';
 it('applies the chosen appearance at once', async () => {
   await renderWithProviders(<AppearanceRow />);
 
-  await userEvent.press(screen.getByRole('button', { name: /Appearance/ }));
-  await userEvent.press(screen.getByRole('radio', { name: 'Dark' }));
+  await pressButton(/Appearance/);
+  await selectOption('Dark');
 
   expect(screen.getByText('Appearance')).toHaveStyle({ color: darkPalette.text });
 });

@@ -1,8 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { buildCurrentUser, buildSignedImage } from '../../../test/builders';
-import { pressButton } from '../../../test/interactions';
+import { enterText, pressButton } from '../../../test/interactions';
 import { mockPickedPhoto } from '../../../test/photoMocks';
 import { renderApp } from '../../../test/render';
 import { createDeferredResponse, createProblem } from '../../../test/responses';
@@ -25,7 +25,7 @@ async function addPhoto() {
 it('returns to the profile with a handle typed with @ and capitals', async () => {
   await renderProfileEdit();
 
-  fireEvent.changeText(screen.getByLabelText('Handle'), '@Alex_2');
+  await enterText('Handle', '@Alex_2');
   await pressButton('Save profile');
 
   expect(await screen.findByText('@alex_2')).toBeOnTheScreen();
@@ -43,7 +43,7 @@ it('says when the handle is taken', async () => {
 
 it('asks before discarding an edit', async () => {
   await renderProfileEdit();
-  fireEvent.changeText(screen.getByLabelText('About Me'), 'Unsaved');
+  await enterText('About Me', 'Unsaved');
 
   await pressButton('Back');
 

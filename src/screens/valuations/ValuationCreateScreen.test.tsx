@@ -2,7 +2,7 @@ import { act, screen, userEvent } from '@testing-library/react-native';
 import { ImageManipulator } from 'expo-image-manipulator';
 
 import { FakeServer } from '../../../test/fakeServer';
-import { pressButton } from '../../../test/interactions';
+import { pressButton, selectOption } from '../../../test/interactions';
 import { mockPickedPhoto } from '../../../test/photoMocks';
 import { renderApp } from '../../../test/render';
 import { createDeferredResponse, createProblem } from '../../../test/responses';
@@ -15,13 +15,9 @@ async function renderForm({ hasConsent = true, hasPhotoPermission = true } = {})
   server.on('POST /valuations', () => buildPendingValuation());
   const { store, adapters } = await renderApp({ server, route: { name: 'ValuationCreate' } });
   jest.mocked(adapters.requestPhotoPermission).mockResolvedValue(hasPhotoPermission);
-  if (hasConsent) {
-    act(() => {
-      store.dispatch(aiConsentGranted());
-    });
-  }
+  if (hasConsent) await act(async () => store.dispatch(aiConsentGranted()));
   await pressButton(/^Category/);
-  await userEvent.press(screen.getByRole('radio', { name: 'Vehicle' }));
+  await selectOption('Vehicle');
   return server;
 }
 
@@ -41,7 +37,7 @@ it('asks for a photo or a description when there is neither', async () => {
   expect(server.getRequests('POST /valuations')).toHaveLength(0);
 });
 
-it('clears that error once a photo is added', async () => {
+it('clears the error of an empty form once a photo is added', async () => {
   await renderForm();
   await pressButton('Get estimate');
 

@@ -1,10 +1,10 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { FakeServer } from '../../../test/fakeServer';
+import { pressButton, reportOffline } from '../../../test/interactions';
 import { advanceTime, renderWithProviders } from '../../../test/render';
 import { buildPendingValuation, buildValuation } from '../../../test/valuationBuilders';
 import type { Valuation, ValuationCurrencyTotal } from '../../services/generated/schema';
-import { connectivityChanged } from '../../store/connectivitySlice';
 import { ValuationsScreen } from './ValuationsScreen';
 
 const dollarTotal: ValuationCurrencyTotal = {
@@ -69,7 +69,7 @@ it('retries a failed valuation from its row', async () => {
   server.on('POST /valuations/valuation-1/retry', () => buildPendingValuation());
   server.on('GET /valuations', () => ({ items: [buildPendingValuation()] }));
 
-  await userEvent.press(screen.getByRole('button', { name: 'Retry: 1968 roadster' }));
+  await pressButton('Retry: 1968 roadster');
 
   expect(await screen.findByText('Estimating…')).toBeOnTheScreen();
   expect(server.getRequests('POST /valuations/valuation-1/retry')).toHaveLength(1);
@@ -78,9 +78,7 @@ it('retries a failed valuation from its row', async () => {
 it('disables new valuations while offline', async () => {
   const { store } = await renderList([buildValuation()]);
 
-  act(() => {
-    store.dispatch(connectivityChanged(false));
-  });
+  await reportOffline(store);
 
   expect(screen.getByRole('button', { name: 'New valuation' })).toBeDisabled();
 });
