@@ -2,8 +2,9 @@ import { readFile } from 'node:fs/promises';
 
 import { expect, type Page } from '@playwright/test';
 
-import { pressButton } from './support/controls';
+import { pressButton, sendMessage } from './support/controls';
 import { test, type Member } from './support/fixtures';
+import { createSharedGroup } from './support/records';
 
 const WELCOME_TEXT = 'Plan your money, together.';
 
@@ -19,11 +20,6 @@ async function deleteAccount(page: Page, { password }: Member, expectedWarning: 
   await pressButton(page, 'Delete my account');
   await expect(page.getByText(expectedWarning)).toBeVisible();
   await pressButton(page, 'Delete forever');
-}
-
-async function createSharedGroup(owner: Member, member: Member, name: string) {
-  const response = await owner.api.post('/groups', { data: { name, visibility: 'public' } });
-  await expect(await member.api.post(`/groups/${(await response.json()).id}/join`)).toBeOK();
 }
 
 test('deleting an account signs out its devices and removes its group for others', async ({
@@ -51,8 +47,7 @@ test('an open chat loses the messages and the name of a deleted member', async (
   await createSharedGroup(ben, ada, 'Coin Club');
   const [adaPage, benPage] = await Promise.all([openApp(ada), openApp(ben)]);
   await Promise.all([pressButton(adaPage, /Coin Club/), pressButton(benPage, /Coin Club/)]);
-  await adaPage.getByRole('textbox', { name: 'Message' }).fill('My gold sovereigns');
-  await pressButton(adaPage, 'Send');
+  await sendMessage(adaPage, 'My gold sovereigns');
   await expect(benPage.getByRole('article', { name: /My gold sovereigns/ })).toBeVisible();
   await pressButton(adaPage, 'Back');
 

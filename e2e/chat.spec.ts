@@ -1,8 +1,9 @@
 import { expect, type Page } from '@playwright/test';
 
-import { longPressControl, pressButton } from './support/controls';
+import { longPressControl, pressButton, sendMessage } from './support/controls';
 import { test, type Member } from './support/fixtures';
 import { choosePhotoFromLibrary } from './support/photos';
+import { connectMembers } from './support/records';
 import { readServerLog } from './support/serverLog';
 
 const DELIVERY_TIMEOUT_MS = 3000;
@@ -19,8 +20,7 @@ interface Chat {
 const chatTest = test.extend<{ chat: Chat }>({
   chat: async ({ createMember, openApp }, provideFixture) => {
     const [ada, ben] = await Promise.all([createMember('Ada Brooks'), createMember('Ben Carter')]);
-    await expect(await ada.api.post('/connections', { data: { addresseeId: ben.id } })).toBeOK();
-    await expect(await ben.api.post('/connections', { data: { addresseeId: ada.id } })).toBeOK();
+    await connectMembers(ada, ben);
     const [adaPage, benPage] = await Promise.all([openApp(ada), openApp(ben)]);
 
     await pressButton(adaPage, 'New chat');
@@ -39,11 +39,6 @@ function getMessage(page: Page, label: string) {
   return page.getByRole('article', { name: label, exact: true });
 }
 
-async function sendText(page: Page, text: string) {
-  await getComposer(page).fill(text);
-  await pressButton(page, 'Send');
-}
-
 /** The preview derives its AppState from the document's visibility. */
 function setAppVisibility(page: Page, visibilityState: DocumentVisibilityState) {
   return page.evaluate((value) => {
@@ -55,7 +50,7 @@ function setAppVisibility(page: Page, visibilityState: DocumentVisibilityState) 
 chatTest('a direct message arrives within 3 s and is then seen', async ({ chat }) => {
   const { adaPage, benPage } = chat;
 
-  await sendText(adaPage, 'hello');
+  await sendMessage(adaPage, 'hello');
 
   const row = benPage.getByRole('button', { name: /^Ada Brooks, 1 unread, hello/ });
   await expect(row).toBeVisible({ timeout: DELIVERY_TIMEOUT_MS });
@@ -68,7 +63,7 @@ chatTest('a member in the background gets a push, then the message', async ({ ch
   const { adaPage, ben, benPage } = chat;
   await setAppVisibility(benPage, 'hidden');
 
-  await sendText(adaPage, 'hello');
+  await sendMessage(adaPage, 'hello');
 
   await expect
     .poll(() => readServerLog().filter(({ msg, userId }) => msg === 'push' && userId === ben.id))
@@ -84,7 +79,7 @@ chatTest('an offline message fails after 30 s, and Retry delivers it', async ({ 
   await adaPage.context().setOffline(true);
   await expect(adaPage.getByText(/offline/i).last()).toBeVisible();
 
-  await sendText(adaPage, 'hello');
+  await sendMessage(adaPage, 'hello');
   await expect(adaPage.getByText('Sending…')).toBeVisible();
   await adaPage.clock.fastForward(30_000);
   await expect(adaPage.getByText('Not sent. Tap to retry')).toBeVisible();
@@ -112,11 +107,11 @@ chatTest('a photo arrives and opens in the viewer', async ({ chat }) => {
 
 chatTest('a deleted message also disappears from its quote', async ({ chat }) => {
   const { adaPage, benPage } = chat;
-  await sendText(adaPage, 'my account number');
+  await sendMessage(adaPage, 'my account number');
   await pressButton(benPage, /^Ada Brooks, 1 unread/);
   await longPressControl(getMessage(benPage, 'Ada Brooks: my account number'));
   await pressButton(benPage, 'Reply');
-  await sendText(benPage, 'wrong chat?');
+  await sendMessage(benPage, 'wrong chat?');
   await expect(getMessage(adaPage, 'Ben Carter: wrong chat?')).toBeVisible();
 
   await longPressControl(getMessage(adaPage, 'You: my account number'));

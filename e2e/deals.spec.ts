@@ -1,8 +1,9 @@
 import { expect, type Page } from '@playwright/test';
 
-import { getButton } from './support/controls';
+import { chooseFile, getButton, pressButton } from './support/controls';
 import { API_URL } from './support/environment';
 import { openTab, test } from './support/fixtures';
+import { connectMembers, createSharedGroup, postRecord } from './support/records';
 
 const TITLE = 'Birch Lane Storage';
 const CLOSING_DATE = `${new Date().getFullYear() + 1}-02-28`;
@@ -15,7 +16,7 @@ async function openFeed(page: Page) {
 async function fillRequiredTerms(page: Page) {
   await page.getByRole('textbox', { name: 'Title' }).fill(TITLE);
   await page.getByRole('textbox', { name: 'Sponsor' }).fill('Birch Partners');
-  await getButton(page, 'Category: Choose').click();
+  await pressButton(page, 'Category: Choose');
   await page.getByRole('radio', { name: /Real estate/ }).click();
   await page.getByRole('radio', { name: 'Investor' }).click();
   await page.getByRole('textbox', { name: 'Summary' }).fill('A storage facility with 400 units.');
@@ -24,13 +25,15 @@ async function fillRequiredTerms(page: Page) {
 async function fillOptionalTerms(page: Page) {
   await page.getByRole('textbox', { name: 'Minimum investment' }).fill('25000');
   await page.getByRole('textbox', { name: /Target return/ }).fill('12');
-  await getButton(page, /^Closing date/).click();
+  await pressButton(page, /^Closing date/);
   await page.getByLabel('Closing date', { exact: true }).fill(CLOSING_DATE);
 
   const buffer = await page.pdf({ pageRanges: '1' });
-  const fileChooser = page.waitForEvent('filechooser');
-  await getButton(page, 'Attach a PDF').click();
-  await (await fileChooser).setFiles({ name: 'Offering.pdf', mimeType: 'application/pdf', buffer });
+  await chooseFile(page, 'Attach a PDF', {
+    name: 'Offering.pdf',
+    mimeType: 'application/pdf',
+    buffer,
+  });
   await expect(getButton(page, 'Remove PDF')).toBeVisible();
 }
 
@@ -39,23 +42,22 @@ test('a connection reads a deal and marks interest until the poster blocks them'
   openApp,
 }) => {
   const [ada, ben] = await Promise.all([createMember('Ada Brooks'), createMember('Ben Carter')]);
-  await expect(await ada.api.post('/connections', { data: { addresseeId: ben.id } })).toBeOK();
-  await expect(await ben.api.post('/connections', { data: { addresseeId: ada.id } })).toBeOK();
+  await connectMembers(ada, ben);
   const [adaPage, benPage] = await Promise.all([openApp(ada), openApp(ben)]);
   await Promise.all([openFeed(adaPage), openFeed(benPage)]);
 
-  await getButton(adaPage, 'Share a deal').click();
+  await pressButton(adaPage, 'Share a deal');
   await fillRequiredTerms(adaPage);
   await fillOptionalTerms(adaPage);
-  await getButton(adaPage, 'Share deal').click();
+  await pressButton(adaPage, 'Share deal');
 
-  await getButton(benPage, /Birch Lane Storage.*\$25,000.*12% a year.*Feb 28/).click();
+  await pressButton(benPage, /Birch Lane Storage.*\$25,000.*12% a year.*Feb 28/);
   await expect(benPage.getByText('Covestly has not verified this deal')).toBeVisible();
-  await getButton(benPage, 'I’m interested').click();
-  await getButton(benPage, /Offering\.pdf/).click();
+  await pressButton(benPage, 'I’m interested');
+  await pressButton(benPage, /Offering\.pdf/);
   await expect(benPage.getByText('Page 1 of 1')).toBeVisible();
 
-  await getButton(adaPage, /Who’s interested.*1 member/).click();
+  await pressButton(adaPage, /Who’s interested.*1 member/);
   await expect(getButton(adaPage, /Ben Carter/)).toBeVisible();
 
   await expect(await ada.api.put(`/blocks/${ben.id}`)).toBeOK();
@@ -68,35 +70,32 @@ test('a group’s card follows its deal through an edit, closing and deletion', 
   openApp,
 }) => {
   const [ada, ben] = await Promise.all([createMember('Ada Brooks'), createMember('Ben Carter')]);
-  const response = await ada.api.post('/groups', {
-    data: { name: 'Storage Club', visibility: 'public' },
-  });
-  await expect(await ben.api.post(`/groups/${(await response.json()).id}/join`)).toBeOK();
+  await createSharedGroup(ada, ben, 'Storage Club');
   const [adaPage, benPage] = await Promise.all([openApp(ada), openApp(ben)]);
-  await Promise.all([adaPage, benPage].map((page) => getButton(page, /Storage Club/).click()));
+  await Promise.all([adaPage, benPage].map((page) => pressButton(page, /Storage Club/)));
 
-  await getButton(adaPage, 'Add a photo or deal').click();
-  await getButton(adaPage, /Share a deal/).click();
+  await pressButton(adaPage, 'Add a photo or deal');
+  await pressButton(adaPage, /Share a deal/);
   await expect(adaPage.getByText(/may not be advertised/)).toBeVisible();
   await fillRequiredTerms(adaPage);
-  await getButton(adaPage, 'Share deal').click();
+  await pressButton(adaPage, 'Share deal');
   const card = getButton(benPage, /Ada Brooks shared a deal/);
   await expect(card).toContainText(TITLE);
 
-  await getButton(adaPage, /View deal/).click();
-  await getButton(adaPage, 'Edit deal').click();
+  await pressButton(adaPage, /View deal/);
+  await pressButton(adaPage, 'Edit deal');
   await adaPage.getByRole('textbox', { name: /Target return/ }).fill('9.5');
-  await getButton(adaPage, 'Save deal').click();
+  await pressButton(adaPage, 'Save deal');
   await expect(card).toContainText(/9\.5% a year.*edited/);
 
-  await getButton(adaPage, 'More actions').click();
-  await getButton(adaPage, /Mark it as no longer open/).click();
-  await getButton(adaPage, 'Close deal').click();
+  await pressButton(adaPage, 'More actions');
+  await pressButton(adaPage, /Mark it as no longer open/);
+  await pressButton(adaPage, 'Close deal');
   await expect(card).toContainText('Closed');
 
-  await getButton(adaPage, 'More actions').click();
-  await getButton(adaPage, /Delete deal/).click();
-  await getButton(adaPage, 'Delete').click();
+  await pressButton(adaPage, 'More actions');
+  await pressButton(adaPage, /Delete deal/);
+  await pressButton(adaPage, 'Delete');
   await expect(card).toBeHidden();
   await expect(benPage.getByText('Message deleted').last()).toBeVisible();
 });
@@ -107,20 +106,20 @@ test('a deal whose audience changes after a lost response is shared once', async
 }) => {
   const member = await createMember();
   const group = { name: 'Storage Club', visibility: 'private' };
-  await expect(await member.api.post('/groups', { data: group })).toBeOK();
+  await postRecord(member, '/groups', group);
   const page = await openApp(member);
   await openFeed(page);
-  await getButton(page, 'Share a deal').click();
+  await pressButton(page, 'Share a deal');
   await fillRequiredTerms(page);
   await page.route(`${API_URL}/deals`, (route) => route.fetch().then(() => route.abort()), {
     times: 1,
   });
-  await getButton(page, 'Share deal').click();
+  await pressButton(page, 'Share deal');
   await expect(page.getByText(/couldn’t reach Covestly/)).toBeVisible();
 
-  await getButton(page, /^Share with/).click();
+  await pressButton(page, /^Share with/);
   await page.getByRole('radio', { name: /Storage Club/ }).click();
-  await getButton(page, 'Share deal').click();
+  await pressButton(page, 'Share deal');
 
   await expect(page.getByText('Shared with Storage Club')).toBeVisible();
   const { items } = await (await member.api.get('/deals')).json();

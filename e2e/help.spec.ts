@@ -1,11 +1,12 @@
 import { expect, type Page } from '@playwright/test';
 
+import { pressButton } from './support/controls';
 import { test } from './support/fixtures';
 import { readServerLog } from './support/serverLog';
 
 async function openHelpCenter(page: Page) {
-  await page.getByRole('button', { name: 'My profile' }).click();
-  await page.getByRole('button', { name: 'Help Center' }).click();
+  await pressButton(page, 'My profile');
+  await pressButton(page, 'Help Center');
 }
 
 test('articles render, and a support ticket is saved, confirmed and mailed', async ({
@@ -16,12 +17,12 @@ test('articles render, and a support ticket is saved, confirmed and mailed', asy
   const page = await openApp(member);
   await openHelpCenter(page);
 
-  await page.getByRole('button', { name: 'Chats and groups' }).click();
+  await pressButton(page, 'Chats and groups');
   await expect(page.getByRole('heading', { name: 'Public and private groups' })).toBeVisible();
-  await page.getByRole('button', { name: /Contact support/ }).click();
+  await pressButton(page, /Contact support/);
   await page.getByLabel('Subject').fill('Missing K-1');
   await page.getByRole('textbox', { name: 'Message' }).fill('It is not in the checklist.');
-  await page.getByRole('button', { name: 'Send message' }).click();
+  await pressButton(page, 'Send message');
 
   await expect(page.getByRole('heading', { name: 'We got your message' })).toBeVisible();
   const confirmation = await page.getByText(/Your reference is/).innerText();
@@ -42,7 +43,7 @@ test('loaded articles can be searched and read offline', async ({ createMember, 
   await page.context().setOffline(true);
 
   await page.getByRole('searchbox', { name: 'Search help' }).fill('guaranteed');
-  await page.getByRole('button', { name: /How to spot an investment scam/ }).click();
+  await pressButton(page, /How to spot an investment scam/);
 
   await expect(page.getByRole('heading', { name: 'Warning signs' })).toBeVisible();
 });

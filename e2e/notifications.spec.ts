@@ -1,11 +1,13 @@
 import { expect, type Page } from '@playwright/test';
 
+import { pressButton } from './support/controls';
 import { test } from './support/fixtures';
+import { postRecord } from './support/records';
 import { readServerLog } from './support/serverLog';
 
 async function openNotificationSettings(page: Page) {
-  await page.getByRole('button', { name: /My profile/i }).click();
-  await page.getByRole('button', { name: 'Notifications' }).click();
+  await pressButton(page, 'My profile');
+  await pressButton(page, 'Notifications');
   await expect(page.getByRole('switch', { name: 'Messages' })).toBeVisible();
 }
 
@@ -44,7 +46,7 @@ test('tapping the push of a connection request opens the invitation', async ({
   await Promise.all([page.waitForResponse(/\/device-token$/), page.reload()]);
   // The response can be that of the page before the reload, and a tap needs the running app.
   await expect(page.getByRole('tab', { name: /Chats/ })).toBeVisible();
-  await requester.api.post('/connections', { data: { addresseeId: addressee.id } });
+  await postRecord(requester, '/connections', { addresseeId: addressee.id });
   const findPush = () =>
     readServerLog().find(({ msg, userId }) => msg === 'push' && userId === addressee.id);
   await expect.poll(findPush).toBeDefined();

@@ -2,8 +2,9 @@ import { randomUUID } from 'node:crypto';
 
 import { expect, type Page } from '@playwright/test';
 
-import { getButton } from './support/controls';
-import { type Member, openTab, test } from './support/fixtures';
+import { getButton, pressButton } from './support/controls';
+import { openTab, test } from './support/fixtures';
+import { postRecord } from './support/records';
 
 async function searchPeople(page: Page, text: string) {
   await openTab(page, 'People');
@@ -13,13 +14,7 @@ async function searchPeople(page: Page, text: string) {
 async function openGroupInfo(page: Page, groupName: string) {
   await openTab(page, 'People');
   await page.getByRole('radio', { name: 'Groups' }).last().click();
-  await page.getByRole('button', { name: new RegExp(`^${groupName}.*Private`) }).click();
-}
-
-async function postJson(member: Member, path: string, data?: object): Promise<{ id: string }> {
-  const response = await member.api.post(path, { data });
-  await expect(response).toBeOK();
-  return response.json();
+  await pressButton(page, new RegExp(`^${groupName}.*Private`));
 }
 
 function createGroupName() {
@@ -37,9 +32,9 @@ test('a connection request is accepted, and both can message', async ({
   await averyPage.getByRole('heading', { name: 'People', exact: true }).nth(1).waitFor();
   await averyPage.getByText(`@${blake.handle}`, { exact: true }).click();
   await expect(getButton(averyPage, 'Message')).toBeDisabled();
-  await getButton(averyPage, 'Connect').click();
+  await pressButton(averyPage, 'Connect');
   await openTab(blakePage, 'People');
-  await getButton(blakePage, 'Accept: Avery Ng').click();
+  await pressButton(blakePage, 'Accept: Avery Ng');
   await getButton(blakePage, 'Message Avery Ng').waitFor();
   await blakePage.getByText(`@${avery.handle}`, { exact: true }).click();
 
@@ -55,25 +50,25 @@ test('a private group is not found, and is joined by invite', async ({ createMem
   const groupName = createGroupName();
   await openTab(ownerPage, 'People');
   await ownerPage.getByRole('radio', { name: 'Groups' }).last().click();
-  await getButton(ownerPage, 'Create a group').click();
+  await pressButton(ownerPage, 'Create a group');
   await ownerPage.getByLabel('Group name').fill(groupName);
-  await getButton(ownerPage, 'Create group').click();
+  await pressButton(ownerPage, 'Create group');
   await expect(ownerPage.getByText('1 member · Private').last()).toBeVisible();
 
   await searchPeople(guestPage, groupName);
   await expect(guestPage.getByText(/No people or public groups match/)).toBeVisible();
 
-  await getButton(ownerPage, 'Invite').click();
+  await pressButton(ownerPage, 'Invite');
   await ownerPage.getByRole('searchbox', { name: 'Search all members' }).fill(guest.handle);
   await getButton(ownerPage, 'Invite: Drew Patel').first().click();
-  await getButton(ownerPage, 'Back').click();
-  await getButton(guestPage, 'Invitations, 1 new').click();
-  await getButton(guestPage, `Accept: ${groupName}`).click();
+  await pressButton(ownerPage, 'Back');
+  await pressButton(guestPage, 'Invitations, 1 new');
+  await pressButton(guestPage, `Accept: ${groupName}`);
 
   await expect(getButton(ownerPage, 'Remove Drew Patel')).toBeVisible();
-  await getButton(guestPage, 'Back').click();
+  await pressButton(guestPage, 'Back');
   await openTab(guestPage, 'Chats');
-  await guestPage.getByRole('button', { name: new RegExp(`^${groupName}`) }).click();
+  await pressButton(guestPage, new RegExp(`^${groupName}`));
   await expect(guestPage.getByText('2 members · Private').last()).toBeVisible();
   await expect(guestPage.getByRole('textbox', { name: 'Message' })).toBeEditable();
 });
@@ -81,9 +76,9 @@ test('a private group is not found, and is joined by invite', async ({ createMem
 test('a member has no owner controls, and can leave', async ({ createMember, openApp }) => {
   const [owner, guest] = await Promise.all([createMember('Eden Roy'), createMember('Finn Moss')]);
   const name = createGroupName();
-  const group = await postJson(owner, '/groups', { name, visibility: 'private' });
-  const invite = await postJson(owner, `/groups/${group.id}/invites`, { inviteeId: guest.id });
-  await postJson(guest, `/group-invites/${invite.id}/accept`);
+  const group = await postRecord(owner, '/groups', { name, visibility: 'private' });
+  const invite = await postRecord(owner, `/groups/${group.id}/invites`, { inviteeId: guest.id });
+  await postRecord(guest, `/group-invites/${invite.id}/accept`);
   const [ownerPage, guestPage] = await Promise.all([openApp(owner), openApp(guest)]);
   await Promise.all([openGroupInfo(ownerPage, name), openGroupInfo(guestPage, name)]);
 
@@ -91,8 +86,8 @@ test('a member has no owner controls, and can leave', async ({ createMember, ope
   await expect(guestPage.getByText('Eden Roy')).toBeVisible();
   await expect(guestPage.getByRole('button', { name: /^(Invite|Remove)\b/ })).toHaveCount(0);
 
-  await getButton(guestPage, 'Leave group').click();
-  await getButton(guestPage, 'Leave').click();
+  await pressButton(guestPage, 'Leave group');
+  await pressButton(guestPage, 'Leave');
 
   await expect(guestPage.getByText('No groups yet')).toBeVisible();
   await expect(getButton(ownerPage, 'Remove Finn Moss')).toBeHidden();

@@ -2,8 +2,10 @@ import { randomUUID } from 'node:crypto';
 
 import { expect, type Page } from '@playwright/test';
 
+import { pressButton } from './support/controls';
 import { openTab, test } from './support/fixtures';
 import { holdPendingRecord } from './support/pendingRecords';
+import { postRecord } from './support/records';
 
 const THIRTY_CHARACTER_SCENARIO = 'I own a duplex and rent a unit';
 const DAILY_PLAN_LIMIT = 20;
@@ -20,13 +22,13 @@ function buildPlanRequest() {
 
 async function submitPlan(page: Page, scenario: string) {
   await openTab(page, 'Plans');
-  await page.getByRole('button', { name: 'New plan' }).click();
+  await pressButton(page, 'New plan');
   await page.getByLabel('Title').fill('Keep the duplex');
   await page.getByLabel('Describe your asset or situation').fill(scenario);
-  await page.getByRole('button', { name: 'Add a goal' }).click();
+  await pressButton(page, 'Add a goal');
   await page.getByRole('textbox', { name: 'Add a goal' }).fill('Retire early');
-  await page.getByRole('button', { name: 'Create plan' }).click();
-  await page.getByRole('button', { name: 'Agree and continue' }).click();
+  await pressButton(page, 'Create plan');
+  await pressButton(page, 'Agree and continue');
 }
 
 test('a plan goes from pending to ready, with steps and the notice', async ({
@@ -52,7 +54,7 @@ test('a model error fails the plan, and Retry completes it', async ({ createMemb
   await submitPlan(page, `simulate failure ${randomUUID()}`);
 
   await expect(page.getByRole('heading', { name: 'We couldn’t finish this plan' })).toBeVisible();
-  await page.getByRole('button', { name: 'Retry', exact: true }).click();
+  await pressButton(page, 'Retry');
   await expect(page.getByRole('heading', { name: 'Steps' })).toBeVisible();
 });
 
@@ -62,7 +64,7 @@ test('the request past the daily limit is refused and keeps its text', async ({
 }) => {
   const member = await createMember();
   for (let planCount = 0; planCount < DAILY_PLAN_LIMIT; planCount++) {
-    await expect(await member.api.post('/plans', { data: buildPlanRequest() })).toBeOK();
+    await postRecord(member, '/plans', buildPlanRequest());
   }
   const page = await openApp(member);
 
@@ -78,10 +80,10 @@ test('moving the what-if slider changes the chance of the goal', async ({
 }) => {
   const member = await createMember();
   const amounts = { initialBalance: '240000', monthlyContribution: '2500', targetAmount: '900000' };
-  await member.api.post('/plans', { data: { ...buildPlanRequest(), ...amounts, currency: 'USD' } });
+  await postRecord(member, '/plans', { ...buildPlanRequest(), ...amounts, currency: 'USD' });
   const page = await openApp(member);
   await openTab(page, 'Plans');
-  await page.getByRole('button', { name: /Retire at 60/ }).click();
+  await pressButton(page, /Retire at 60/);
   await expect(page.getByRole('heading', { name: 'Steps' })).toBeVisible();
   await expect(page.getByText(/8\d% chance of goal/)).toBeVisible();
 

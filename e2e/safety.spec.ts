@@ -4,9 +4,10 @@ import { promisify } from 'node:util';
 
 import { expect } from '@playwright/test';
 
-import { longPressControl, pressButton } from './support/controls';
+import { longPressControl, pressButton, sendMessage } from './support/controls';
 import { DATA_DIRECTORY } from './support/environment';
 import { test } from './support/fixtures';
+import { connectMembers } from './support/records';
 
 /** Runs the production binary's command against the test's server, and returns its output. */
 async function runOperatorCommand(...commandArguments: string[]): Promise<string> {
@@ -23,15 +24,13 @@ test('a reported scam is removed, and its sender is suspended', async ({
   openApp,
 }) => {
   const [ada, ben] = await Promise.all([createMember('Ada Brooks'), createMember('Ben Carter')]);
-  await expect(await ada.api.post('/connections', { data: { addresseeId: ben.id } })).toBeOK();
-  await expect(await ben.api.post('/connections', { data: { addresseeId: ada.id } })).toBeOK();
+  await connectMembers(ada, ben);
   const [adaPage, benPage] = await Promise.all([openApp(ada), openApp(ben)]);
   const scamText = `Guaranteed 40% a month, code ${randomUUID().slice(0, 8)}`;
   await pressButton(benPage, 'New chat');
   await pressButton(benPage, /New direct chat/);
   await pressButton(benPage, /Ada Brooks/);
-  await benPage.getByRole('textbox', { name: 'Message' }).fill(scamText);
-  await pressButton(benPage, 'Send');
+  await sendMessage(benPage, scamText);
 
   await pressButton(adaPage, /^Ben Carter, 1 unread/);
   await longPressControl(adaPage.getByRole('article', { name: `Ben Carter: ${scamText}` }));

@@ -1,19 +1,20 @@
 import { expect, type Page } from '@playwright/test';
 
+import { pressButton } from './support/controls';
 import { openTab, test } from './support/fixtures';
 import { holdPendingRecord } from './support/pendingRecords';
 import { choosePhotoFromLibrary } from './support/photos';
 
 async function openNewValuation(page: Page) {
   await openTab(page, 'Valuations');
-  await page.getByRole('button', { name: 'Value your first asset' }).click();
-  await page.getByRole('button', { name: /^Category/ }).click();
+  await pressButton(page, 'Value your first asset');
+  await pressButton(page, /^Category/);
   await page.getByRole('radio', { name: 'Watch' }).click();
 }
 
 async function submitFirstRequest(page: Page) {
-  await page.getByRole('button', { name: 'Get estimate' }).click();
-  await page.getByRole('button', { name: 'Agree and continue' }).click();
+  await pressButton(page, 'Get estimate');
+  await pressButton(page, 'Agree and continue');
 }
 
 test('one photo without a description gets low ≤ mid ≤ high in the chosen currency', async ({
@@ -22,9 +23,9 @@ test('one photo without a description gets low ≤ mid ≤ high in the chosen cu
 }) => {
   const page = await openApp(await createMember());
   await openNewValuation(page);
-  await page.getByRole('button', { name: 'Add photo' }).click();
+  await pressButton(page, 'Add photo');
   await choosePhotoFromLibrary(page);
-  await page.getByRole('button', { name: /^Currency/ }).click();
+  await pressButton(page, /^Currency/);
   await page.getByRole('searchbox').fill('euro');
   await page.getByRole('radio', { name: /^EUR/ }).click();
   const releaseRecord = await holdPendingRecord(page, '/valuations');
@@ -52,9 +53,9 @@ test('an unidentified asset gets an estimate after a better description', async 
   await page.getByLabel('Description', { exact: true }).fill('Simulate unidentified');
   await submitFirstRequest(page);
 
-  await page.getByRole('button', { name: 'Edit photos or description' }).click();
+  await pressButton(page, 'Edit photos or description');
   await page.getByLabel('Description', { exact: true }).fill('A steel dive watch from 2021');
-  await page.getByRole('button', { name: 'Get new estimate' }).click();
+  await pressButton(page, 'Get new estimate');
 
   await expect(page.getByText('Estimated value', { exact: true })).toBeVisible();
 });

@@ -3,8 +3,9 @@ import { readFile } from 'node:fs/promises';
 
 import { expect, type Page } from '@playwright/test';
 
-import { getButton } from './support/controls';
+import { chooseFile, getButton, pressButton } from './support/controls';
 import { openTab, test, type Member } from './support/fixtures';
+import { postRecord, uploadFile } from './support/records';
 
 const MEGABYTE = 1024 * 1024;
 const FILING_TAX_YEAR = new Date().getFullYear() - 1;
@@ -21,30 +22,27 @@ function createPdf(sizeBytes = 1024): Buffer {
   return Buffer.from(`${header}\n${objects}`);
 }
 
-async function chooseFile(page: Page, name: string, buffer: Buffer) {
-  const fileChooser = page.waitForEvent('filechooser');
-  await getButton(page, /Choose a file/).click();
-  await (await fileChooser).setFiles({ name, mimeType: 'application/octet-stream', buffer });
+async function chooseDocument(page: Page, name: string, buffer: Buffer) {
+  await chooseFile(page, /Choose a file/, { name, mimeType: 'application/octet-stream', buffer });
 }
 
 async function startUpload(page: Page, name: string, buffer: Buffer) {
   await openTab(page, 'Documents');
-  await getButton(page, 'Upload a document').click();
-  await chooseFile(page, name, buffer);
+  await pressButton(page, 'Upload a document');
+  await chooseDocument(page, name, buffer);
 }
 
 async function shareFile(page: Page, buttonName: string | RegExp) {
   const downloadEvent = page.waitForEvent('download');
-  await getButton(page, buttonName).click();
+  await pressButton(page, buttonName);
   const download = await downloadEvent;
   return { name: download.suggestedFilename(), content: await readFile(await download.path()) };
 }
 
-async function createDocument({ api }: Member, details: object) {
+async function createDocument(member: Member, details: object) {
   const file = { name: 'k1.pdf', mimeType: 'application/pdf', buffer: createPdf() };
-  const upload = await (await api.post('/files?purpose=document', { multipart: { file } })).json();
-  const data = { fileKey: upload.key, docType: 'k1', ...details };
-  await expect(await api.post('/documents', { data })).toBeOK();
+  const fileKey = await uploadFile(member, 'document', file);
+  await postRecord(member, '/documents', { fileKey, docType: 'k1', ...details });
 }
 
 test('an uploaded K-1 is readable by its owner only', async ({ createMember, openApp }) => {
@@ -52,10 +50,10 @@ test('an uploaded K-1 is readable by its owner only', async ({ createMember, ope
   const page = await openApp(owner);
 
   await startUpload(page, 'Maple Court.pdf', createPdf(2 * MEGABYTE));
-  await getButton(page, /^Tax year:/).click();
+  await pressButton(page, /^Tax year:/);
   await page.getByRole('radio', { name: '2023' }).click();
-  await getButton(page, 'Upload').click();
-  await getButton(page, /Maple Court.*K-1 · 2023 · 2 MB/).click();
+  await pressButton(page, 'Upload');
+  await pressButton(page, /Maple Court.*K-1 · 2023 · 2 MB/);
 
   await expect(page.getByText('Page 1 of 1')).toBeVisible();
 
@@ -82,8 +80,8 @@ test('a shared document keeps its name and content', async ({ createMember, open
   const page = await openApp(await createMember());
   const content = Buffer.concat([Buffer.from('twelve bytes'), createPdf()]);
   await startUpload(page, 'Zeznanie żółć 税.pdf', content);
-  await getButton(page, 'Upload').click();
-  await getButton(page, /Zeznanie.*K-1/).click();
+  await pressButton(page, 'Upload');
+  await pressButton(page, /Zeznanie.*K-1/);
 
   expect(await shareFile(page, 'Share')).toEqual({ name: 'Zeznanie żółć 税.pdf', content });
 });
@@ -94,17 +92,17 @@ test('a missing K-1 is uploaded from the checklist and packaged', async ({
 }) => {
   const page = await openApp(await createMember());
   await openTab(page, 'Documents');
-  await getButton(page, 'Start a K-1 checklist').click();
+  await pressButton(page, 'Start a K-1 checklist');
   for (const name of ['Maple Court LP', 'Harbor Fund']) {
-    await getButton(page, 'New issuer').click();
+    await pressButton(page, 'New issuer');
     await page.getByLabel('Partnership name').fill(name);
-    await getButton(page, 'Save issuer').click();
+    await pressButton(page, 'Save issuer');
   }
   await expect(page.getByText('0 of 2 received').last()).toBeVisible();
 
-  await getButton(page, 'Upload K-1 from Maple Court LP').click();
-  await chooseFile(page, 'scan.pdf', createPdf());
-  await getButton(page, 'Upload').click();
+  await pressButton(page, 'Upload K-1 from Maple Court LP');
+  await chooseDocument(page, 'scan.pdf', createPdf());
+  await pressButton(page, 'Upload');
 
   await expect(page.getByText('1 of 2 received').last()).toBeVisible();
   const archive = await shareFile(page, /Tax package/);
@@ -119,15 +117,15 @@ test('an amended K-1 marks the one that it replaces', async ({ createMember, ope
   await createDocument(member, { name: 'Maple Court', taxYear: 2023 });
   const page = await openApp(member);
   await openTab(page, 'Documents');
-  await getButton(page, /Maple Court/).click();
+  await pressButton(page, /Maple Court/);
 
-  await getButton(page, 'More actions').click();
-  await getButton(page, 'Upload amended K-1').click();
-  await chooseFile(page, 'amended.pdf', createPdf());
-  await getButton(page, 'Upload').click();
+  await pressButton(page, 'More actions');
+  await pressButton(page, 'Upload amended K-1');
+  await chooseDocument(page, 'amended.pdf', createPdf());
+  await pressButton(page, 'Upload');
 
   await expect(page.getByText('Amended', { exact: true }).filter({ visible: true })).toBeVisible();
-  await getButton(page, 'Back').click();
+  await pressButton(page, 'Back');
   await expect(getButton(page, /Maple Court.*Amended/)).toBeVisible();
   await expect(getButton(page, /Maple Court.*Replaced/)).toBeVisible();
 });
@@ -146,7 +144,7 @@ test.describe('in Sydney', () => {
     });
 
     await openTab(page, 'Documents');
-    await getButton(page, /Maple Court/).click();
+    await pressButton(page, /Maple Court/);
 
     await expect(page.getByText('Uploaded Jan 1, 2026')).toBeVisible();
     await expect(page.getByText(/K-1 · 2025/).last()).toBeVisible();

@@ -4,6 +4,7 @@ import { expect } from '@playwright/test';
 
 import { apiLimits } from '../../src/services/generated/apiLimits';
 import type { Fixtures, Member } from '../support/fixtures';
+import { postRecord, uploadFile } from '../support/records';
 import { cancelDialog, fill, goBack, press, select, selectTab, waitForText } from './steps';
 import type { Tour } from './tour';
 
@@ -12,12 +13,6 @@ const TAX_YEAR = new Date().getFullYear() - 1;
 
 function createText(prefix: string, { maxLength }: { maxLength: number }) {
   return `${prefix}${' Wolfeschlegelstein Commonwealth Memorial'.repeat(100)}`.slice(0, maxLength);
-}
-
-async function postRecord({ api }: Member, path: string, data: object = {}) {
-  const response = await api.post(path, { data });
-  await expect(response).toBeOK();
-  return response.json();
 }
 
 async function createLongMember(createMember: Fixtures['createMember'], firstName: string) {
@@ -62,9 +57,8 @@ async function createPrivateRecords(member: Member) {
     mimeType: 'application/pdf',
     buffer: Buffer.from('%PDF-1.4\n%%EOF\n'),
   };
-  const upload = await member.api.post('/files?purpose=document', { multipart: { file } });
   await postRecord(member, '/documents', {
-    fileKey: (await upload.json()).key,
+    fileKey: await uploadFile(member, 'document', file),
     name: createText('Schedule', apiLimits.DocumentName),
     notes: createText('Notes', apiLimits.DocumentNotes),
     docType: 'k1',

@@ -3,7 +3,7 @@ import { readFile } from 'node:fs/promises';
 
 import type { Page } from '@playwright/test';
 
-import { longPressControl, pressButton } from '../support/controls';
+import { chooseFile, longPressControl, pressButton } from '../support/controls';
 import { API_URL } from '../support/environment';
 import { openTab, signIn } from '../support/fixtures';
 import { getSampleMember, type Step } from './tour';
@@ -143,20 +143,20 @@ export const lockApp: Step = async (page) => {
   await page.reload();
 };
 
-async function chooseFile(page: Page, buffer: Buffer) {
-  const fileChooser = page.waitForEvent('filechooser');
-  await press(/Choose a file/)(page);
-  await (
-    await fileChooser
-  ).setFiles({ name: 'Cedar Ridge K-1.pdf', mimeType: 'application/pdf', buffer });
+async function choosePdfContent(page: Page, buffer: Buffer) {
+  await chooseFile(page, /Choose a file/, {
+    name: 'Cedar Ridge K-1.pdf',
+    mimeType: 'application/pdf',
+    buffer,
+  });
 }
 
 /** Answers an open file sheet with a PDF. */
 export const choosePdf: Step = async (page) =>
-  chooseFile(page, await page.pdf({ pageRanges: '1' }));
+  choosePdfContent(page, await page.pdf({ pageRanges: '1' }));
 
 export const ENCRYPTED_PDF_PASSWORD = 'cedar-ridge';
 
 /** Answers an open file sheet with a PDF that needs ENCRYPTED_PDF_PASSWORD. */
 export const chooseEncryptedPdf: Step = async (page) =>
-  chooseFile(page, await readFile('e2e/scenes/encrypted.pdf'));
+  choosePdfContent(page, await readFile('e2e/scenes/encrypted.pdf'));

@@ -1,6 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
-import type { Fixtures, Member } from '../support/fixtures';
+import type { Credentials, Fixtures } from '../support/fixtures';
 
 export type Step = (page: Page) => Promise<unknown>;
 
@@ -15,8 +15,6 @@ export interface Tour {
    */
   scenes: Record<string, Step[]>;
 }
-
-type Credentials = Pick<Member, 'email' | 'password'>;
 
 /** The main member of the sample data. Tours share it, so none may edit or delete a record. */
 export const getSampleMember = async () => ({

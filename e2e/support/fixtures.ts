@@ -21,7 +21,7 @@ export interface Fixtures {
   openApp: (member?: Credentials) => Promise<Page>;
 }
 
-type Credentials = Pick<Member, 'email' | 'password'>;
+export type Credentials = Pick<Member, 'email' | 'password'>;
 
 export async function signIn(page: Page, { email, password }: Credentials) {
   await page.getByRole('button', { name: 'Sign in' }).click();

@@ -1,5 +1,7 @@
 import type { Page } from '@playwright/test';
 
+import { chooseFile } from './controls';
+
 /** Answers an open photo sheet with a 2400 × 1800 JPEG from the library. */
 export async function choosePhotoFromLibrary(page: Page) {
   const dataUrl = await page.evaluate(() => {
@@ -14,7 +16,9 @@ export async function choosePhotoFromLibrary(page: Page) {
   });
   const buffer = Buffer.from(dataUrl.slice(dataUrl.indexOf(',') + 1), 'base64');
 
-  const fileChooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: 'Choose from library' }).click();
-  await (await fileChooser).setFiles({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer });
+  await chooseFile(page, 'Choose from library', {
+    name: 'photo.jpg',
+    mimeType: 'image/jpeg',
+    buffer,
+  });
 }
