@@ -30,7 +30,7 @@ const ticketSchema = object({
   body: createRequiredTextSchema(limits.body, 'Tell us how we can help.'),
 });
 
-const duplicateConfirmation = {
+const DUPLICATE_CONFIRMATION = {
   title: 'Send a second message?',
   message: 'Your first try reached us, without your latest changes.',
   confirmLabel: 'Send second message',
@@ -47,7 +47,7 @@ export function SupportTicketCreateScreen({ navigation }: AppScreenProps<'Suppor
       const { subject, body } = await createTicket(request).unwrap();
       return subject !== request.subject || body !== request.body;
     },
-    duplicateConfirmation,
+    duplicateConfirmation: DUPLICATE_CONFIRMATION,
   });
   const form = useForm({
     resolver: yupResolver(ticketSchema),

@@ -43,7 +43,7 @@ const RISK_OPTIONS = planLimits.risk.enum.map((risk) => ({
   label: RISK_LABELS[risk],
 }));
 
-const duplicateConfirmation = {
+const DUPLICATE_CONFIRMATION = {
   title: 'Create a second plan?',
   message:
     'Your first try went through and is in Plans, without your latest changes. A second plan counts toward your daily limit.',
@@ -56,7 +56,7 @@ export function PlanCreateScreen({ navigation, route }: AppScreenProps<'PlanCrea
   const createPlanOnce = useCreateOnce({
     create: (request: CreatePlanRequest) => createPlan(request).unwrap(),
     isEarlierVersionStored: ({ id }) => dispatch(checkRecordExists(`/plans/${id}`)).unwrap(),
-    duplicateConfirmation,
+    duplicateConfirmation: DUPLICATE_CONFIRMATION,
   });
   const requestAiConsent = useAiConsent();
   const form = useForm<PlanFormValues>({

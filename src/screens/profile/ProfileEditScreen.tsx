@@ -1,9 +1,7 @@
-import { SubmitButton } from '../../components/forms/SubmitButton';
-import { FormScreen } from '../../components/layout/FormScreen';
 import { StackHeader } from '../../components/layout/StackHeader';
 import { useSnackbar } from '../../contexts/SnackbarContext';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
-import { ProfileFields } from './ProfileFields';
+import { ProfileForm } from './ProfileForm';
 import { useProfileEditor } from './useProfileEditor';
 
 export function ProfileEditScreen() {
@@ -16,18 +14,5 @@ export function ProfileEditScreen() {
     leaveScreen();
   }
 
-  return (
-    <FormScreen
-      header={<StackHeader title="Edit profile" />}
-      footer={
-        <SubmitButton
-          label="Save profile"
-          submission={editor.submission}
-          disabled={editor.photoEditor.isUploading}
-        />
-      }
-    >
-      <ProfileFields editor={editor} />
-    </FormScreen>
-  );
+  return <ProfileForm editor={editor} header={<StackHeader title="Edit profile" />} />;
 }

@@ -1,11 +1,9 @@
 import { Button } from '../../components/common/Button';
-import { SubmitButton } from '../../components/forms/SubmitButton';
-import { FormScreen } from '../../components/layout/FormScreen';
 import { StackHeader } from '../../components/layout/StackHeader';
 import { useAppDispatch } from '../../store/hooks';
 import { profileSetupFinished } from '../../store/sessionSlice';
 import type { AppScreenProps } from '../../types/routes/appRoutes';
-import { ProfileFields } from './ProfileFields';
+import { ProfileForm } from './ProfileForm';
 import { useProfileEditor } from './useProfileEditor';
 
 export function ProfileSetupScreen({ navigation }: AppScreenProps<'ProfileSetup'>) {
@@ -16,7 +14,8 @@ export function ProfileSetupScreen({ navigation }: AppScreenProps<'ProfileSetup'
   });
 
   return (
-    <FormScreen
+    <ProfileForm
+      editor={editor}
       header={
         <StackHeader
           title="Set up your profile"
@@ -35,15 +34,6 @@ export function ProfileSetupScreen({ navigation }: AppScreenProps<'ProfileSetup'
           }
         />
       }
-      footer={
-        <SubmitButton
-          label="Save profile"
-          submission={editor.submission}
-          disabled={editor.photoEditor.isUploading}
-        />
-      }
-    >
-      <ProfileFields editor={editor} />
-    </FormScreen>
+    />
   );
 }

@@ -24,7 +24,7 @@ const CATEGORY_OPTIONS = valuationLimits.category.enum.map((value) => ({
   icon: CATEGORY_STYLES[value].icon,
 }));
 
-const duplicateConfirmation = {
+const DUPLICATE_CONFIRMATION = {
   title: 'Get a second estimate?',
   message:
     'Your first try went through and is in Valuations, without your latest changes. A second estimate counts toward your daily limit.',
@@ -37,7 +37,7 @@ export function ValuationCreateScreen({ navigation }: AppScreenProps<'ValuationC
   const createValuationOnce = useCreateOnce({
     create: (request: CreateValuationRequest) => createValuation(request).unwrap(),
     isEarlierVersionStored: ({ id }) => dispatch(checkRecordExists(`/valuations/${id}`)).unwrap(),
-    duplicateConfirmation,
+    duplicateConfirmation: DUPLICATE_CONFIRMATION,
   });
   const photoPicker = usePhotoPicker();
   const form = useForm<NewValuationValues>({

@@ -1,8 +1,11 @@
+import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { PhotoField } from '../../components/forms/PhotoField';
+import { SubmitButton } from '../../components/forms/SubmitButton';
 import { TagsField } from '../../components/forms/TagsField';
 import { TextField } from '../../components/forms/TextField';
+import { FormScreen } from '../../components/layout/FormScreen';
 import { profileLimits } from './profileSchema';
 import type { ProfileEditor } from './useProfileEditor';
 
@@ -17,12 +20,22 @@ const INTEREST_SUGGESTIONS = [
   'Tax planning',
 ];
 
-export function ProfileFields({ editor }: { editor: ProfileEditor }) {
+/** The screen that Profile Setup and Edit Profile share. */
+export function ProfileForm({ editor, header }: { editor: ProfileEditor; header: ReactNode }) {
   const { control, setFocus } = editor.form;
   const displayName = useWatch({ control, name: 'displayName' });
 
   return (
-    <>
+    <FormScreen
+      header={header}
+      footer={
+        <SubmitButton
+          label="Save profile"
+          submission={editor.submission}
+          disabled={editor.photoEditor.isUploading}
+        />
+      }
+    >
       <PhotoField editor={editor.photoEditor} name={displayName} />
       <TextField
         control={control}
@@ -62,6 +75,6 @@ export function ProfileFields({ editor }: { editor: ProfileEditor }) {
         maxItems={profileLimits.interests.maxItems}
         suggestions={INTEREST_SUGGESTIONS}
       />
-    </>
+    </FormScreen>
   );
 }
