@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { buildUserSummary } from '../../../test/builders';
 import {
@@ -10,10 +10,9 @@ import {
 } from '../../../test/chatBuilders';
 import { FakeConversation } from '../../../test/fakeConversation';
 import { FakeServer } from '../../../test/fakeServer';
-import { pressButton, selectOption } from '../../../test/interactions';
+import { pressButton, reportOffline, selectOption } from '../../../test/interactions';
 import { advanceTime } from '../../../test/render';
 import { renderChat } from '../../../test/renderChat';
-import { connectivityChanged } from '../../store/connectivitySlice';
 import { formatRecentTimestamp } from '../../utils/dates';
 
 const TITLE_PATTERN = /^(Marcus Bell|Multifamily Club|Zoë Adler)$/;
@@ -113,7 +112,7 @@ it('says when the list was fetched while offline', async () => {
   const fetchTime = formatRecentTimestamp(Date.now());
   jest.setSystemTime(Date.now() + 5 * 60_000);
 
-  await act(async () => store.dispatch(connectivityChanged(false)));
+  await reportOffline(store);
 
   expect(screen.getByText(`You’re offline. Last updated ${fetchTime}.`)).toBeOnTheScreen();
 });
@@ -124,7 +123,7 @@ it('counts a message after the fetch as the last update while offline', async ()
   const sentAt = new Date().toISOString();
   await deliverFrame({ type: 'message.new', data: buildMessage(2, { sentAt }) });
 
-  await act(async () => store.dispatch(connectivityChanged(false)));
+  await reportOffline(store);
 
   const messageTime = formatRecentTimestamp(sentAt);
   expect(screen.getByText(`You’re offline. Last updated ${messageTime}.`)).toBeOnTheScreen();
