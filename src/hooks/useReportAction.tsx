@@ -5,7 +5,7 @@ import { ReportSheet } from '../components/safety/ReportSheet';
 import { useSheet } from '../contexts/DialogContext';
 import { useSnackbar } from '../contexts/SnackbarContext';
 import type { CreateReportRequest, ReportTargetType } from '../services/generated/schema';
-import { reportApi } from '../services/reportApi';
+import { reportsApi } from '../services/reportsApi';
 import { useAppDispatch } from '../store/hooks';
 import { useOnlineActionState } from './useOnlineActionState';
 
@@ -17,7 +17,7 @@ export function useReportAction() {
   const showSnackbar = useSnackbar();
 
   async function sendReport(request: CreateReportRequest) {
-    await dispatch(reportApi.endpoints.createReport.initiate(request, { track: false })).unwrap();
+    await dispatch(reportsApi.endpoints.createReport.initiate(request, { track: false })).unwrap();
     showSnackbar({ kind: 'success', message: 'Report sent. Thank you for telling us.' });
   }
 

@@ -2,7 +2,7 @@ import { reconnectSocket, startChatApp } from '../../test/chatApp';
 import { buildPlan } from '../../test/planBuilders';
 import { createDeferredResponse } from '../../test/responses';
 import type { TestApp } from '../../test/testApp';
-import { planApi } from '../services/planApi';
+import { plansApi } from '../services/plansApi';
 import { appForegrounded, signedImageFailed } from './appEvents';
 import { connectivityChanged } from './connectivitySlice';
 import { refetchSubscribedQueries } from './queryRefetching';
@@ -23,21 +23,21 @@ it.each<[string, (app: TestApp) => unknown]>([
 ])('keeps a record that no screen shows after %s', async (_event, triggerRefetch) => {
   const app = await startChatApp();
   app.server.on(PLAN_ROUTE, () => plan);
-  const query = app.store.dispatch(planApi.endpoints.getPlan.initiate(plan.id));
+  const query = app.store.dispatch(plansApi.endpoints.getPlan.initiate(plan.id));
   await query;
   query.unsubscribe();
 
   await triggerRefetch(app);
   await jest.advanceTimersByTimeAsync(0);
 
-  expect(planApi.endpoints.getPlan.select(plan.id)(app.store.getState()).data).toEqual(plan);
+  expect(plansApi.endpoints.getPlan.select(plan.id)(app.store.getState()).data).toEqual(plan);
 });
 
 it('repeats a query that was already running', async () => {
   const { store, server } = await startChatApp();
   const response = createDeferredResponse();
   server.on(PLAN_ROUTE, () => response.promise);
-  void store.dispatch(planApi.endpoints.getPlan.initiate(plan.id));
+  void store.dispatch(plansApi.endpoints.getPlan.initiate(plan.id));
   await jest.advanceTimersByTimeAsync(0);
 
   void store.dispatch(refetchSubscribedQueries());

@@ -13,7 +13,7 @@ import { useCreateOnce } from '../../hooks/useCreateOnce';
 import { useFormSubmission } from '../../hooks/useFormSubmission';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import type { CreatePlanRequest } from '../../services/generated/schema';
-import { useCreatePlanMutation } from '../../services/planApi';
+import { useCreatePlanMutation } from '../../services/plansApi';
 import { checkRecordExists } from '../../services/recordExistence';
 import { useAppDispatch } from '../../store/hooks';
 import type { AppScreenProps } from '../../types/routes/appRoutes';

@@ -10,7 +10,7 @@ import { useLeaveScreen } from '../../hooks/useLeaveScreen';
 import { usePendingPolling } from '../../hooks/usePendingPolling';
 import { isRecordUnavailable } from '../../services/apiError';
 import { findListedItem } from '../../services/pagination';
-import { planApi, useGetPlanQuery } from '../../services/planApi';
+import { plansApi, useGetPlanQuery } from '../../services/plansApi';
 import type { AppScreenProps } from '../../types/routes/appRoutes';
 import { formatFullDate } from '../../utils/dates';
 import { PlanProjection } from './PlanProjection';
@@ -26,7 +26,7 @@ export function PlanDetailScreen({ route }: AppScreenProps<'PlanDetail'>) {
   const { retryPlan, showPlanMenu } = usePlanActions();
   const query = useGetPlanQuery(planId);
   // The list holds whole plans, so a listed plan opens at once, and offline too.
-  const listQuery = planApi.endpoints.listPlans.useInfiniteQueryState();
+  const listQuery = plansApi.endpoints.listPlans.useInfiniteQueryState();
   const plan = query.currentData ?? findListedItem([listQuery], planId);
   const isUnavailable = isRecordUnavailable(query.error);
 

@@ -13,7 +13,7 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { usePendingPolling } from '../../hooks/usePendingPolling';
 import type { Plan } from '../../services/generated/schema';
 import { getPageItems } from '../../services/pagination';
-import { useListPlansInfiniteQuery } from '../../services/planApi';
+import { useListPlansInfiniteQuery } from '../../services/plansApi';
 import { NextStepCard } from './NextStepCard';
 import { PlanCard } from './PlanCard';
 import { ADVICE_NOTICE } from './planText';

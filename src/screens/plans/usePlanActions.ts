@@ -9,7 +9,7 @@ import {
   useDeletePlanMutation,
   useRestartPlanMutation,
   useUpdatePlanStepMutation,
-} from '../../services/planApi';
+} from '../../services/plansApi';
 import { playHaptic } from '../../utils/haptics';
 
 /** The actions that the list and the detail screen share. Each reports its own failure. */

@@ -3,7 +3,7 @@ import { useState } from 'react';
 
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import type { Plan, Projection } from '../../services/generated/schema';
-import { useGetProjectionQuery } from '../../services/planApi';
+import { useGetProjectionQuery } from '../../services/plansApi';
 import { getRoundStep } from '../../utils/scales';
 
 const REQUEST_DELAY_MS = 120;

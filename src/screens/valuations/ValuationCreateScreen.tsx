@@ -9,7 +9,7 @@ import { useCreateOnce } from '../../hooks/useCreateOnce';
 import { usePhotoPicker } from '../../hooks/usePhotoPicker';
 import type { CreateValuationRequest } from '../../services/generated/schema';
 import { checkRecordExists } from '../../services/recordExistence';
-import { useCreateValuationMutation } from '../../services/valuationApi';
+import { useCreateValuationMutation } from '../../services/valuationsApi';
 import { useAppDispatch } from '../../store/hooks';
 import type { AppScreenProps } from '../../types/routes/appRoutes';
 import { getDeviceCurrency } from '../../utils/currencies';

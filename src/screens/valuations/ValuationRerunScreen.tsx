@@ -7,7 +7,7 @@ import { RecordFallback } from '../../components/layout/RecordFallback';
 import { StackHeader } from '../../components/layout/StackHeader';
 import { usePhotoPicker } from '../../hooks/usePhotoPicker';
 import type { Valuation } from '../../services/generated/schema';
-import { useRerunValuationMutation } from '../../services/valuationApi';
+import { useRerunValuationMutation } from '../../services/valuationsApi';
 import type { AppScreenProps } from '../../types/routes/appRoutes';
 import { AssetFields } from './AssetFields';
 import { AssetForm } from './AssetForm';

@@ -15,7 +15,7 @@ import { getPageItems } from '../../services/pagination';
 import {
   useGetValuationTotalsQuery,
   useListValuationsInfiniteQuery,
-} from '../../services/valuationApi';
+} from '../../services/valuationsApi';
 import { TotalsCard } from './TotalsCard';
 import { useValuationActions } from './useValuationActions';
 import { ValuationRow } from './ValuationRow';

@@ -1,11 +1,11 @@
 import { isRecordUnavailable } from '../../services/apiError';
 import { findListedItem } from '../../services/pagination';
-import { useGetValuationQuery, valuationApi } from '../../services/valuationApi';
+import { useGetValuationQuery, valuationsApi } from '../../services/valuationsApi';
 
 /** The list holds whole valuations, so a listed one is available at once, and offline too. */
 export function useValuation(valuationId: string) {
   const query = useGetValuationQuery(valuationId);
-  const listQuery = valuationApi.endpoints.listValuations.useInfiniteQueryState();
+  const listQuery = valuationsApi.endpoints.listValuations.useInfiniteQueryState();
   const valuation = query.currentData ?? findListedItem([listQuery], valuationId);
 
   return {

@@ -10,7 +10,7 @@ import {
   useDeleteValuationMutation,
   useRenameValuationMutation,
   useRetryValuationMutation,
-} from '../../services/valuationApi';
+} from '../../services/valuationsApi';
 import { renameSchema } from './valuationForm';
 import { getValuationTitle } from './valuationText';
 

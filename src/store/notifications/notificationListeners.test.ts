@@ -7,7 +7,7 @@ import { restartTestApp, signInAs, startTestApp, type TestApp } from '../../../t
 import type { NotificationPermission } from '../../platform/pushNotifications';
 import type { UserSummary } from '../../services/generated/schema';
 import { peopleApi } from '../../services/peopleApi';
-import { valuationApi } from '../../services/valuationApi';
+import { valuationsApi } from '../../services/valuationsApi';
 import { appForegrounded } from '../appEvents';
 import { messageReceived } from '../chat/chatEvents';
 import { signOut } from '../sessionThunks';
@@ -122,7 +122,7 @@ describe('permission prompt', () => {
     server.on('POST /valuations', () => ({ id: 'valuation-1' }));
     const request = { category: 'watch', currency: 'USD', description: 'A dive watch' } as const;
 
-    await store.dispatch(valuationApi.endpoints.createValuation.initiate(request));
+    await store.dispatch(valuationsApi.endpoints.createValuation.initiate(request));
 
     expect(pushNotifications.requestPermission).toHaveBeenCalledTimes(1);
   });

@@ -2,8 +2,8 @@ import { isAnyOf, type UnknownAction } from '@reduxjs/toolkit';
 
 import { groupsApi } from '../../services/groupsApi';
 import { peopleApi } from '../../services/peopleApi';
-import { planApi } from '../../services/planApi';
-import { valuationApi } from '../../services/valuationApi';
+import { plansApi } from '../../services/plansApi';
+import { valuationsApi } from '../../services/valuationsApi';
 import { appForegrounded } from '../appEvents';
 import { messageReceived } from '../chat/chatEvents';
 import { selectIsOnline } from '../connectivitySlice';
@@ -18,8 +18,8 @@ const isRequestWithLaterAnswer = isAnyOf(
   groupsApi.endpoints.joinGroup.matchFulfilled,
   peopleApi.endpoints.acceptConnection.matchFulfilled,
   peopleApi.endpoints.requestConnection.matchFulfilled,
-  planApi.endpoints.createPlan.matchFulfilled,
-  valuationApi.endpoints.createValuation.matchFulfilled,
+  plansApi.endpoints.createPlan.matchFulfilled,
+  valuationsApi.endpoints.createValuation.matchFulfilled,
 );
 
 /**

@@ -14,7 +14,7 @@ function getValuationTags(id: string) {
   return [LIST_TAG, { type: 'Valuation', id } as const];
 }
 
-export const valuationApi = baseApi.injectEndpoints({
+export const valuationsApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
     listValuations: build.infiniteQuery<ValuationList, void, Cursor>({
       infiniteQueryOptions: CURSOR_PAGINATION,
@@ -61,4 +61,4 @@ export const {
   useRenameValuationMutation,
   useRerunValuationMutation,
   useRetryValuationMutation,
-} = valuationApi;
+} = valuationsApi;

@@ -28,9 +28,9 @@ function getPlanTags(planId: string) {
 /** Applies `update` to the plan in the list and in its own entry. Returns a function that undoes it. */
 function updateCachedPlan(dispatch: ApiDispatch, planId: string, update: (plan: Plan) => void) {
   const patches: { undo: () => void }[] = [
-    dispatch(planApi.util.updateQueryData('getPlan', planId, update)),
+    dispatch(plansApi.util.updateQueryData('getPlan', planId, update)),
     dispatch(
-      planApi.util.updateQueryData('listPlans', undefined, ({ pages }) => {
+      plansApi.util.updateQueryData('listPlans', undefined, ({ pages }) => {
         const plan = pages.flatMap((page) => page.items).find(({ id }) => id === planId);
         if (plan) update(plan);
       }),
@@ -39,7 +39,7 @@ function updateCachedPlan(dispatch: ApiDispatch, planId: string, update: (plan: 
   return () => patches.forEach((patch) => patch.undo());
 }
 
-export const planApi = baseApi.injectEndpoints({
+export const plansApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
     listPlans: build.infiniteQuery<PlanList, void, Cursor>({
       infiniteQueryOptions: CURSOR_PAGINATION,
@@ -104,4 +104,4 @@ export const {
   useListPlansInfiniteQuery,
   useRestartPlanMutation,
   useUpdatePlanStepMutation,
-} = planApi;
+} = plansApi;

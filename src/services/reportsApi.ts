@@ -1,7 +1,7 @@
 import { baseApi } from './baseApi';
 import type { CreateReportRequest, Report } from './generated/schema';
 
-export const reportApi = baseApi.injectEndpoints({
+export const reportsApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
     createReport: build.mutation<Report, CreateReportRequest>({
       query: (data) => ({ url: '/reports', method: 'POST', data }),
