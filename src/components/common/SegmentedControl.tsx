@@ -15,7 +15,7 @@ interface SegmentedControlProps<Value> {
   options: readonly { value: Value; label: string }[];
   value: Value;
   onChange: (value: Value) => void;
-  /** Keeps the segments in one row with large text, by limiting their font scale. */
+  /** Where large text would stack the segments, limits their font scale instead. */
   isChrome?: boolean;
 }
 
@@ -28,7 +28,9 @@ export function SegmentedControl<Value extends string>({
 }: SegmentedControlProps<Value>) {
   const palette = usePalette();
   const isNarrow = useIsNarrow();
-  const isStacked = useHasLargeText() && !isChrome && options.length > 2;
+  const hasLargeText = useHasLargeText();
+  const exceedsRow = hasLargeText && options.length > 2;
+  const isStacked = exceedsRow && !isChrome;
   // In both themes the selected segment is lighter than the track.
   const selectedStyle = {
     backgroundColor: palette.isDark ? palette.border : palette.surface,
@@ -72,7 +74,9 @@ export function SegmentedControl<Value extends string>({
                 weight="semibold"
                 color={isSelected ? 'text' : 'secondaryText'}
                 align="center"
-                maxFontSizeMultiplier={isChrome ? MAX_CHROME_FONT_SCALE : MAX_FONT_SCALE}
+                maxFontSizeMultiplier={
+                  exceedsRow && isChrome ? MAX_CHROME_FONT_SCALE : MAX_FONT_SCALE
+                }
               >
                 {option.label}
               </AppText>

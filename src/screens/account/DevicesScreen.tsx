@@ -70,10 +70,9 @@ function DeviceRow({ session }: { session: DeviceSession }) {
           Since {formatShortDate(session.createdAt)}
         </AppText>
       }
+      trailing={session.isCurrent && <Pill label="This device" tone="success" />}
       action={
-        session.isCurrent ? (
-          <Pill label="This device" tone="success" />
-        ) : (
+        !session.isCurrent && (
           <RowButton key={session.id} label="Sign out" subject={name} onPress={confirmSignOut} />
         )
       }

@@ -24,7 +24,7 @@ function describeActivity({ createdAt, editedAt, interestCount }: Deal): string 
   return [
     `Posted ${formatShortDate(createdAt)}`,
     editedAt && `edited ${formatShortDate(editedAt)}`,
-    interestCount > 0 && `${formatDecimal(interestCount)} interested`,
+    interestCount > 0 && `${formatDecimal(interestCount)}\u00A0interested`,
   ]
     .filter(Boolean)
     .join(' · ');

@@ -61,7 +61,7 @@ export function listDealFigures(deal: Deal, formatClosingDate = formatShortDate)
 export function describeStatus({ interestCount, editedAt }: Deal): string {
   const status =
     interestCount > 0
-      ? `${formatDecimal(interestCount)} interested · not verified`
+      ? `${formatDecimal(interestCount)}\u00A0interested · not verified`
       : 'Not verified';
   return editedAt ? `${status} · edited` : status;
 }
