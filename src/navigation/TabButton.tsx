@@ -65,5 +65,6 @@ export const TabButton = memo(function TabButton({
 const styles = StyleSheet.create({
   tab: { flex: 1, alignItems: 'center', gap: 2, paddingTop: spacing.sm, paddingBottom: 6 },
   label: { paddingHorizontal: 2, fontSize: 11 },
-  badge: { position: 'absolute', top: 3, left: '44%', right: spacing.xs, alignItems: 'center' },
+  // Wide enough for "99+" on one line in the tab of a small phone.
+  badge: { position: 'absolute', top: 3, left: '38%', right: 0, alignItems: 'center' },
 });
