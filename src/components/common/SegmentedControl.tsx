@@ -29,8 +29,8 @@ export function SegmentedControl<Value extends string>({
   const palette = usePalette();
   const isNarrow = useIsNarrow();
   const hasLargeText = useHasLargeText();
-  const exceedsRow = hasLargeText && options.length > 2;
-  const isStacked = exceedsRow && !isChrome;
+  const hasManySegments = options.length > 2;
+  const isStacked = hasManySegments && hasLargeText && !isChrome;
   // In both themes the selected segment is lighter than the track.
   const selectedStyle = {
     backgroundColor: palette.isDark ? palette.border : palette.surface,
@@ -75,7 +75,7 @@ export function SegmentedControl<Value extends string>({
                 color={isSelected ? 'text' : 'secondaryText'}
                 align="center"
                 maxFontSizeMultiplier={
-                  exceedsRow && isChrome ? MAX_CHROME_FONT_SCALE : MAX_FONT_SCALE
+                  hasManySegments && isChrome ? MAX_CHROME_FONT_SCALE : MAX_FONT_SCALE
                 }
               >
                 {option.label}
