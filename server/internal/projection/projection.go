@@ -6,6 +6,7 @@ import (
 	"math"
 	"math/rand/v2"
 	"slices"
+	"sync"
 )
 
 const (
@@ -84,20 +85,22 @@ func Simulate(input Input) Result {
 	random := rand.New(rand.NewPCG(randomSeed, randomSeed)) //nolint:gosec // The simulation must be reproducible.
 	paths := slices.Repeat([]path{{initialBalanceFactor: 1}}, pathCount)
 	monthGrowths := make([]float64, pathCount)
-	balances := make([]float64, pathCount)
+	result := Result{YearlyPercentiles: make([]Percentiles, input.HorizonYears+1)}
+	result.YearlyPercentiles[0] = Percentiles{P10: input.InitialBalance, P50: input.InitialBalance, P90: input.InitialBalance}
 
-	result := Result{YearlyPercentiles: []Percentiles{
-		{P10: input.InitialBalance, P50: input.InitialBalance, P90: input.InitialBalance},
-	}}
 	// Drawing year by year gives a longer horizon the same early years as a shorter one.
-	for range input.HorizonYears {
+	var selections sync.WaitGroup
+	for year := 1; year <= input.HorizonYears; year++ {
 		drawMonthGrowths(monthGrowths, input.Portfolio, random)
+		balances := make([]float64, pathCount)
 		for index := range paths {
 			paths[index].advanceYear(monthGrowths[index])
 			balances[index] = paths[index].getBalance(input.InitialBalance, input.MonthlyContribution)
 		}
-		result.YearlyPercentiles = append(result.YearlyPercentiles, selectPercentiles(balances))
+		// Selecting takes about as long as drawing, so it runs while the next year is drawn.
+		selections.Go(func() { result.YearlyPercentiles[year] = selectPercentiles(balances) })
 	}
+	selections.Wait()
 	if input.TargetAmount > 0 {
 		result.Goal = evaluateGoal(input, paths)
 	}
