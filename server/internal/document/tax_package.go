@@ -34,20 +34,37 @@ func (p TaxPackage) GetFileName() string {
 	return fmt.Sprintf("Tax package %d.zip", p.TaxYear)
 }
 
-// SumSizeBytes returns the total size of the documents.
-func (p TaxPackage) SumSizeBytes() int64 {
-	var sizeBytes int64
-	for _, document := range p.Documents {
-		sizeBytes += document.SizeBytes
-	}
-	return sizeBytes
+// TaxPackageSummary describes a tax package before its download.
+type TaxPackageSummary struct {
+	FileName      string
+	DocumentCount int
+	MissingCount  int
+	SizeBytes     int64
 }
 
-// GetTaxPackage returns the documents of a tax year, without replaced K-1s, and the K-1s still missing.
-func (s *Service) GetTaxPackage(ctx context.Context, taxYear int) (TaxPackage, error) {
+// SummarizeTaxPackage counts the documents of a tax year's package and the K-1s still missing.
+func (s *Service) SummarizeTaxPackage(ctx context.Context, taxYear int) (TaxPackageSummary, error) {
+	taxPackage, err := s.loadTaxPackage(ctx, taxYear, "id, replaces_document_id, issuer_id, size_bytes")
+	if err != nil {
+		return TaxPackageSummary{}, err
+	}
+	summary := TaxPackageSummary{
+		FileName:      taxPackage.GetFileName(),
+		DocumentCount: len(taxPackage.Documents),
+		MissingCount:  len(taxPackage.MissingIssuers),
+	}
+	for _, document := range taxPackage.Documents {
+		summary.SizeBytes += document.SizeBytes
+	}
+	return summary, nil
+}
+
+// loadTaxPackage returns the documents of a tax year, without replaced K-1s, and the K-1s still
+// missing. It reads only documentColumns.
+func (s *Service) loadTaxPackage(ctx context.Context, taxYear int, documentColumns string) (TaxPackage, error) {
 	var taxPackage TaxPackage
 	err := s.db.ReadSnapshot(ctx, func(tx *gorm.DB) error {
-		documents, err := listCurrentDocuments(tx, taxYear)
+		documents, err := listCurrentDocuments(tx.Select(documentColumns), taxYear)
 		if err != nil {
 			return err
 		}
@@ -63,7 +80,7 @@ func (s *Service) SignTaxPackage(ownerID string, taxYear int) signedurl.URL {
 	return s.signer.Sign(getTaxPackagePath(ownerID, taxYear))
 }
 
-// GetSignedTaxPackage is GetTaxPackage for the holder of a signed URL. It returns the errors of
+// GetSignedTaxPackage returns a tax package to the holder of a signed URL. It returns the errors of
 // signedurl.Signer.Verify, and apperror.ErrNotFound once the account is deleted.
 func (s *Service) GetSignedTaxPackage(ctx context.Context, ownerID string, taxYear int, grant signedurl.Grant) (TaxPackage, error) {
 	if err := s.signer.Verify(getTaxPackagePath(ownerID, taxYear), grant); err != nil {
@@ -72,7 +89,7 @@ func (s *Service) GetSignedTaxPackage(ctx context.Context, ownerID string, taxYe
 	if _, err := database.FindOne[user.Summary](s.db.Read(ctx).Where("id = ?", ownerID).Scopes(user.ExcludeDeleted)); err != nil {
 		return TaxPackage{}, err
 	}
-	return s.GetTaxPackage(database.WithOwner(ctx, ownerID), taxYear)
+	return s.loadTaxPackage(database.WithOwner(ctx, ownerID), taxYear, "*")
 }
 
 // WriteTaxPackage streams the ZIP archive to output, one file at a time.

@@ -36,7 +36,7 @@ func (s *Server) GetK1Checklist(ctx context.Context, request openapi.GetK1Checkl
 
 // GetTaxPackageURL implements GET /tax-years/{taxYear}/package-url.
 func (s *Server) GetTaxPackageURL(ctx context.Context, request openapi.GetTaxPackageURLRequestObject) (openapi.GetTaxPackageURLResponseObject, error) {
-	taxPackage, err := s.Documents.GetTaxPackage(ctx, request.TaxYear)
+	summary, err := s.Documents.SummarizeTaxPackage(ctx, request.TaxYear)
 	if err != nil {
 		return nil, err
 	}
@@ -44,10 +44,10 @@ func (s *Server) GetTaxPackageURL(ctx context.Context, request openapi.GetTaxPac
 	return openapi.GetTaxPackageURL200JSONResponse{
 		URL:           signed.Path,
 		ExpiresAt:     signed.ExpiresAt,
-		FileName:      taxPackage.GetFileName(),
-		DocumentCount: len(taxPackage.Documents),
-		MissingCount:  len(taxPackage.MissingIssuers),
-		SizeBytes:     taxPackage.SumSizeBytes(),
+		FileName:      summary.FileName,
+		DocumentCount: summary.DocumentCount,
+		MissingCount:  summary.MissingCount,
+		SizeBytes:     summary.SizeBytes,
 	}, nil
 }
 
