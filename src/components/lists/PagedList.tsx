@@ -12,6 +12,7 @@ import { getErrorMessage } from '../../services/apiError';
 import { Callout } from '../common/Callout';
 import { ErrorPlaceholder } from '../common/ErrorPlaceholder';
 import { SummaryBand } from '../layout/SummaryBand';
+import { CellContainer } from './CellContainer';
 import { ListCell, type ListLayout } from './ListCell';
 import { ListSkeleton } from './ListSkeleton';
 
@@ -118,6 +119,7 @@ export function PagedList<Item>({
       drawDistance={LIST_DRAW_DISTANCE}
       maxItemsInRecyclePool={MAX_RECYCLED_ROW_COUNT}
       renderItem={renderCell}
+      CellRendererComponent={CellContainer}
       keyExtractor={keyExtractor}
       refreshControl={refreshControl}
       onEndReached={handleEndReached}

@@ -9,6 +9,7 @@ import { Icon, type IconName } from '../common/Icon';
 import { IconCircle } from '../common/IconCircle';
 import { SearchField } from '../common/SearchField';
 import { Touchable } from '../common/Touchable';
+import { CellContainer } from '../lists/CellContainer';
 import { BottomSheet } from './BottomSheet';
 
 export interface SelectOption<Value> {
@@ -94,6 +95,7 @@ export function OptionSheet<Value extends string | number | null>({
         placeholder={searchPlaceholder}
       />
       <FlashList
+        CellRendererComponent={CellContainer}
         data={matchingOptions}
         keyExtractor={(option) => String(option.value)}
         renderItem={({ item }) => renderOption(item)}

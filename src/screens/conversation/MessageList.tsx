@@ -2,6 +2,7 @@ import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/
 import { memo, useCallback, useImperativeHandle, useMemo, useRef, useState, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { CellContainer } from '../../components/lists/CellContainer';
 import { LIST_DRAW_DISTANCE } from '../../constants/tokens';
 import type { ConversationDetails } from '../../store/chat/conversationsSlice';
 import { JumpToLatestButton } from './JumpToLatestButton';
@@ -109,6 +110,7 @@ export const MessageList = memo(function MessageList(props: MessageListProps) {
         drawDistance={LIST_DRAW_DISTANCE}
         maxItemsInRecyclePool={MAX_POOLED_ROW_COUNT}
         renderItem={renderItem}
+        CellRendererComponent={CellContainer}
         keyExtractor={getItemKey}
         getItemType={getItemType}
         initialScrollIndex={initialIndex < 0 ? messages.length - 1 : initialIndex}
