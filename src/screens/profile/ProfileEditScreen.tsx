@@ -1,7 +1,7 @@
 import { StackHeader } from '../../components/layout/StackHeader';
 import { useSnackbar } from '../../contexts/SnackbarContext';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
-import { ProfileForm } from './ProfileForm';
+import { ProfileEditorView } from './ProfileEditorView';
 import { useProfileEditor } from './useProfileEditor';
 
 export function ProfileEditScreen() {
@@ -14,5 +14,5 @@ export function ProfileEditScreen() {
     leaveScreen();
   }
 
-  return <ProfileForm editor={editor} header={<StackHeader title="Edit profile" />} />;
+  return <ProfileEditorView editor={editor} header={<StackHeader title="Edit profile" />} />;
 }

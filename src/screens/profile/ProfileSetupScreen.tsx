@@ -3,7 +3,7 @@ import { StackHeader } from '../../components/layout/StackHeader';
 import { useAppDispatch } from '../../store/hooks';
 import { profileSetupFinished } from '../../store/sessionSlice';
 import type { AppScreenProps } from '../../types/routes/appRoutes';
-import { ProfileForm } from './ProfileForm';
+import { ProfileEditorView } from './ProfileEditorView';
 import { useProfileEditor } from './useProfileEditor';
 
 export function ProfileSetupScreen({ navigation }: AppScreenProps<'ProfileSetup'>) {
@@ -14,7 +14,7 @@ export function ProfileSetupScreen({ navigation }: AppScreenProps<'ProfileSetup'
   });
 
   return (
-    <ProfileForm
+    <ProfileEditorView
       editor={editor}
       header={
         <StackHeader

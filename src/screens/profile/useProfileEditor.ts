@@ -13,7 +13,7 @@ const PROFILE_ERROR_MESSAGES = {
   handle_taken: 'That handle is taken. Try another.',
 };
 
-/** The state behind a ProfileForm. */
+/** The state behind a ProfileEditorView. */
 export function useProfileEditor(onSaved: () => void) {
   const { displayName, handle, aboutMe, interests, photo } = useCurrentUser();
   const [updateCurrentUser] = useUpdateCurrentUserMutation();

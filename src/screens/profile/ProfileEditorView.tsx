@@ -21,7 +21,13 @@ const INTEREST_SUGGESTIONS = [
 ];
 
 /** The screen that Profile Setup and Edit Profile share. */
-export function ProfileForm({ editor, header }: { editor: ProfileEditor; header: ReactNode }) {
+export function ProfileEditorView({
+  editor,
+  header,
+}: {
+  editor: ProfileEditor;
+  header: ReactNode;
+}) {
   const { control, setFocus } = editor.form;
   const displayName = useWatch({ control, name: 'displayName' });
 
